@@ -1,0 +1,3 @@
+import type { Seeder } from './seeder.ts';
+
+export async function seedFiles(_seeder: Seeder): Promise<void> {}

@@ -1,0 +1,57 @@
+import type { Context } from '../../src/context.ts';
+import { updateRow } from '../../src/database/sql.ts';
+import { createId } from '../../src/lib/ids.ts';
+import { addMilliseconds, DAY_MS } from '../../src/lib/time.ts';
+import { insertUser, replaceUserTags } from '../../src/modules/members/members.repository.ts';
+import { tagSchema } from '../../src/modules/tags/tags.schemas.ts';
+import { createTag } from '../../src/modules/tags/tags.service.ts';
+import { DEMO_PEOPLE, DEMO_TAGS, type DemoTagName, type DemoUsername } from './people.ts';
+
+export interface DemoUser {
+  username: DemoUsername;
+  id: string;
+  role: 'member' | 'admin' | 'superadmin';
+  kind: 'employee' | 'partner';
+  tagIds: string[];
+  isSignedIn: boolean;
+}
+
+export async function seedTags(context: Context): Promise<Map<DemoTagName, string>> {
+  const tagIdsByName = new Map<DemoTagName, string>();
+  for (const dimension of tagSchema.shape.dimension.options) {
+    for (const name of DEMO_TAGS[dimension]) {
+      tagIdsByName.set(name, (await createTag(context, { name, dimension })).id);
+    }
+  }
+  return tagIdsByName;
+}
+
+export async function seedUsers(
+  { database, now }: Context,
+  getTagIds: (names: DemoTagName[]) => string[],
+): Promise<DemoUser[]> {
+  const users: DemoUser[] = [];
+  for (const [
+    index,
+    [username, { name, tagNames, role = 'member', kind = 'employee', state }],
+  ] of DEMO_PEOPLE.entries()) {
+    const id = createId();
+    const createdAt = addMilliseconds(now, -(state === 'invited' ? 3 : 240) * DAY_MS);
+    // Tomas, at index 7, has his birthday today. The others follow every nine days.
+    const birthday = addMilliseconds(now, (index - 7) * 9 * DAY_MS);
+    await insertUser(database, { id, email: `${username}@example.com`, name, role, kind, createdAt });
+    await replaceUserTags(database, id, getTagIds(tagNames));
+    await updateRow(database, 'users', id, { invited_at: createdAt, is_active: state !== 'deactivated' });
+    if (state !== 'invited') {
+      await updateRow(database, 'users', id, {
+        phone: `+1 202 555 01${String(index).padStart(2, '0')}`,
+        birthday_day: birthday.getDate(),
+        birthday_month: birthday.getMonth() + 1,
+        is_profile_complete: true,
+        last_signed_in_at: addMilliseconds(now, -(index % 9) * DAY_MS),
+      });
+    }
+    users.push({ username, id, role, kind, tagIds: getTagIds(tagNames), isSignedIn: !state });
+  }
+  return users;
+}

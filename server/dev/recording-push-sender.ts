@@ -1,0 +1,5 @@
+import type { PushSender } from '../src/adapters/push-sender.ts';
+
+export function createRecordingPushSender(): PushSender {
+  return {};
+}

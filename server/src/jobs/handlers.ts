@@ -1,0 +1,18 @@
+import { authJobHandlers } from '../modules/auth/auth.jobs.ts';
+import { courseJobHandlers } from '../modules/courses/courses.jobs.ts';
+import { mediaJobHandlers } from '../modules/media/media.jobs.ts';
+import { memberJobHandlers } from '../modules/members/members.jobs.ts';
+import { notificationJobHandlers } from '../modules/notifications/notifications.jobs.ts';
+import { postJobHandlers } from '../modules/posts/posts.jobs.ts';
+import { raffleJobHandlers } from '../modules/raffles/raffles.jobs.ts';
+import type { JobHandler } from './job.ts';
+
+export const jobHandlers: JobHandler[] = [
+  ...authJobHandlers,
+  ...courseJobHandlers,
+  ...mediaJobHandlers,
+  ...memberJobHandlers,
+  ...notificationJobHandlers,
+  ...postJobHandlers,
+  ...raffleJobHandlers,
+];

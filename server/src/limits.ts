@@ -1,0 +1,30 @@
+const MEGABYTE = 1_048_576;
+
+/** Input limits. The OpenAPI file publishes them, so the app's copy fails its type check when one differs. */
+export const LIMITS = {
+  titleLength: 120,
+  emailLength: 254,
+  phoneLength: 32,
+  urlLength: 2_000,
+  commentLength: 500,
+  noteLength: 500,
+  descriptionLength: 2_000,
+  postBodyLength: 10_000,
+  lessonTextLength: 50_000,
+  tagCount: 50,
+  carouselImageCount: 10,
+  galleryImageCount: 200,
+  minPollOptionCount: 2,
+  pollOptionCount: 6,
+  moduleCount: 50,
+  lessonCount: 50,
+  questionCount: 100,
+  choiceCount: 6,
+  pointAmount: 1_000_000,
+  stockCount: 1_000_000,
+  pageSize: 50,
+  jsonBodyBytes: 2 * MEGABYTE,
+  videoBytes: 200 * MEGABYTE,
+  fileBytes: 20 * MEGABYTE,
+  imagePixelCount: 50_000_000,
+} as const;

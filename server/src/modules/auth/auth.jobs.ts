@@ -1,0 +1,3 @@
+import type { JobHandler } from '../../jobs/job.ts';
+
+export const authJobHandlers: JobHandler[] = [];

@@ -1,0 +1,52 @@
+import { executeStatement, insertRow, selectRow, type Database } from '../../database/sql.ts';
+import type { Role, UserKind } from '../../lib/schemas.ts';
+
+interface SessionRow {
+  userId: string;
+  role: Role;
+  kind: UserKind;
+  timeZone: string | null;
+  tagIds: string[] | null;
+  createdAt: Date;
+  lastUsedAt: Date;
+}
+
+export function insertSession(
+  database: Database,
+  tokenHash: string,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  return insertRow(database, 'sessions', {
+    token_hash: tokenHash,
+    user_id: userId,
+    created_at: now,
+    last_used_at: now,
+  });
+}
+
+export function findActiveUserSession(
+  database: Database,
+  tokenHash: string,
+): Promise<SessionRow | undefined> {
+  return selectRow<SessionRow>(
+    database,
+    `SELECT users.id AS userId, users.role, users.kind, users.time_zone AS timeZone,
+       sessions.created_at AS createdAt, sessions.last_used_at AS lastUsedAt,
+       (SELECT JSON_ARRAYAGG(tag_id) FROM user_tags WHERE user_id = users.id) AS tagIds
+     FROM sessions JOIN users ON users.id = sessions.user_id
+     WHERE sessions.token_hash = ? AND users.is_active`,
+    [tokenHash],
+  );
+}
+
+export async function updateSessionLastUsedAt(
+  database: Database,
+  tokenHash: string,
+  now: Date,
+): Promise<void> {
+  await executeStatement(database, 'UPDATE sessions SET last_used_at = ? WHERE token_hash = ?', [
+    now,
+    tokenHash,
+  ]);
+}

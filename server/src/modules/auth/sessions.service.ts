@@ -1,0 +1,44 @@
+import { hash, randomBytes } from 'node:crypto';
+import type { Actor, Context } from '../../context.ts';
+import { DAY_MS } from '../../lib/time.ts';
+import { findActiveUserSession, insertSession, updateSessionLastUsedAt } from './sessions.repository.ts';
+
+const MAX_IDLE_MS = 90 * DAY_MS;
+const MAX_AGE_MS = 365 * DAY_MS;
+// Recording every use would turn each read request into a write.
+const USE_RECORDING_INTERVAL_MS = DAY_MS;
+
+/** Starts a session and returns its token. Only the token's hash is stored. */
+export async function createSession({ database, now }: Context, userId: string): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await insertSession(database, hash('sha256', token), userId, now);
+  return token;
+}
+
+export async function findSessionActor(
+  { database, config, now }: Context,
+  token: string,
+): Promise<Actor | undefined> {
+  const sessionTokenHash = hash('sha256', token);
+  const session = await findActiveUserSession(database, sessionTokenHash);
+  if (!session) {
+    return undefined;
+  }
+
+  const idleMs = now.getTime() - session.lastUsedAt.getTime();
+  if (idleMs >= MAX_IDLE_MS || now.getTime() - session.createdAt.getTime() >= MAX_AGE_MS) {
+    return undefined;
+  }
+  if (idleMs >= USE_RECORDING_INTERVAL_MS) {
+    await updateSessionLastUsedAt(database, sessionTokenHash, now);
+  }
+
+  return {
+    id: session.userId,
+    role: session.role,
+    kind: session.kind,
+    tagIds: session.tagIds ?? [],
+    timeZone: session.timeZone ?? config.COMPANY_TIME_ZONE,
+    sessionTokenHash,
+  };
+}

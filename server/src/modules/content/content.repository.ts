@@ -1,0 +1,118 @@
+import {
+  executeStatement,
+  insertRow,
+  insertRows,
+  selectRow,
+  updateRow,
+  type Database,
+  type SqlBoolean,
+} from '../../database/sql.ts';
+import { MEDIA_FIELDS, type MediaRow } from '../media/media.repository.ts';
+import type { ContentKind, ContentStatus } from './content.schemas.ts';
+
+export const EVERYONE_AUDIENCE_KEY = 'everyone';
+
+export interface ContentRow {
+  id: string;
+  title: string | null;
+  status: ContentStatus;
+  isEmployeesOnly: SqlBoolean;
+  publishedAt: Date | null;
+  createdAt: Date;
+  tagIds: string[] | null;
+}
+
+/** Selects a `ContentRow` from `content_items`. */
+export const CONTENT_COLUMNS = `content_items.id, content_items.title, content_items.status,
+  content_items.is_employees_only AS isEmployeesOnly, content_items.published_at AS publishedAt,
+  content_items.created_at AS createdAt,
+  (SELECT JSON_ARRAYAGG(tag_id) FROM content_tags WHERE content_id = content_items.id) AS tagIds`;
+
+/** JSON_ARRAYAGG has no defined order, so each element carries its `sortIndex`. */
+export type ContentFileRows = (MediaRow & { sortIndex: number })[] | null;
+
+/** Returns the expression that selects the `ContentFileRows` of `content_items`, optionally only the first ones. */
+export function buildContentFilesColumn(maxCount?: number): string {
+  return `(SELECT JSON_ARRAYAGG(JSON_OBJECT('sortIndex', content_files.sort_index, ${MEDIA_FIELDS}))
+    FROM content_files JOIN files ON files.id = content_files.file_id
+    WHERE content_files.content_id = content_items.id ${maxCount ? `AND content_files.sort_index < ${maxCount}` : ''})`;
+}
+
+interface ContentChanges {
+  title?: string | null;
+  status?: ContentStatus;
+  isTargeted?: boolean;
+  isEmployeesOnly?: boolean;
+  publishedAt?: Date;
+  updatedAt: Date;
+}
+
+export function insertDraftContent(
+  database: Database,
+  id: string,
+  kind: ContentKind,
+  authorId: string,
+  now: Date,
+): Promise<void> {
+  return insertRow(database, 'content_items', {
+    id,
+    kind,
+    author_id: authorId,
+    status: 'draft',
+    is_targeted: false,
+    is_employees_only: false,
+    created_at: now,
+    updated_at: now,
+  });
+}
+
+export function lockContentRow(database: Database, kind: ContentKind, id: string) {
+  return selectRow<Pick<ContentRow, 'status' | 'publishedAt'>>(
+    database,
+    'SELECT status, published_at AS publishedAt FROM content_items WHERE id = ? AND kind = ? FOR UPDATE',
+    [id, kind],
+  );
+}
+
+export function updateContentRow(database: Database, id: string, changes: ContentChanges): Promise<void> {
+  return updateRow(database, 'content_items', id, {
+    title: changes.title,
+    status: changes.status,
+    is_targeted: changes.isTargeted,
+    is_employees_only: changes.isEmployeesOnly,
+    published_at: changes.publishedAt,
+    updated_at: changes.updatedAt,
+  });
+}
+
+export async function replaceContentTags(database: Database, id: string, tagIds: string[]): Promise<void> {
+  await executeStatement(database, 'DELETE FROM content_tags WHERE content_id = ?', [id]);
+  await insertRows(
+    database,
+    'content_tags',
+    tagIds.map((tagId) => ({ content_id: id, tag_id: tagId })),
+  );
+}
+
+export async function replaceContentFiles(database: Database, id: string, fileIds: string[]): Promise<void> {
+  await executeStatement(database, 'DELETE FROM content_files WHERE content_id = ?', [id]);
+  const rows = fileIds.map((fileId, index) => ({ content_id: id, sort_index: index, file_id: fileId }));
+  await insertRows(database, 'content_files', rows);
+}
+
+/** Derives the item's rows in the feed index from its current status and audience. */
+export async function rebuildFeedEntries(database: Database, id: string): Promise<void> {
+  await executeStatement(database, 'DELETE FROM feed_entries WHERE content_id = ?', [id]);
+  await executeStatement(
+    database,
+    `INSERT INTO feed_entries (audience_key, published_at, content_id, is_employees_only)
+     SELECT COALESCE(content_tags.tag_id, ?), published_at, id, is_employees_only
+     FROM content_items LEFT JOIN content_tags ON content_tags.content_id = content_items.id
+     WHERE id = ? AND status = 'published' AND kind IN ('post', 'poll')`,
+    [EVERYONE_AUDIENCE_KEY, id],
+  );
+}
+
+export async function deleteContentRow(database: Database, id: string): Promise<void> {
+  await executeStatement(database, 'DELETE FROM content_items WHERE id = ?', [id]);
+}

@@ -1,0 +1,92 @@
+import type { ActorContext, Context } from '../../context.ts';
+import { requireFound } from '../../http/errors.ts';
+import { createId } from '../../lib/ids.ts';
+import { queueNotification } from '../notifications/notification-events.ts';
+import { assertTagsExist } from '../tags/tags.service.ts';
+import {
+  deleteContentRow,
+  insertDraftContent,
+  lockContentRow,
+  rebuildFeedEntries,
+  replaceContentFiles,
+  replaceContentTags,
+  updateContentRow,
+} from './content.repository.ts';
+import type { ContentKind, ContentStatus } from './content.schemas.ts';
+import { findVisibleContent } from './visibility.repository.ts';
+
+/** The fields that all targeted content shares. A field that is undefined keeps its value. */
+export interface ContentInput {
+  title?: string | null;
+  status?: ContentStatus;
+  tagIds?: string[];
+  isEmployeesOnly?: boolean;
+  /** Every file that the item uses, in display order. The caller checks them with `requireAttachableFiles`. */
+  fileIds?: string[];
+  shouldNotify?: boolean;
+}
+
+/** The access check of a member's request: hidden and missing content give the same 404. */
+export async function requireVisibleContent(
+  { database, actor }: ActorContext,
+  kind: ContentKind,
+  id: string,
+) {
+  return requireFound(await findVisibleContent(database, actor.id, kind, id), kind, id);
+}
+
+/** Serialises changes to one item. Call it before reading the state that a change depends on. */
+export async function lockContent({ database }: Context, kind: ContentKind, id: string) {
+  return requireFound(await lockContentRow(database, kind, id), kind, id);
+}
+
+export async function updateContent(
+  context: Context,
+  kind: ContentKind,
+  id: string,
+  input: ContentInput,
+): Promise<void> {
+  const { database, now } = context;
+  const { title, status, tagIds, isEmployeesOnly, fileIds, shouldNotify = true } = input;
+  const { publishedAt } = await lockContent(context, kind, id);
+  // An item that returns from the archive keeps its date and notifies nobody again.
+  const isFirstPublication = status === 'published' && publishedAt === null;
+
+  if (tagIds) {
+    await assertTagsExist(context, tagIds);
+    await replaceContentTags(database, id, tagIds);
+  }
+  if (fileIds) {
+    await replaceContentFiles(database, id, fileIds);
+  }
+  await updateContentRow(database, id, {
+    title,
+    status,
+    isEmployeesOnly,
+    isTargeted: tagIds && tagIds.length > 0,
+    publishedAt: isFirstPublication ? now : undefined,
+    updatedAt: now,
+  });
+  await rebuildFeedEntries(database, id);
+
+  if (isFirstPublication && shouldNotify && kind !== 'event' && kind !== 'file_item') {
+    await queueNotification(context, { kind, contentId: id });
+  }
+}
+
+/** Creates the shared part of an item and returns its id. The caller then inserts the row of its own table. */
+export async function createContent(
+  context: ActorContext,
+  kind: ContentKind,
+  input: ContentInput,
+): Promise<string> {
+  const id = createId();
+  await insertDraftContent(context.database, id, kind, context.actor.id, context.now);
+  await updateContent(context, kind, id, input);
+  return id;
+}
+
+export async function deleteContent(context: Context, kind: ContentKind, id: string): Promise<void> {
+  await lockContent(context, kind, id);
+  await deleteContentRow(context.database, id);
+}

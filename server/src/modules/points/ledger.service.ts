@@ -1,0 +1,67 @@
+// Every function that writes here runs in the caller's transaction, after `lockUsers` has locked the user.
+import type { Context } from '../../context.ts';
+import { getLocalDate } from '../../lib/time.ts';
+import {
+  findUnreversedAward,
+  getAwardState,
+  getPointAccount,
+  insertPointEntry,
+  type EntryKey,
+} from './ledger.repository.ts';
+import type { AwardReason, PointsChange } from './ledger.schemas.ts';
+
+interface Account {
+  pointBalance: number;
+  /** Today in the member's time zone. */
+  localDate: string;
+}
+
+type Entry = EntryKey & { amount: number; description: string | null; isReversal?: boolean };
+
+export async function getAccount({ database, config, now }: Context, userId: string): Promise<Account> {
+  const { pointBalance, timeZone } = await getPointAccount(database, userId);
+  return { pointBalance, localDate: getLocalDate(now, timeZone ?? config.COMPANY_TIME_ZONE) };
+}
+
+async function writeEntry({ database, now }: Context, account: Account, entry: Entry): Promise<PointsChange> {
+  if (entry.amount !== 0) {
+    await insertPointEntry(database, {
+      isReversal: false,
+      ...entry,
+      localDate: account.localDate,
+      createdAt: now,
+    });
+  }
+  return { pointsDelta: entry.amount, pointBalance: account.pointBalance + entry.amount };
+}
+
+/** Changes a balance by an amount that no rule decides: a redemption, a refund or an adjustment. */
+export async function addPointEntry(context: Context, entry: Entry): Promise<PointsChange> {
+  return writeEntry(context, await getAccount(context, entry.userId), entry);
+}
+
+/** Awards the rule's amount, unless this `refId` was rewarded before or today's cap is reached. */
+export async function awardPoints(
+  context: Context,
+  award: EntryKey<AwardReason> & { description: string | null },
+): Promise<PointsChange> {
+  const account = await getAccount(context, award.userId);
+  const { amount, dailyCap, todayAwardCount, isAwarded } = await getAwardState(
+    context.database,
+    award,
+    account.localDate,
+  );
+  const isCapReached = dailyCap !== null && todayAwardCount >= dailyCap;
+  return writeEntry(context, account, { ...award, amount: isAwarded || isCapReached ? 0 : amount });
+}
+
+/** Takes back exactly what was awarded for `refId`, once. The balance may become negative. */
+export async function reversePoints(context: Context, key: EntryKey<AwardReason>): Promise<PointsChange> {
+  const award = await findUnreversedAward(context.database, key);
+  return addPointEntry(context, {
+    ...key,
+    amount: award ? -award.amount : 0,
+    description: award?.description ?? null,
+    isReversal: true,
+  });
+}

@@ -1,0 +1,72 @@
+import type { ActorContext } from '../../context.ts';
+import { InvalidInputError, requireFound } from '../../http/errors.ts';
+import { buildPage, mapPage, type Page } from '../../http/pagination.ts';
+import { LIMITS } from '../../limits.ts';
+import { presentAdminAudience } from '../content/content.presenter.ts';
+import { createContent, lockContent, updateContent } from '../content/content.service.ts';
+import type { FileKind } from '../media/media.schemas.ts';
+import { requireAttachableFiles } from '../media/media.service.ts';
+import { findAdminPost, insertPost, selectAdminPosts, updatePostRow } from './posts.repository.ts';
+import type { AdminPostsQuery, CreatePostInput, Post, PostType, UpdatePostInput } from './posts.schemas.ts';
+import { presentPost } from './posts.service.ts';
+
+const MEDIA_RULES: Record<PostType, { minCount: number; maxCount: number; kind: FileKind }> = {
+  text: { minCount: 0, maxCount: 0, kind: 'image' },
+  photo: { minCount: 1, maxCount: 1, kind: 'image' },
+  carousel: { minCount: 1, maxCount: LIMITS.carouselImageCount, kind: 'image' },
+  video: { minCount: 1, maxCount: 1, kind: 'video' },
+  link: { minCount: 0, maxCount: 1, kind: 'image' },
+};
+
+async function assertPostMatchesType(
+  context: ActorContext,
+  { type, body, linkUrl, fileIds }: Pick<Post, 'type' | 'body' | 'linkUrl'> & { fileIds: string[] },
+): Promise<void> {
+  const { minCount, maxCount, kind } = MEDIA_RULES[type];
+  if (fileIds.length < minCount || fileIds.length > maxCount) {
+    throw new InvalidInputError({
+      fileIds: `count ${fileIds.length} is outside the range ${minCount} to ${maxCount} for type ${type}`,
+    });
+  }
+  if ((type === 'link') !== (linkUrl !== null)) {
+    throw new InvalidInputError({ linkUrl: `must be set for type link and for no other, type is ${type}` });
+  }
+  if (type === 'text' && body === '') {
+    throw new InvalidInputError({ body: 'must not be empty for type text' });
+  }
+  await requireAttachableFiles(context, { fieldName: 'fileIds', fileIds, expectedKind: kind });
+}
+
+export async function listAdminPosts(context: ActorContext, query: AdminPostsQuery): Promise<Page<Post>> {
+  const rows = await selectAdminPosts(context.database, context.actor.id, query);
+  const page = buildPage(rows, query.limit, (row) => [row.createdAt, row.id]);
+  return mapPage(page, (row) => presentPost(context, row, presentAdminAudience(row)));
+}
+
+export async function getAdminPost(context: ActorContext, id: string): Promise<Post> {
+  const row = requireFound(await findAdminPost(context.database, context.actor.id, id), 'post', id);
+  return presentPost(context, row, presentAdminAudience(row));
+}
+
+export async function createPost(context: ActorContext, input: CreatePostInput): Promise<Post> {
+  const post = { body: '', linkUrl: null, linkTitle: null, fileIds: [], ...input };
+  await assertPostMatchesType(context, post);
+
+  const id = await createContent(context, 'post', post);
+  await insertPost(context.database, id, post);
+  return getAdminPost(context, id);
+}
+
+export async function updatePost(context: ActorContext, id: string, input: UpdatePostInput): Promise<Post> {
+  await lockContent(context, 'post', id);
+  const post = await getAdminPost(context, id);
+  await assertPostMatchesType(context, {
+    ...post,
+    fileIds: post.media.map((media) => media.fileId),
+    ...input,
+  });
+
+  await updateContent(context, 'post', id, input);
+  await updatePostRow(context.database, id, input);
+  return getAdminPost(context, id);
+}

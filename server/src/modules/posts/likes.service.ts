@@ -1,0 +1,48 @@
+import type { ActorContext } from '../../context.ts';
+import { ConflictError, requireFound } from '../../http/errors.ts';
+import { lockUsers } from '../members/members.repository.ts';
+import { awardPoints, reversePoints } from '../points/ledger.service.ts';
+import { changeLikeCount, deleteLike, findVisibleReactionTarget, insertLike } from './likes.repository.ts';
+import type { LikeResult } from './posts.schemas.ts';
+
+export async function likePost(context: ActorContext, postId: string): Promise<LikeResult> {
+  const { database, actor, now } = context;
+  await lockUsers(database, [actor.id]);
+  const post = requireFound(await findVisibleReactionTarget(database, actor.id, postId), 'post', postId);
+  if (post.isLiked) {
+    throw new ConflictError({
+      code: 'already_liked',
+      userMessage: 'You already like this post',
+      logMessage: `user ${actor.id} already likes post ${postId}`,
+    });
+  }
+
+  const pointsChange = await awardPoints(context, {
+    userId: actor.id,
+    reason: 'like',
+    refId: postId,
+    description: post.label || null,
+  });
+  // The post's row is locked last because everyone waits for it, and before the insert because the reverse deadlocks.
+  const likeCount = requireFound(await changeLikeCount(database, postId, 1), 'post', postId);
+  await insertLike(database, postId, actor.id, now);
+  return { isLiked: true, likeCount, ...pointsChange };
+}
+
+export async function unlikePost(context: ActorContext, postId: string): Promise<LikeResult> {
+  const { database, actor } = context;
+  await lockUsers(database, [actor.id]);
+  const post = requireFound(await findVisibleReactionTarget(database, actor.id, postId), 'post', postId);
+  if (!post.isLiked) {
+    throw new ConflictError({
+      code: 'not_liked',
+      userMessage: 'You have not liked this post',
+      logMessage: `user ${actor.id} does not like post ${postId}`,
+    });
+  }
+
+  const pointsChange = await reversePoints(context, { userId: actor.id, reason: 'like', refId: postId });
+  const likeCount = requireFound(await changeLikeCount(database, postId, -1), 'post', postId);
+  await deleteLike(database, postId, actor.id);
+  return { isLiked: false, likeCount, ...pointsChange };
+}

@@ -1,0 +1,75 @@
+import { z } from 'zod';
+import { instantPageQuerySchema } from '../../http/pagination.ts';
+import { defineIdList, defineNullableText, defineText, httpUrlSchema, idSchema } from '../../lib/schemas.ts';
+import { LIMITS } from '../../limits.ts';
+import {
+  audienceFields,
+  contentStatusSchema,
+  createAudienceFields,
+  notificationFields,
+  updateAudienceFields,
+} from '../content/content.schemas.ts';
+import { mediaSchema } from '../media/media.schemas.ts';
+import { personSchema } from '../members/person.ts';
+import { pointsChangeFields } from '../points/ledger.schemas.ts';
+
+const postTypeSchema = z.enum(['text', 'photo', 'video', 'carousel', 'link']).meta({ id: 'PostType' });
+export type PostType = z.output<typeof postTypeSchema>;
+
+export const postSchema = z
+  .object({
+    kind: z.literal('post'),
+    id: idSchema,
+    type: postTypeSchema,
+    status: contentStatusSchema,
+    title: z.string().nullable(),
+    body: z.string(),
+    media: z.array(mediaSchema).meta({ description: "For a link post: the card's image, if it has one." }),
+    linkUrl: z.string().nullable(),
+    linkTitle: z.string().nullable(),
+    authorId: idSchema,
+    author: personSchema,
+    ...audienceFields,
+    likeCount: z.int(),
+    commentCount: z.int(),
+    isLiked: z.boolean(),
+    publishedAt: z.date().nullable(),
+    createdAt: z.date(),
+  })
+  .meta({ id: 'Post' });
+export type Post = z.output<typeof postSchema>;
+
+export const likeResultSchema = z.object({ isLiked: z.boolean(), likeCount: z.int(), ...pointsChangeFields });
+export type LikeResult = z.output<typeof likeResultSchema>;
+
+const optionalPostFields = z
+  .object({
+    title: defineNullableText(LIMITS.titleLength),
+    body: defineText(LIMITS.postBodyLength, 0),
+    fileIds: defineIdList(LIMITS.carouselImageCount),
+    linkUrl: httpUrlSchema.nullable(),
+    linkTitle: defineNullableText(LIMITS.titleLength),
+    ...notificationFields,
+  })
+  .partial().shape;
+
+export const createPostSchema = z.strictObject({
+  ...optionalPostFields,
+  ...createAudienceFields,
+  type: postTypeSchema,
+  status: contentStatusSchema,
+});
+export type CreatePostInput = z.output<typeof createPostSchema>;
+
+export const updatePostSchema = z.strictObject({
+  ...optionalPostFields,
+  ...updateAudienceFields,
+  type: postTypeSchema.optional(),
+  status: contentStatusSchema.optional(),
+});
+export type UpdatePostInput = z.output<typeof updatePostSchema>;
+
+export const adminPostsQuerySchema = instantPageQuerySchema.extend({
+  status: contentStatusSchema.optional(),
+});
+export type AdminPostsQuery = z.output<typeof adminPostsQuerySchema>;

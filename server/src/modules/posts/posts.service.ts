@@ -1,0 +1,30 @@
+import type { ActorContext } from '../../context.ts';
+import { requireFound } from '../../http/errors.ts';
+import { presentContentFiles, presentMemberAudience } from '../content/content.presenter.ts';
+import type { Audience } from '../content/content.schemas.ts';
+import { presentPerson } from '../members/person.ts';
+import { selectVisiblePosts, type PostRow } from './posts.repository.ts';
+import type { Post } from './posts.schemas.ts';
+
+export function presentPost(context: ActorContext, row: PostRow, audience: Audience): Post {
+  return {
+    ...row,
+    ...audience,
+    kind: 'post',
+    authorId: row.author.id,
+    author: presentPerson(context, row.author),
+    media: presentContentFiles(context, row.files),
+    isLiked: Boolean(row.isLiked),
+  };
+}
+
+/** Returns those of the posts that the actor may see, in no defined order. */
+export async function getVisiblePosts(context: ActorContext, ids: string[]): Promise<Post[]> {
+  const rows = await selectVisiblePosts(context.database, context.actor.id, ids);
+  return rows.map((row) => presentPost(context, row, presentMemberAudience(context.actor, row)));
+}
+
+export async function getPost(context: ActorContext, id: string): Promise<Post> {
+  const [post] = await getVisiblePosts(context, [id]);
+  return requireFound(post, 'post', id);
+}

@@ -1,0 +1,4 @@
+import { beforeEach } from 'vitest';
+import { resetTestServer } from './test-server.ts';
+
+beforeEach(resetTestServer);
