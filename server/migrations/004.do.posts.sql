@@ -17,3 +17,16 @@ CREATE TABLE likes (
   FOREIGN KEY (post_id) REFERENCES posts (id) ON DELETE CASCADE,
   FOREIGN KEY (user_id) REFERENCES users (id)
 ) CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_ai_ci;
+
+CREATE TABLE comments (
+  id CHAR(26) CHARACTER SET ascii COLLATE ascii_bin PRIMARY KEY,
+  post_id CHAR(26) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+  user_id CHAR(26) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+  -- Empty once the comment is deleted.
+  text VARCHAR(500) NOT NULL,
+  is_deleted BOOLEAN NOT NULL DEFAULT FALSE,
+  created_at DATETIME(3) NOT NULL,
+  KEY comments_post (post_id, is_deleted, created_at, id),
+  FOREIGN KEY (post_id) REFERENCES posts (id) ON DELETE CASCADE,
+  FOREIGN KEY (user_id) REFERENCES users (id)
+) CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_ai_ci;

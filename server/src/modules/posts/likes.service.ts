@@ -2,7 +2,8 @@ import type { ActorContext } from '../../context.ts';
 import { ConflictError, requireFound } from '../../http/errors.ts';
 import { lockUsers } from '../members/members.repository.ts';
 import { awardPoints, reversePoints } from '../points/ledger.service.ts';
-import { changeLikeCount, deleteLike, findVisibleReactionTarget, insertLike } from './likes.repository.ts';
+import { deleteLike, insertLike } from './likes.repository.ts';
+import { changePostCounter, findVisibleReactionTarget } from './posts.repository.ts';
 import type { LikeResult } from './posts.schemas.ts';
 
 export async function likePost(context: ActorContext, postId: string): Promise<LikeResult> {
@@ -23,8 +24,7 @@ export async function likePost(context: ActorContext, postId: string): Promise<L
     refId: postId,
     description: post.label || null,
   });
-  // The post's row is locked last because everyone waits for it, and before the insert because the reverse deadlocks.
-  const likeCount = requireFound(await changeLikeCount(database, postId, 1), 'post', postId);
+  const likeCount = requireFound(await changePostCounter(database, postId, 'like_count', 1), 'post', postId);
   await insertLike(database, postId, actor.id, now);
   return { isLiked: true, likeCount, ...pointsChange };
 }
@@ -42,7 +42,7 @@ export async function unlikePost(context: ActorContext, postId: string): Promise
   }
 
   const pointsChange = await reversePoints(context, { userId: actor.id, reason: 'like', refId: postId });
-  const likeCount = requireFound(await changeLikeCount(database, postId, -1), 'post', postId);
+  const likeCount = requireFound(await changePostCounter(database, postId, 'like_count', -1), 'post', postId);
   await deleteLike(database, postId, actor.id);
   return { isLiked: false, likeCount, ...pointsChange };
 }

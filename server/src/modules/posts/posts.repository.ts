@@ -2,6 +2,7 @@ import {
   buildCursorCondition,
   buildValueList,
   escapeValue,
+  executeStatement,
   insertRow,
   selectRow,
   selectRows,
@@ -9,6 +10,7 @@ import {
   type Database,
   type SqlBoolean,
 } from '../../database/sql.ts';
+import { LIMITS } from '../../limits.ts';
 import {
   buildContentFilesColumn,
   CONTENT_COLUMNS,
@@ -80,4 +82,45 @@ export function insertPost(database: Database, id: string, fields: PostFields): 
 
 export function updatePostRow(database: Database, id: string, changes: Partial<PostFields>): Promise<void> {
   return updateRow(database, 'posts', id, getColumnValues(changes));
+}
+
+interface ReactionTargetRow {
+  /** The post's title, or the start of its text. */
+  label: string;
+  isLiked: SqlBoolean;
+}
+
+/** The access check of a like or a comment, with what they need to know about the post. */
+export function findVisibleReactionTarget(
+  database: Database,
+  userId: string,
+  postId: string,
+): Promise<ReactionTargetRow | undefined> {
+  return selectRow<ReactionTargetRow>(
+    database,
+    `SELECT COALESCE(content_items.title, posts.link_title, LEFT(posts.body, ${LIMITS.titleLength})) AS label,
+       EXISTS (SELECT 1 FROM likes WHERE post_id = posts.id AND user_id = viewer.id) AS isLiked
+     FROM content_items JOIN posts ON posts.id = content_items.id ${buildVisibilityJoin(userId)}
+     WHERE content_items.id = ?`,
+    [postId],
+  );
+}
+
+/**
+ * Returns the new count, or undefined when the post has been deleted. Call it late in the transaction, because
+ * everyone waits for the post's row, and before inserting the like or comment, because the reverse order deadlocks.
+ */
+export async function changePostCounter(
+  database: Database,
+  postId: string,
+  column: 'like_count' | 'comment_count',
+  delta: 1 | -1,
+): Promise<number | undefined> {
+  // LAST_INSERT_ID(value) returns the count with the update, which saves a round trip while the post's row is locked.
+  const result = await executeStatement(
+    database,
+    `UPDATE posts SET ${column} = LAST_INSERT_ID(${column} + ?) WHERE id = ?`,
+    [delta, postId],
+  );
+  return result.affectedRows === 1 ? result.insertId : undefined;
 }
