@@ -8,11 +8,17 @@ export interface JobType<Payload> {
   payloadSchema: z.ZodType<Payload>;
 }
 
+/** The same in every attempt of a job, so a handler can recognise work that it has already done. */
+export interface JobIdentity {
+  id: string;
+  createdAt: Date;
+}
+
 export interface JobHandler {
   kind: string;
   /** Set for a job that the worker schedules itself and repeats. */
   intervalMs?: number;
-  run(context: Context, payload: unknown): Promise<void>;
+  run(context: Context, payload: unknown, job: JobIdentity): Promise<void>;
 }
 
 export function defineJobType<Payload>(kind: string, payloadSchema: z.ZodType<Payload>): JobType<Payload> {
@@ -25,9 +31,9 @@ export function defineJobType<Payload>(kind: string, payloadSchema: z.ZodType<Pa
  */
 export function defineJobHandler<Payload>(
   { kind, payloadSchema }: JobType<Payload>,
-  run: (context: Context, payload: Payload) => Promise<void>,
+  run: (context: Context, payload: Payload, job: JobIdentity) => Promise<void>,
 ): JobHandler {
-  return { kind, run: (context, payload) => run(context, payloadSchema.parse(payload)) };
+  return { kind, run: (context, payload, job) => run(context, payloadSchema.parse(payload), job) };
 }
 
 export function defineRecurringJob(

@@ -6,6 +6,7 @@ export interface JobRow {
   kind: string;
   payload: unknown;
   attemptCount: number;
+  createdAt: Date;
 }
 
 export function insertJob(
@@ -33,7 +34,7 @@ export async function insertRecurringJob(database: Database, kind: string, now: 
 export function lockDueJob(database: Database, now: Date): Promise<JobRow | undefined> {
   return selectRow<JobRow>(
     database,
-    `SELECT id, kind, payload, attempt_count AS attemptCount FROM jobs
+    `SELECT id, kind, payload, attempt_count AS attemptCount, created_at AS createdAt FROM jobs
      WHERE run_at <= ? ORDER BY run_at, id LIMIT 1 FOR UPDATE SKIP LOCKED`,
     [now],
   );

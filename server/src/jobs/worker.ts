@@ -46,7 +46,7 @@ export async function runNextJob(dependencies: Dependencies, handlers: JobHandle
     if (!handler) {
       throw new Error(`no handler for job kind ${job.kind}`);
     }
-    await handler.run(context, job.payload);
+    await handler.run(context, job.payload, job);
     if (handler.intervalMs) {
       await updateJob(database, job.id, {
         runAt: addMilliseconds(now, handler.intervalMs),
