@@ -1,6 +1,6 @@
 import { create as formatContentDisposition } from 'content-disposition';
 import type { Response } from 'express';
-import type { ActorContext, Context } from '../../context.ts';
+import type { Actor, ActorContext, Context } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { hasRole } from '../../http/authentication.ts';
 import { InvalidInputError, NotFoundError } from '../../http/errors.ts';
@@ -22,6 +22,9 @@ import { mediaVariantSchema, type FileKind, type MediaVariant } from './media.sc
 const UNUSED_FILE_RETENTION_MS = 14 * DAY_MS;
 const CLEAN_UP_BATCH_SIZE = 500;
 
+/** Less than an `ActorContext`, so that a job can store a file for a user who has no request in progress. */
+export type UploaderContext = Context & { actor: Pick<Actor, 'id' | 'role'> };
+
 export function getObjectKey(fileId: string, variant: MediaVariant): string {
   // The last characters of a ULID are random, so they spread the files over directories.
   return `${fileId.slice(-2)}/${fileId}.${variant}`;
@@ -40,7 +43,7 @@ async function requireReadyFile({ database }: Context, fileId: string): Promise<
  * `expectedKind` if one is given, and the actor's own upload unless the actor is an admin.
  */
 export async function requireAttachableFiles(
-  { database, actor }: ActorContext,
+  { database, actor }: UploaderContext,
   { fieldName, fileIds, expectedKind }: { fieldName: string; fileIds: string[]; expectedKind?: FileKind },
 ): Promise<FileRow[]> {
   const files = await lockReadyFiles(database, fileIds);

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import type { ActorContext, Context } from '../../context.ts';
+import type { Context } from '../../context.ts';
 import { hasRole } from '../../http/authentication.ts';
 import { ConflictError, ForbiddenError, InvalidInputError, requireFound } from '../../http/errors.ts';
 import { createId } from '../../lib/ids.ts';
@@ -20,9 +20,9 @@ import {
   type FileRow,
 } from './media.repository.ts';
 import { mediaVariantSchema, type CreateUploadInput, type Media } from './media.schemas.ts';
-import { getObjectKey, requireAttachableFiles } from './media.service.ts';
+import { getObjectKey, requireAttachableFiles, type UploaderContext } from './media.service.ts';
 
-export async function createUpload(context: ActorContext, input: CreateUploadInput) {
+export async function createUpload(context: UploaderContext, input: CreateUploadInput) {
   const { database, actor, now } = context;
   const kind = getFileKind(input.mimeType);
   if (kind !== 'image' && !hasRole(actor, 'admin')) {
@@ -137,7 +137,7 @@ export async function receiveUpload(context: Context, fileId: string, content: R
 
 /** Stores bytes that the server itself holds as an upload of the actor. Call it outside a transaction. */
 export async function uploadBytes(
-  context: ActorContext,
+  context: UploaderContext,
   input: Omit<CreateUploadInput, 'sizeBytes'>,
   bytes: Buffer,
 ): Promise<Media> {
