@@ -2,7 +2,7 @@ CREATE TABLE posts (
   id CHAR(26) CHARACTER SET ascii COLLATE ascii_bin PRIMARY KEY,
   type ENUM('text', 'photo', 'video', 'carousel', 'link') NOT NULL,
   body TEXT NOT NULL,
-  link_url VARCHAR(2000) NULL,
+  link_url VARCHAR(2000) COLLATE utf8mb4_bin NULL,
   link_title VARCHAR(120) NULL,
   like_count INT UNSIGNED NOT NULL DEFAULT 0,
   comment_count INT UNSIGNED NOT NULL DEFAULT 0,

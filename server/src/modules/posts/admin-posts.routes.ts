@@ -3,7 +3,15 @@ import { definePage } from '../../http/pagination.ts';
 import { idParamsSchema } from '../../lib/schemas.ts';
 import { deleteContent } from '../content/content.service.ts';
 import { createPost, getAdminPost, listAdminPosts, updatePost } from './admin-posts.service.ts';
-import { adminPostsQuerySchema, createPostSchema, postSchema, updatePostSchema } from './posts.schemas.ts';
+import { fetchLinkCard } from './link-cards.service.ts';
+import {
+  adminPostsQuerySchema,
+  createPostSchema,
+  linkCardRequestSchema,
+  linkCardSchema,
+  postSchema,
+  updatePostSchema,
+} from './posts.schemas.ts';
 
 export const adminPostEndpoints = [
   defineEndpoint({
@@ -56,5 +64,16 @@ export const adminPostEndpoints = [
     role: 'admin',
     params: idParamsSchema,
     handle: (context, { params }) => deleteContent(context, 'post', params.id),
+  }),
+  defineEndpoint({
+    method: 'post',
+    path: '/admin/link-cards',
+    operationId: 'fetchLinkCard',
+    summary: "Fetch a web page's title and image. A part that cannot be fetched is null",
+    role: 'admin',
+    body: linkCardRequestSchema,
+    response: linkCardSchema,
+    isTransactional: false,
+    handle: (context, { body }) => fetchLinkCard(context, body.url),
   }),
 ];

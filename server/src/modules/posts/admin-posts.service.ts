@@ -1,11 +1,13 @@
 import type { ActorContext } from '../../context.ts';
 import { InvalidInputError, requireFound } from '../../http/errors.ts';
 import { buildPage, mapPage, type Page } from '../../http/pagination.ts';
+import { enqueueJob } from '../../jobs/job.ts';
 import { LIMITS } from '../../limits.ts';
 import { presentAdminAudience } from '../content/content.presenter.ts';
 import { createContent, lockContent, updateContent } from '../content/content.service.ts';
 import type { FileKind } from '../media/media.schemas.ts';
 import { requireAttachableFiles } from '../media/media.service.ts';
+import { linkCardJobType } from './link-cards.service.ts';
 import { findAdminPost, insertPost, selectAdminPosts, updatePostRow } from './posts.repository.ts';
 import type { AdminPostsQuery, CreatePostInput, Post, PostType, UpdatePostInput } from './posts.schemas.ts';
 import { presentPost } from './posts.service.ts';
@@ -37,6 +39,17 @@ async function assertPostMatchesType(
   await requireAttachableFiles(context, { fieldName: 'fileIds', fileIds, expectedKind: kind });
 }
 
+/** A request that sends `linkTitle`, even as null, has decided on its card. */
+async function queueMissingLinkCard(
+  context: ActorContext,
+  postId: string,
+  { linkUrl, linkTitle }: UpdatePostInput,
+): Promise<void> {
+  if (linkUrl && linkTitle === undefined) {
+    await enqueueJob(context, linkCardJobType, { postId, linkUrl, adminId: context.actor.id });
+  }
+}
+
 export async function listAdminPosts(context: ActorContext, query: AdminPostsQuery): Promise<Page<Post>> {
   const rows = await selectAdminPosts(context.database, context.actor.id, query);
   const page = buildPage(rows, query.limit, (row) => [row.createdAt, row.id]);
@@ -54,6 +67,7 @@ export async function createPost(context: ActorContext, input: CreatePostInput):
 
   const id = await createContent(context, 'post', post);
   await insertPost(context.database, id, post);
+  await queueMissingLinkCard(context, id, input);
   return getAdminPost(context, id);
 }
 
@@ -68,5 +82,8 @@ export async function updatePost(context: ActorContext, id: string, input: Updat
 
   await updateContent(context, 'post', id, input);
   await updatePostRow(context.database, id, input);
+  if (input.linkUrl !== post.linkUrl) {
+    await queueMissingLinkCard(context, id, input);
+  }
   return getAdminPost(context, id);
 }

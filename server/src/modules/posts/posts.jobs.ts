@@ -1,3 +1,4 @@
-import type { JobHandler } from '../../jobs/job.ts';
+import { defineJobHandler } from '../../jobs/job.ts';
+import { fillLinkCard, linkCardJobType } from './link-cards.service.ts';
 
-export const postJobHandlers: JobHandler[] = [];
+export const postJobHandlers = [defineJobHandler(linkCardJobType, fillLinkCard)];

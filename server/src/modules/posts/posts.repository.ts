@@ -84,6 +84,15 @@ export function updatePostRow(database: Database, id: string, changes: Partial<P
   return updateRow(database, 'posts', id, getColumnValues(changes));
 }
 
+export function findPostWithoutLinkTitle(database: Database, id: string, linkUrl: string) {
+  return selectRow<{ hasImage: SqlBoolean }>(
+    database,
+    `SELECT EXISTS (SELECT 1 FROM content_files WHERE content_id = posts.id) AS hasImage
+     FROM posts WHERE id = ? AND link_url = ? AND link_title IS NULL`,
+    [id, linkUrl],
+  );
+}
+
 interface ReactionTargetRow {
   /** The post's title, or the start of its text. */
   label: string;

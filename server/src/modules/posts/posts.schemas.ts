@@ -48,7 +48,9 @@ const optionalPostFields = z
     body: defineText(LIMITS.postBodyLength, 0),
     fileIds: defineIdList(LIMITS.carouselImageCount),
     linkUrl: httpUrlSchema.nullable(),
-    linkTitle: defineNullableText(LIMITS.titleLength),
+    linkTitle: defineNullableText(LIMITS.titleLength).meta({
+      description: 'When a new link comes without this field, a job fetches its card.',
+    }),
     ...notificationFields,
   })
   .partial().shape;
@@ -68,6 +70,13 @@ export const updatePostSchema = z.strictObject({
   status: contentStatusSchema.optional(),
 });
 export type UpdatePostInput = z.output<typeof updatePostSchema>;
+
+export const linkCardRequestSchema = z.strictObject({ url: httpUrlSchema });
+
+export const linkCardSchema = z
+  .object({ title: z.string().nullable(), image: mediaSchema.nullable() })
+  .meta({ id: 'LinkCard' });
+export type LinkCard = z.output<typeof linkCardSchema>;
 
 export const adminPostsQuerySchema = instantPageQuerySchema.extend({
   status: contentStatusSchema.optional(),
