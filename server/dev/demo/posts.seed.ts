@@ -35,7 +35,11 @@ async function uploadPostFiles(
 async function seedReactions(seeder: Seeder, post: DemoPost, postId: string): Promise<void> {
   const { dayOffset, tagNames = [], likeCount = 0, comments = [] } = post;
   // The test logins come first in the audience. Taking its end leaves the newest posts for them to like.
-  const audience = seeder.getAudience(tagNames);
+  const audience = seeder
+    .getAudience(tagNames)
+    .filter(
+      (username) => !post.isEmployeesOnly || seeder.createActorContext(username).actor.kind === 'employee',
+    );
   const startIndex = dayOffset > -1.5 ? -likeCount : Math.floor(-dayOffset) % 3;
   const likers = likeCount > 0 ? audience.slice(startIndex).slice(0, likeCount) : [];
   await Promise.all(
