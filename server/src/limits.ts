@@ -23,6 +23,7 @@ export const LIMITS = {
   pointAmount: 1_000_000,
   stockCount: 1_000_000,
   pageSize: 50,
+  lookupIdCount: 200,
   jsonBodyBytes: 2 * MEGABYTE,
   videoBytes: 200 * MEGABYTE,
   fileBytes: 20 * MEGABYTE,

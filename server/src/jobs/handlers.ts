@@ -1,4 +1,5 @@
 import { authJobHandlers } from '../modules/auth/auth.jobs.ts';
+import { calendarJobHandlers } from '../modules/calendar/calendar.jobs.ts';
 import { courseJobHandlers } from '../modules/courses/courses.jobs.ts';
 import { mediaJobHandlers } from '../modules/media/media.jobs.ts';
 import { memberJobHandlers } from '../modules/members/members.jobs.ts';
@@ -9,6 +10,7 @@ import type { JobHandler } from './job.ts';
 
 export const jobHandlers: JobHandler[] = [
   ...authJobHandlers,
+  ...calendarJobHandlers,
   ...courseJobHandlers,
   ...mediaJobHandlers,
   ...memberJobHandlers,

@@ -42,6 +42,8 @@ export function defineIdList(maxCount: number) {
 
 export const titleSchema = defineText(LIMITS.titleLength);
 export const tagIdsSchema = defineIdList(LIMITS.tagCount);
+/** The body of a request for the current state of records that the app keeps a copy of. */
+export const lookupSchema = z.strictObject({ ids: defineIdList(LIMITS.lookupIdCount) });
 export const httpUrlSchema = z
   .url({ protocol: /^https?$/, error: 'expected an http or https URL' })
   .max(LIMITS.urlLength);
