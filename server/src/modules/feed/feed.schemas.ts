@@ -1,5 +1,6 @@
 import { z } from 'zod';
+import { pollSchema } from '../polls/polls.schemas.ts';
 import { postSchema } from '../posts/posts.schemas.ts';
 
-export const feedItemSchema = z.discriminatedUnion('kind', [postSchema]).meta({ id: 'FeedItem' });
+export const feedItemSchema = z.discriminatedUnion('kind', [postSchema, pollSchema]).meta({ id: 'FeedItem' });
 export type FeedItem = z.output<typeof feedItemSchema>;

@@ -1,0 +1,121 @@
+import type { Actor } from '../../context.ts';
+import {
+  buildCursorCondition,
+  buildValueList,
+  escapeValue,
+  executeStatement,
+  insertRow,
+  insertRows,
+  selectRow,
+  selectRows,
+  updateRow,
+  type Database,
+} from '../../database/sql.ts';
+import { createId } from '../../lib/ids.ts';
+import { CONTENT_COLUMNS, type ContentRow } from '../content/content.repository.ts';
+import { buildVisibilityJoin } from '../content/visibility.repository.ts';
+import { buildNextAwardColumn } from '../points/next-award.repository.ts';
+import type { AdminPollsQuery } from './polls.schemas.ts';
+
+export interface PollRow extends ContentRow {
+  title: string;
+  closesAt: Date;
+  /** JSON_ARRAYAGG has no defined order, so each element carries its `sortIndex`. */
+  options: { id: string; sortIndex: number; label: string; votes: number }[];
+}
+
+export interface MemberPollRow extends PollRow {
+  votedOptionId: string | null;
+  votePoints: number;
+}
+
+const POLL_COLUMNS = `${CONTENT_COLUMNS}, polls.closes_at AS closesAt,
+  (SELECT JSON_ARRAYAGG(JSON_OBJECT('id', id, 'sortIndex', sort_index, 'label', label, 'votes', vote_count))
+   FROM poll_options WHERE poll_id = polls.id) AS options`;
+
+const POLL_TABLES = 'content_items JOIN polls ON polls.id = content_items.id';
+
+export function selectVisiblePolls(
+  database: Database,
+  actor: Actor,
+  ids: string[],
+  now: Date,
+): Promise<MemberPollRow[]> {
+  return selectRows<MemberPollRow>(
+    database,
+    `SELECT ${POLL_COLUMNS}, ${buildNextAwardColumn(actor, 'poll', now)} AS votePoints,
+       (SELECT option_id FROM poll_votes WHERE poll_id = polls.id AND user_id = viewer.id) AS votedOptionId
+     FROM ${POLL_TABLES} ${buildVisibilityJoin(actor.id)}
+     WHERE content_items.id IN (${buildValueList(ids)})`,
+  );
+}
+
+export function findPoll(database: Database, id: string): Promise<PollRow | undefined> {
+  return selectRow<PollRow>(database, `SELECT ${POLL_COLUMNS} FROM ${POLL_TABLES} WHERE polls.id = ?`, [id]);
+}
+
+export function selectAdminPolls(
+  database: Database,
+  { status, cursor, limit }: AdminPollsQuery,
+): Promise<PollRow[]> {
+  return selectRows<PollRow>(
+    database,
+    `SELECT ${POLL_COLUMNS} FROM ${POLL_TABLES}
+     WHERE content_items.kind = 'poll' AND ${status ? `content_items.status = ${escapeValue(status)}` : 'TRUE'}
+       AND ${buildCursorCondition(['content_items.created_at', 'content_items.id'], 'DESC', cursor)}
+     ORDER BY content_items.created_at DESC, content_items.id DESC LIMIT ${limit + 1}`,
+  );
+}
+
+/** Serialises the votes of one poll with the edits of its options and closing time. */
+export function lockPollRow(database: Database, id: string) {
+  return selectRow<Pick<PollRow, 'closesAt'>>(
+    database,
+    'SELECT closes_at AS closesAt FROM polls WHERE id = ? FOR UPDATE',
+    [id],
+  );
+}
+
+export function insertPoll(database: Database, id: string, closesAt: Date): Promise<void> {
+  return insertRow(database, 'polls', { id, closes_at: closesAt });
+}
+
+export function updateClosingTime(database: Database, id: string, closesAt: Date): Promise<void> {
+  return updateRow(database, 'polls', id, { closes_at: closesAt });
+}
+
+export async function replacePollOptions(
+  database: Database,
+  pollId: string,
+  labels: string[],
+): Promise<void> {
+  await executeStatement(database, 'DELETE FROM poll_options WHERE poll_id = ?', [pollId]);
+  const rows = labels.map((label, index) => ({ poll_id: pollId, id: createId(), sort_index: index, label }));
+  await insertRows(database, 'poll_options', rows);
+}
+
+/** Returns false when the poll has no such option. */
+export async function incrementVoteCount(
+  database: Database,
+  pollId: string,
+  optionId: string,
+): Promise<boolean> {
+  const result = await executeStatement(
+    database,
+    'UPDATE poll_options SET vote_count = vote_count + 1 WHERE poll_id = ? AND id = ?',
+    [pollId, optionId],
+  );
+  return result.affectedRows === 1;
+}
+
+export function insertVote(
+  database: Database,
+  vote: { pollId: string; userId: string; optionId: string; createdAt: Date },
+): Promise<void> {
+  return insertRow(database, 'poll_votes', {
+    poll_id: vote.pollId,
+    user_id: vote.userId,
+    option_id: vote.optionId,
+    created_at: vote.createdAt,
+  });
+}

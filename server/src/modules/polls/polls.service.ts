@@ -1,0 +1,56 @@
+import type { ActorContext } from '../../context.ts';
+import { ConflictError, InvalidInputError, requireFound } from '../../http/errors.ts';
+import { lockUsers } from '../members/members.repository.ts';
+import { awardPoints } from '../points/ledger.service.ts';
+import { presentPoll } from './polls.presenter.ts';
+import { incrementVoteCount, insertVote, lockPollRow, selectVisiblePolls } from './polls.repository.ts';
+import type { Poll, VoteResult } from './polls.schemas.ts';
+
+export function createPollClosedError(id: string, closesAt: Date): ConflictError {
+  return new ConflictError({
+    code: 'poll_closed',
+    userMessage: 'This poll has closed',
+    logMessage: `poll ${id} closed at ${closesAt.toISOString()}`,
+  });
+}
+
+/** Returns those of the polls that the actor may see, in no defined order. */
+export async function getVisiblePolls(context: ActorContext, ids: string[]): Promise<Poll[]> {
+  const rows = await selectVisiblePolls(context.database, context.actor, ids, context.now);
+  return rows.map((row) => presentPoll(context, row));
+}
+
+export async function getPoll(context: ActorContext, id: string): Promise<Poll> {
+  const [poll] = await getVisiblePolls(context, [id]);
+  return requireFound(poll, 'poll', id);
+}
+
+export async function castVote(context: ActorContext, pollId: string, optionId: string): Promise<VoteResult> {
+  const { database, actor, now } = context;
+  await lockUsers(database, [actor.id]);
+  const poll = await getPoll(context, pollId);
+  if (poll.votedOptionId !== null) {
+    throw new ConflictError({
+      code: 'already_voted',
+      userMessage: 'You have already voted in this poll',
+      logMessage: `user ${actor.id} has already voted in poll ${pollId}`,
+    });
+  }
+
+  const pointsChange = await awardPoints(context, {
+    userId: actor.id,
+    reason: 'poll',
+    refId: pollId,
+    description: poll.question,
+  });
+  // The poll's row is locked last because every voter waits for it. A refusal below rolls the award back.
+  const { closesAt } = requireFound(await lockPollRow(database, pollId), 'poll', pollId);
+  if (closesAt <= now) {
+    throw createPollClosedError(pollId, closesAt);
+  }
+  if (!(await incrementVoteCount(database, pollId, optionId))) {
+    throw new InvalidInputError({ optionId: `poll ${pollId} has no option ${optionId}` }, 'unknown_option');
+  }
+  await insertVote(database, { pollId, userId: actor.id, optionId, createdAt: now });
+  return { ...(await getPoll(context, pollId)), ...pointsChange };
+}
