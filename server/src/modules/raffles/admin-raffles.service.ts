@@ -1,0 +1,94 @@
+import type { ActorContext, Context } from '../../context.ts';
+import { requireFound } from '../../http/errors.ts';
+import { assertFutureInstant } from '../../http/future-instant.ts';
+import { buildPage, mapPage, type Page } from '../../http/pagination.ts';
+import { enqueueJob } from '../../jobs/job.ts';
+import { createContent, lockContent, updateContent } from '../content/content.service.ts';
+import { requireAttachableFiles } from '../media/media.service.ts';
+import { drawRaffleJobType, drawWinner } from './draw.service.ts';
+import { presentAdminRaffle } from './raffles.presenter.ts';
+import {
+  findAdminRaffle,
+  getSortValues,
+  insertRaffle,
+  markRaffleCancelled,
+  selectAdminRaffles,
+  updateRaffleRow,
+} from './raffles.repository.ts';
+import type { AdminRaffle, CreateRaffleInput, RafflesQuery, UpdateRaffleInput } from './raffles.schemas.ts';
+import { lockOpenRaffle } from './raffles.service.ts';
+
+const DEFAULT_RULES = [
+  'Entry is free and costs no points. Each person can enter once, until the draw.',
+  'One winner is picked at random from the entries of active members. Everyone who can see this raffle sees the name of the winner.',
+  'Apple and Google are not sponsors of this raffle and are not involved in it in any way.',
+].join('\n\n');
+
+/** Checks the picture and returns the raffle's file list, or undefined when the request leaves the picture as it is. */
+async function requireImageFileIds(
+  context: ActorContext,
+  imageFileId: string | null | undefined,
+): Promise<string[] | undefined> {
+  if (imageFileId === undefined) {
+    return undefined;
+  }
+  const fileIds = imageFileId === null ? [] : [imageFileId];
+  await requireAttachableFiles(context, { fieldName: 'imageFileId', fileIds, expectedKind: 'image' });
+  return fileIds;
+}
+
+function scheduleDraw(context: Context, raffleId: string, drawAt: Date): Promise<void> {
+  assertFutureInstant('drawAt', drawAt, context.now);
+  return enqueueJob(context, drawRaffleJobType, { raffleId }, drawAt);
+}
+
+export async function listAdminRaffles(context: Context, query: RafflesQuery): Promise<Page<AdminRaffle>> {
+  const rows = await selectAdminRaffles(context.database, query);
+  const page = buildPage(rows, query.limit, (row) => getSortValues(query.phase, row));
+  return mapPage(page, (row) => presentAdminRaffle(context, row));
+}
+
+export async function getAdminRaffle(context: Context, id: string): Promise<AdminRaffle> {
+  return presentAdminRaffle(context, requireFound(await findAdminRaffle(context.database, id), 'raffle', id));
+}
+
+export async function createRaffle(context: ActorContext, input: CreateRaffleInput): Promise<AdminRaffle> {
+  const fileIds = await requireImageFileIds(context, input.imageFileId);
+
+  const id = await createContent(context, 'raffle', { ...input, fileIds, status: 'published' });
+  await insertRaffle(context.database, id, { ...input, rules: input.rules ?? DEFAULT_RULES });
+  await scheduleDraw(context, id, input.drawAt);
+  return getAdminRaffle(context, id);
+}
+
+export async function updateRaffle(
+  context: ActorContext,
+  id: string,
+  input: UpdateRaffleInput,
+): Promise<AdminRaffle> {
+  await lockContent(context, 'raffle', id);
+  const { drawAt } = await lockOpenRaffle(context, id);
+  const fileIds = await requireImageFileIds(context, input.imageFileId);
+
+  if (input.drawAt && input.drawAt.getTime() !== drawAt.getTime()) {
+    await scheduleDraw(context, id, input.drawAt);
+  }
+  await updateContent(context, 'raffle', id, { ...input, fileIds });
+  await updateRaffleRow(context.database, id, {
+    ...input,
+    rules: input.rules === null ? DEFAULT_RULES : input.rules,
+  });
+  return getAdminRaffle(context, id);
+}
+
+export async function drawRaffle(context: Context, id: string): Promise<AdminRaffle> {
+  await lockOpenRaffle(context, id);
+  await drawWinner(context, id);
+  return getAdminRaffle(context, id);
+}
+
+export async function cancelRaffle(context: Context, id: string): Promise<AdminRaffle> {
+  await lockOpenRaffle(context, id);
+  await markRaffleCancelled(context.database, id, 'admin', context.now);
+  return getAdminRaffle(context, id);
+}
