@@ -6,7 +6,6 @@ import {
   type Database,
   type SqlBoolean,
 } from '../../database/sql.ts';
-import { createId } from '../../lib/ids.ts';
 import type { AwardReason, PointReason } from './ledger.schemas.ts';
 
 export interface EntryKey<Reason = PointReason> {
@@ -66,6 +65,7 @@ export function findUnreversedAward(database: Database, { userId, reason, refId 
 export async function insertPointEntry(
   database: Database,
   entry: EntryKey & {
+    id: string;
     amount: number;
     isReversal: boolean;
     description: string | null;
@@ -78,7 +78,7 @@ export async function insertPointEntry(
     entry.userId,
   ]);
   await insertRow(database, 'point_entries', {
-    id: createId(),
+    id: entry.id,
     user_id: entry.userId,
     amount: entry.amount,
     reason: entry.reason,

@@ -1,5 +1,6 @@
 // Every function that writes here runs in the caller's transaction, after `lockUsers` has locked the user.
-import type { Context } from '../../context.ts';
+import type { ActorContext, Context } from '../../context.ts';
+import { createId } from '../../lib/ids.ts';
 import { getLocalDate } from '../../lib/time.ts';
 import {
   findUnreversedAward,
@@ -16,7 +17,7 @@ interface Account {
   localDate: string;
 }
 
-type Entry = EntryKey & { amount: number; description: string | null; isReversal?: boolean };
+type Entry = EntryKey & { id?: string; amount: number; description: string | null; isReversal?: boolean };
 
 export async function getAccount({ database, config, now }: Context, userId: string): Promise<Account> {
   const { pointBalance, timeZone } = await getPointAccount(database, userId);
@@ -26,6 +27,7 @@ export async function getAccount({ database, config, now }: Context, userId: str
 async function writeEntry({ database, now }: Context, account: Account, entry: Entry): Promise<PointsChange> {
   if (entry.amount !== 0) {
     await insertPointEntry(database, {
+      id: createId(),
       isReversal: false,
       ...entry,
       localDate: account.localDate,
@@ -64,4 +66,13 @@ export async function reversePoints(context: Context, key: EntryKey<AwardReason>
     description: award?.description ?? null,
     isReversal: true,
   });
+}
+
+/** Returns the response fields of an admin's write that changed the balance of `userId`, who may be the admin. */
+export async function getActorPointsChange(
+  { database, actor }: ActorContext,
+  { userId, amount }: { userId: string; amount: number },
+): Promise<PointsChange> {
+  const { pointBalance } = await getPointAccount(database, actor.id);
+  return { pointsDelta: userId === actor.id ? amount : 0, pointBalance };
 }
