@@ -34,7 +34,8 @@ const FILE_COLUMNS = `files.id AS fileId, files.uploader_id AS uploaderId, files
 const IS_ATTACHED_TO_CONTENT = 'EXISTS (SELECT 1 FROM content_files WHERE content_files.file_id = files.id)';
 
 /** Holds for a file that every signed-in member may read. */
-const IS_OPEN_TO_MEMBERS = '(EXISTS (SELECT 1 FROM users WHERE users.photo_file_id = files.id))';
+const IS_OPEN_TO_MEMBERS = `(EXISTS (SELECT 1 FROM users WHERE users.photo_file_id = files.id)
+  OR EXISTS (SELECT 1 FROM store_items WHERE store_items.image_file_id = files.id))`;
 
 export function insertPendingFile(
   database: Database,

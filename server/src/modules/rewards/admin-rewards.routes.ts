@@ -1,3 +1,131 @@
-import type { Endpoint } from '../../http/endpoint.ts';
+import { defineEndpoint } from '../../http/endpoint.ts';
+import { definePage, namePageQuerySchema } from '../../http/pagination.ts';
+import { idParamsSchema } from '../../lib/schemas.ts';
+import {
+  approveRedemption,
+  deliverRedemption,
+  getAdminRedemption,
+  listAdminRedemptions,
+  rejectRedemption,
+} from './admin-redemptions.service.ts';
+import {
+  adminRedemptionSchema,
+  adminRedemptionsQuerySchema,
+  rejectionResultSchema,
+  reviewRedemptionSchema,
+} from './redemptions.schemas.ts';
+import { adminStoreItemSchema, createStoreItemSchema, updateStoreItemSchema } from './store-items.schemas.ts';
+import {
+  createStoreItem,
+  deleteStoreItem,
+  getAdminStoreItem,
+  listAdminStoreItems,
+  updateStoreItem,
+} from './store-items.service.ts';
 
-export const adminRewardEndpoints: Endpoint[] = [];
+export const adminRewardEndpoints = [
+  defineEndpoint({
+    method: 'get',
+    path: '/admin/store-items',
+    operationId: 'listAdminStoreItems',
+    summary: 'List all store items by name',
+    role: 'admin',
+    query: namePageQuerySchema,
+    response: definePage(adminStoreItemSchema),
+    handle: (context, { query }) => listAdminStoreItems(context, query),
+  }),
+  defineEndpoint({
+    method: 'post',
+    path: '/admin/store-items',
+    operationId: 'createStoreItem',
+    summary: 'Create a store item',
+    role: 'admin',
+    body: createStoreItemSchema,
+    response: adminStoreItemSchema,
+    status: 201,
+    handle: (context, { body }) => createStoreItem(context, body),
+  }),
+  defineEndpoint({
+    method: 'get',
+    path: '/admin/store-items/:id',
+    operationId: 'getAdminStoreItem',
+    summary: 'Get a store item, active or not',
+    role: 'admin',
+    params: idParamsSchema,
+    response: adminStoreItemSchema,
+    handle: (context, { params }) => getAdminStoreItem(context, params.id),
+  }),
+  defineEndpoint({
+    method: 'patch',
+    path: '/admin/store-items/:id',
+    operationId: 'updateStoreItem',
+    summary: 'Edit, restock or hide a store item',
+    role: 'admin',
+    params: idParamsSchema,
+    body: updateStoreItemSchema,
+    response: adminStoreItemSchema,
+    handle: (context, { params, body }) => updateStoreItem(context, params.id, body),
+  }),
+  defineEndpoint({
+    method: 'delete',
+    path: '/admin/store-items/:id',
+    operationId: 'deleteStoreItem',
+    summary: 'Delete a store item that nobody has redeemed',
+    role: 'admin',
+    params: idParamsSchema,
+    handle: (context, { params }) => deleteStoreItem(context, params.id),
+  }),
+  defineEndpoint({
+    method: 'get',
+    path: '/admin/redemptions',
+    operationId: 'listAdminRedemptions',
+    summary: "List redemptions with the members' contact details, oldest first",
+    role: 'admin',
+    query: adminRedemptionsQuerySchema,
+    response: definePage(adminRedemptionSchema),
+    handle: (context, { query }) => listAdminRedemptions(context, query),
+  }),
+  defineEndpoint({
+    method: 'get',
+    path: '/admin/redemptions/:id',
+    operationId: 'getAdminRedemption',
+    summary: "Get any member's redemption",
+    role: 'admin',
+    params: idParamsSchema,
+    response: adminRedemptionSchema,
+    handle: (context, { params }) => getAdminRedemption(context, params.id),
+  }),
+  defineEndpoint({
+    method: 'post',
+    path: '/admin/redemptions/:id/approve',
+    operationId: 'approveRedemption',
+    summary: 'Approve a pending redemption',
+    role: 'admin',
+    params: idParamsSchema,
+    body: reviewRedemptionSchema,
+    response: adminRedemptionSchema,
+    handle: (context, { params, body }) => approveRedemption(context, params.id, body),
+  }),
+  defineEndpoint({
+    method: 'post',
+    path: '/admin/redemptions/:id/deliver',
+    operationId: 'deliverRedemption',
+    summary: 'Mark an approved redemption as delivered',
+    role: 'admin',
+    params: idParamsSchema,
+    body: reviewRedemptionSchema,
+    response: adminRedemptionSchema,
+    handle: (context, { params, body }) => deliverRedemption(context, params.id, body),
+  }),
+  defineEndpoint({
+    method: 'post',
+    path: '/admin/redemptions/:id/reject',
+    operationId: 'rejectRedemption',
+    summary: 'Reject a pending redemption, refund its points and restore the stock',
+    role: 'admin',
+    params: idParamsSchema,
+    body: reviewRedemptionSchema,
+    response: rejectionResultSchema,
+    handle: (context, { params, body }) => rejectRedemption(context, params.id, body),
+  }),
+];
