@@ -15,21 +15,22 @@ export async function createSession({ database, now }: Context, userId: string):
   return token;
 }
 
+export function isSessionExpired(session: { createdAt: Date; lastUsedAt: Date }, now: Date): boolean {
+  const idleMs = now.getTime() - session.lastUsedAt.getTime();
+  return idleMs >= MAX_IDLE_MS || now.getTime() - session.createdAt.getTime() >= MAX_AGE_MS;
+}
+
 export async function findSessionActor(
   { database, config, now }: Context,
   token: string,
 ): Promise<Actor | undefined> {
   const sessionTokenHash = hash('sha256', token);
   const session = await findActiveUserSession(database, sessionTokenHash);
-  if (!session) {
+  if (!session || isSessionExpired(session, now)) {
     return undefined;
   }
 
-  const idleMs = now.getTime() - session.lastUsedAt.getTime();
-  if (idleMs >= MAX_IDLE_MS || now.getTime() - session.createdAt.getTime() >= MAX_AGE_MS) {
-    return undefined;
-  }
-  if (idleMs >= USE_RECORDING_INTERVAL_MS) {
+  if (now.getTime() - session.lastUsedAt.getTime() >= USE_RECORDING_INTERVAL_MS) {
     await updateSessionLastUsedAt(database, sessionTokenHash, now);
   }
 
