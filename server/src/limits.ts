@@ -20,6 +20,8 @@ export const LIMITS = {
   lessonCount: 50,
   questionCount: 100,
   choiceCount: 6,
+  questionPromptLength: 500,
+  dueDayCount: 365,
   pointAmount: 1_000_000,
   stockCount: 1_000_000,
   pageSize: 50,
