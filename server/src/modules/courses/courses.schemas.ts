@@ -1,0 +1,101 @@
+import { z } from 'zod';
+import { definePageQuery } from '../../http/pagination.ts';
+import { idSchema } from '../../lib/schemas.ts';
+import { audienceFields } from '../content/content.schemas.ts';
+import { mediaSchema } from '../media/media.schemas.ts';
+import { pointsChangeFields } from '../points/ledger.schemas.ts';
+import { certificateSchema } from './certificates.schemas.ts';
+
+export const lessonKindSchema = z.enum(['text', 'image', 'video']).meta({ id: 'LessonKind' });
+
+const lessonSummarySchema = z
+  .object({ id: idSchema, title: z.string(), kind: lessonKindSchema })
+  .meta({ id: 'LessonSummary' });
+export type LessonSummary = z.output<typeof lessonSummarySchema>;
+
+export const lessonSchema = z
+  .object({
+    ...lessonSummarySchema.shape,
+    content: z.string().meta({ description: 'Markdown: the text, or the notes below an image or a video.' }),
+    media: mediaSchema.nullable(),
+    youtubeUrl: z.string().nullable(),
+  })
+  .meta({ id: 'Lesson' });
+export type Lesson = z.output<typeof lessonSchema>;
+
+const quizSummarySchema = z.object({ id: idSchema, questionCount: z.int() }).meta({ id: 'QuizSummary' });
+
+const moduleSummarySchema = z
+  .object({
+    id: idSchema,
+    title: z.string(),
+    lessons: z.array(lessonSummarySchema),
+    quiz: quizSummarySchema.nullable(),
+  })
+  .meta({ id: 'CourseModuleSummary' });
+export type ModuleSummary = z.output<typeof moduleSummarySchema>;
+
+const moduleSchema = z
+  .object({ ...moduleSummarySchema.shape, lessons: z.array(lessonSchema) })
+  .meta({ id: 'CourseModule' });
+
+export const quizScoreSchema = z
+  .object({
+    quizId: idSchema,
+    score: z.int().meta({ description: 'The best score.' }),
+    attempts: z.int(),
+    isPassed: z.boolean(),
+  })
+  .meta({ id: 'QuizScore' });
+export type QuizScore = z.output<typeof quizScoreSchema>;
+
+const progressSchema = z
+  .object({
+    status: z.enum(['not_started', 'in_progress', 'completed']),
+    percent: z.int(),
+    completedStepCount: z.int(),
+    stepCount: z.int(),
+    completedLessonIds: z.array(idSchema),
+    quizScores: z.array(quizScoreSchema),
+    lastActivityAt: z.date().nullable(),
+    completedAt: z.date().nullable(),
+  })
+  .meta({ id: 'CourseProgress' });
+export type Progress = z.output<typeof progressSchema>;
+
+export const courseSummarySchema = z
+  .object({
+    id: idSchema,
+    title: z.string(),
+    description: z.string(),
+    cover: mediaSchema.nullable(),
+    passScore: z.int(),
+    ...audienceFields,
+    publishedAt: z.date().nullable(),
+    dueAt: z.date().nullable().meta({ description: "This member's due date." }),
+    modules: z.array(moduleSummarySchema),
+    progress: progressSchema,
+    certificate: certificateSchema.nullable(),
+  })
+  .meta({ id: 'CourseSummary' });
+export type CourseSummary = z.output<typeof courseSummarySchema>;
+
+export const courseSchema = z
+  .object({ ...courseSummarySchema.shape, modules: z.array(moduleSchema) })
+  .meta({ id: 'Course' });
+export type Course = z.output<typeof courseSchema>;
+
+export const coursesQuerySchema = definePageQuery(z.tuple([z.int(), idSchema]));
+export type CoursesQuery = z.output<typeof coursesQuerySchema>;
+
+export const courseIdsSchema = z.object({ courseIds: z.array(idSchema) });
+
+export const stepResultSchema = z
+  .object({
+    progress: progressSchema,
+    certificate: certificateSchema.nullable(),
+    isCertificateNew: z.boolean().meta({ description: 'true when this request completed the course.' }),
+    ...pointsChangeFields,
+  })
+  .meta({ id: 'StepResult' });
+export type StepResult = z.output<typeof stepResultSchema>;
