@@ -53,7 +53,7 @@ CREATE TABLE sessions (
 CREATE TABLE sign_in_codes (
   email VARCHAR(254) COLLATE utf8mb4_bin PRIMARY KEY,
   code_hash CHAR(64) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
-  failed_attempt_count TINYINT UNSIGNED NOT NULL DEFAULT 0,
+  attempt_count TINYINT UNSIGNED NOT NULL DEFAULT 0,
   expires_at DATETIME(3) NOT NULL
 ) CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_ai_ci;
 

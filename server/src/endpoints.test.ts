@@ -15,7 +15,13 @@ describe('role checks', () => {
   it('opens only sign-in, the health check and signed links to the public', () => {
     const publicPaths = routes.filter(({ role }) => role === 'public').map(({ path }) => path);
 
-    expect(publicPaths.toSorted()).toEqual(['/health', '/media/:id', '/uploads/:id']);
+    expect(publicPaths.toSorted()).toEqual([
+      '/auth/code',
+      '/auth/verify',
+      '/health',
+      '/media/:id',
+      '/uploads/:id',
+    ]);
   });
 
   it('requires an admin role for every path under /admin', () => {

@@ -49,3 +49,7 @@ export function getIdempotencyRecord(database: Database, { userId, key }: KeyIde
     [userId, key],
   );
 }
+
+export async function deleteIdempotencyKeys(database: Database, createdBefore: Date): Promise<void> {
+  await executeStatement(database, 'DELETE FROM idempotency_keys WHERE created_at < ?', [createdBefore]);
+}

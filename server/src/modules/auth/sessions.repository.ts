@@ -50,3 +50,21 @@ export async function updateSessionLastUsedAt(
     tokenHash,
   ]);
 }
+
+export async function deleteSession(database: Database, tokenHash: string): Promise<void> {
+  await executeStatement(database, 'DELETE FROM sessions WHERE token_hash = ?', [tokenHash]);
+}
+
+export async function deleteUserSessions(database: Database, userId: string): Promise<void> {
+  await executeStatement(database, 'DELETE FROM sessions WHERE user_id = ?', [userId]);
+}
+
+export async function deleteSessionsOlderThan(
+  database: Database,
+  { lastUsedAt, createdAt }: Pick<SessionRow, 'lastUsedAt' | 'createdAt'>,
+): Promise<void> {
+  await executeStatement(database, 'DELETE FROM sessions WHERE last_used_at <= ? OR created_at <= ?', [
+    lastUsedAt,
+    createdAt,
+  ]);
+}

@@ -1,7 +1,12 @@
 import { hash, randomBytes } from 'node:crypto';
 import type { Actor, Context } from '../../context.ts';
-import { DAY_MS } from '../../lib/time.ts';
-import { findActiveUserSession, insertSession, updateSessionLastUsedAt } from './sessions.repository.ts';
+import { addMilliseconds, DAY_MS } from '../../lib/time.ts';
+import {
+  deleteSessionsOlderThan,
+  findActiveUserSession,
+  insertSession,
+  updateSessionLastUsedAt,
+} from './sessions.repository.ts';
 
 const MAX_IDLE_MS = 90 * DAY_MS;
 const MAX_AGE_MS = 365 * DAY_MS;
@@ -42,4 +47,11 @@ export async function findSessionActor(
     timeZone: session.timeZone ?? config.COMPANY_TIME_ZONE,
     sessionTokenHash,
   };
+}
+
+export function deleteExpiredSessions({ database, now }: Context): Promise<void> {
+  return deleteSessionsOlderThan(database, {
+    lastUsedAt: addMilliseconds(now, -MAX_IDLE_MS),
+    createdAt: addMilliseconds(now, -MAX_AGE_MS),
+  });
 }

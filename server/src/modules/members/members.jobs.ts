@@ -1,3 +1,6 @@
-import type { JobHandler } from '../../jobs/job.ts';
+import { defineJobHandler } from '../../jobs/job.ts';
+import { invitationJobType, sendInvitation } from './invitations.service.ts';
 
-export const memberJobHandlers: JobHandler[] = [];
+export const memberJobHandlers = [
+  defineJobHandler(invitationJobType, (context, { userId }) => sendInvitation(context, userId)),
+];

@@ -4,6 +4,7 @@ import {
   insertRows,
   selectRow,
   selectRows,
+  updateRow,
   type Database,
   type SqlBoolean,
 } from '../../database/sql.ts';
@@ -24,6 +25,7 @@ export interface UserRow {
   isActive: SqlBoolean;
   pointBalance: number;
   timeZone: string | null;
+  timeZoneChangedAt: Date | null;
   locale: string | null;
   isProfileComplete: SqlBoolean;
   invitedAt: Date | null;
@@ -32,10 +34,11 @@ export interface UserRow {
   tags: Tag[] | null;
 }
 
-const USER_COLUMNS = `users.id, users.email, users.name, users.phone, users.birthday_day AS birthdayDay,
+export const USER_COLUMNS = `users.id, users.email, users.name, users.phone, users.birthday_day AS birthdayDay,
   users.birthday_month AS birthdayMonth, users.is_birthday_hidden AS isBirthdayHidden,
   users.photo_file_id AS photoFileId, users.role, users.kind, users.is_active AS isActive,
-  users.point_balance AS pointBalance, users.time_zone AS timeZone, users.locale,
+  users.point_balance AS pointBalance, users.time_zone AS timeZone,
+  users.time_zone_changed_at AS timeZoneChangedAt, users.locale,
   users.is_profile_complete AS isProfileComplete, users.invited_at AS invitedAt,
   users.last_signed_in_at AS lastSignedInAt, users.created_at AS createdAt,
   (SELECT JSON_ARRAYAGG(JSON_OBJECT('id', tags.id, 'name', tags.name, 'dimension', tags.dimension))
@@ -49,12 +52,43 @@ export function findUserByEmail(database: Database, email: string): Promise<User
   return selectRow<UserRow>(database, `SELECT ${USER_COLUMNS} FROM users WHERE email = ?`, [email]);
 }
 
+export async function findUserIdByEmail(database: Database, email: string): Promise<string | undefined> {
+  const row = await selectRow<{ id: string }>(database, 'SELECT id FROM users WHERE email = ?', [email]);
+  return row?.id;
+}
+
 export function insertUser(
   database: Database,
   user: { id: string; email: string; name: string; role: Role; kind: UserKind; createdAt: Date },
 ): Promise<void> {
   const { createdAt, ...columnValues } = user;
   return insertRow(database, 'users', { ...columnValues, created_at: createdAt });
+}
+
+type BooleanField = 'isBirthdayHidden' | 'isActive' | 'isProfileComplete';
+type UserChanges = Partial<
+  Omit<UserRow, 'id' | 'pointBalance' | 'createdAt' | 'tags' | BooleanField> & Record<BooleanField, boolean>
+>;
+
+export function updateUserRow(database: Database, id: string, changes: UserChanges): Promise<void> {
+  return updateRow(database, 'users', id, {
+    email: changes.email,
+    name: changes.name,
+    phone: changes.phone,
+    birthday_day: changes.birthdayDay,
+    birthday_month: changes.birthdayMonth,
+    is_birthday_hidden: changes.isBirthdayHidden,
+    photo_file_id: changes.photoFileId,
+    role: changes.role,
+    kind: changes.kind,
+    is_active: changes.isActive,
+    time_zone: changes.timeZone,
+    time_zone_changed_at: changes.timeZoneChangedAt,
+    locale: changes.locale,
+    is_profile_complete: changes.isProfileComplete,
+    invited_at: changes.invitedAt,
+    last_signed_in_at: changes.lastSignedInAt,
+  });
 }
 
 export async function replaceUserTags(database: Database, userId: string, tagIds: string[]): Promise<void> {

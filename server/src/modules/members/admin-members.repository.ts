@@ -1,0 +1,66 @@
+import {
+  buildContainsPattern,
+  buildCursorCondition,
+  escapeValue,
+  executeStatement,
+  selectRequiredRow,
+  selectRows,
+  type Database,
+} from '../../database/sql.ts';
+import type { UserCounts, UsersQuery } from './admin-members.schemas.ts';
+import { USER_COLUMNS, type UserRow } from './members.repository.ts';
+
+function buildUserConditions({ cursor, search, role, kind, tagId, active, hasSignedIn }: UsersQuery): string {
+  const pattern = search && escapeValue(buildContainsPattern(search.toLowerCase()));
+  return [
+    buildCursorCondition(['name', 'id'], 'ASC', cursor),
+    pattern && `(name LIKE ${pattern} OR email LIKE ${pattern})`,
+    role && `role = ${escapeValue(role)}`,
+    kind && `kind = ${escapeValue(kind)}`,
+    tagId && `id IN (SELECT user_id FROM user_tags WHERE tag_id = ${escapeValue(tagId)})`,
+    active !== undefined && `is_active = ${escapeValue(active)}`,
+    hasSignedIn !== undefined && `last_signed_in_at IS ${hasSignedIn ? 'NOT NULL' : 'NULL'}`,
+  ]
+    .filter(Boolean)
+    .join(' AND ');
+}
+
+export function selectUsers(database: Database, query: UsersQuery): Promise<UserRow[]> {
+  // The derived table keeps the tag subquery of USER_COLUMNS to the rows of one page.
+  return selectRows<UserRow>(
+    database,
+    `SELECT ${USER_COLUMNS}
+     FROM (SELECT * FROM users WHERE ${buildUserConditions(query)} ORDER BY name, id LIMIT ${query.limit + 1}) AS users
+     ORDER BY name, id`,
+  );
+}
+
+export function countUsers(database: Database): Promise<UserCounts> {
+  return selectRequiredRow<UserCounts>(
+    database,
+    `SELECT SUM(is_active) AS activeCount, SUM(is_active AND last_signed_in_at IS NULL) AS neverSignedInCount,
+       SUM(NOT is_active) AS deactivatedCount
+     FROM users`,
+  );
+}
+
+export async function selectActiveSuperadminIds(database: Database): Promise<string[]> {
+  const rows = await selectRows<{ id: string }>(
+    database,
+    "SELECT id FROM users WHERE role = 'superadmin' AND is_active = TRUE",
+  );
+  return rows.map((row) => row.id);
+}
+
+/** Creates an active super admin, or makes the existing account with this address one. */
+export async function upsertSuperadmin(
+  database: Database,
+  user: { id: string; email: string; name: string; createdAt: Date },
+): Promise<void> {
+  await executeStatement(
+    database,
+    `INSERT INTO users (id, email, name, role, kind, created_at) VALUES (?, ?, ?, 'superadmin', 'employee', ?)
+     ON DUPLICATE KEY UPDATE role = 'superadmin', is_active = TRUE`,
+    [user.id, user.email, user.name, user.createdAt],
+  );
+}
