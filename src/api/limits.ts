@@ -1,0 +1,33 @@
+import type { Schemas } from './types';
+
+/** The server's input limits. Their types are literals from the OpenAPI file, so a differing value does not compile. */
+export const LIMITS: Schemas['Limits'] = {
+  titleLength: 120,
+  emailLength: 254,
+  phoneLength: 32,
+  urlLength: 2_000,
+  commentLength: 500,
+  noteLength: 500,
+  descriptionLength: 2_000,
+  postBodyLength: 10_000,
+  lessonTextLength: 50_000,
+  tagCount: 50,
+  carouselImageCount: 10,
+  galleryImageCount: 200,
+  minPollOptionCount: 2,
+  pollOptionCount: 6,
+  moduleCount: 50,
+  lessonCount: 50,
+  questionCount: 100,
+  choiceCount: 6,
+  pointAmount: 1_000_000,
+  stockCount: 1_000_000,
+  pageSize: 50,
+  lookupIdCount: 200,
+  jsonBodyBytes: 2_097_152,
+  videoBytes: 209_715_200,
+  fileBytes: 20_971_520,
+  imagePixelCount: 50_000_000,
+  questionPromptLength: 500,
+  dueDayCount: 365,
+};

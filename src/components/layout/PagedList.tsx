@@ -1,0 +1,158 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement, type ReactNode, type Ref, useImperativeHandle } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import type { PagedQuery } from '@/api/use-paged-query';
+import { getShownData, QueryState } from '@/components/states/QueryState';
+import { StaleDataBanner } from '@/components/states/StaleDataBanner';
+import { StateView, type StateViewProps } from '@/components/states/StateView';
+import { Divider } from '@/components/ui/Divider';
+import { createThemedStyles } from '@/theme/theme';
+import { radii, spacing } from '@/theme/tokens';
+import { ListEnd } from './ListEnd';
+import { useScreenInsets } from './screen-insets';
+import { useRefreshControl, type RefreshableQuery } from './use-refresh';
+
+// Each cell carries half of the gap between columns.
+const CELL_PADDING = spacing.md / 2;
+
+export interface PagedListHandle {
+  scrollToEnd(): void;
+}
+
+export interface PagedListProps<Item> {
+  query: PagedQuery<Item>;
+  /** Cells are recycled: state inside one must be keyed by the item's id. */
+  renderItem: (item: Item, index: number) => ReactElement;
+  /** The empty state, or an element for a list that is only a part of its screen. */
+  empty: StateViewProps | ReactElement;
+  /** Shown above the items in every state. */
+  header?: ReactNode;
+  skeleton?: ReactNode;
+  /** Draws the items as the rows of one card. */
+  isGrouped?: boolean;
+  columnCount?: number;
+  getItemType?: (item: Item) => string;
+  /** Set when the screen has a text input that the keyboard would otherwise cover rows for. */
+  isKeyboardAware?: boolean;
+  /** The header's queries, reloaded together with the list. */
+  otherQueries?: RefreshableQuery[];
+  ref?: Ref<PagedListHandle>;
+}
+
+/** A screen's body for a paged query, with its loading, empty, error, offline, refreshing, next-page and end states. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  empty,
+  header,
+  skeleton,
+  isGrouped,
+  columnCount,
+  getItemType,
+  isKeyboardAware,
+  otherQueries = [],
+  ref,
+}: PagedListProps<Item>) {
+  const styles = useStyles();
+  const insets = useScreenInsets();
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
+  useImperativeHandle(ref, () => ({ scrollToEnd: () => listRef.current?.scrollToEnd() }));
+  // Returning to a list that was scrolled past its first page must not cut it short.
+  const refreshControl = useRefreshControl([
+    { refetch: query.refetch, isStale: query.isStale && query.pageCount <= 1 },
+    ...otherQueries,
+  ]);
+  const items = getShownData(query);
+
+  function renderCell({ item, index }: { item: Item; index: number }) {
+    if (!isGrouped) {
+      return <View style={styles.cell}>{renderItem(item, index)}</View>;
+    }
+    const isLast = index + 1 === items?.length;
+    return (
+      <View
+        style={[styles.groupedCell, index === 0 && styles.firstGroupedCell, isLast && styles.lastGroupedCell]}
+      >
+        {renderItem(item, index)}
+        {!isLast && <Divider inset={spacing.lg} />}
+      </View>
+    );
+  }
+
+  function renderPlaceholder() {
+    if (items) {
+      return 'title' in empty ? <StateView {...empty} /> : empty;
+    }
+    return (
+      <QueryState query={query} skeleton={skeleton}>
+        {() => null}
+      </QueryState>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      renderItem={renderCell}
+      keyExtractor={(item) => item.id}
+      getItemType={getItemType}
+      numColumns={columnCount}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {items && (
+            <StaleDataBanner
+              error={query.isFetchNextPageError ? null : query.error}
+              savedAt={query.dataUpdatedAt}
+            />
+          )}
+          {header}
+          <View />
+        </View>
+      }
+      ListEmptyComponent={
+        <View style={[styles.placeholder, 'title' in empty && styles.tallPlaceholder]}>
+          {renderPlaceholder()}
+        </View>
+      }
+      ListFooterComponent={<ListEnd query={query} />}
+      onEndReached={query.isFetchNextPageError ? undefined : query.loadNextPage}
+      onEndReachedThreshold={1.5}
+      // Otherwise the items that a refresh adds at the top stay above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+      renderScrollComponent={isKeyboardAware ? KeyboardAwareScrollView : undefined}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={{
+        paddingHorizontal: spacing.lg - CELL_PADDING,
+        paddingTop: insets.top,
+        paddingBottom: insets.bottom,
+      }}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  // The empty view at the header's end yields one gap below its content, and none when there is no content.
+  header: { gap: spacing.md, paddingHorizontal: CELL_PADDING },
+  placeholder: { paddingHorizontal: CELL_PADDING },
+  tallPlaceholder: { minHeight: 440 },
+  cell: { flexGrow: 1, paddingHorizontal: CELL_PADDING, paddingBottom: spacing.md },
+  groupedCell: {
+    marginHorizontal: CELL_PADDING,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  firstGroupedCell: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  lastGroupedCell: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+}));

@@ -1,0 +1,61 @@
+import { auth } from './auth';
+import { calendar } from './calendar';
+import { common, commonErrors, forms, states, time, units } from './common';
+import { content } from './content';
+import { courseAdmin } from './course-admin';
+import { courses } from './courses';
+import { feed } from './feed';
+import { files } from './files';
+import { media } from './media';
+import { members } from './members';
+import { notifications } from './notifications';
+import { points } from './points';
+import { polls } from './polls';
+import { posts } from './posts';
+import { raffles } from './raffles';
+import { rewards } from './rewards';
+import { shell } from './shell';
+import { tags } from './tags';
+
+export const en = {
+  common,
+  forms,
+  states,
+  time,
+  units,
+  shell,
+  auth,
+  calendar,
+  content,
+  courseAdmin,
+  courses,
+  feed,
+  files,
+  media,
+  members,
+  notifications,
+  points,
+  polls,
+  posts,
+  raffles,
+  rewards,
+  tags,
+  /** Keyed by the API's error codes. */
+  errors: {
+    ...commonErrors,
+    ...auth.errors,
+    ...calendar.errors,
+    ...courseAdmin.errors,
+    ...courses.errors,
+    ...files.errors,
+    ...media.errors,
+    ...members.errors,
+    ...notifications.errors,
+    ...points.errors,
+    ...polls.errors,
+    ...posts.errors,
+    ...raffles.errors,
+    ...rewards.errors,
+    ...tags.errors,
+  },
+};

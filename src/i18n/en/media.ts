@@ -1,0 +1,22 @@
+export const media = {
+  retry: "Couldn't load. Tap to retry",
+  play: 'Play video',
+  photo: 'Photo',
+  video: 'Video',
+  openPhoto: 'Open photo',
+  photoPosition: 'Photo {{position}} of {{total}}',
+  position: '{{position}}/{{total}}',
+  addPicture: 'Add a picture',
+  removeItem: 'Remove {{name}}',
+  cancelUpload: 'Cancel the upload of {{name}}',
+  retryUpload: 'Upload {{name}} again',
+  tooLarge: '{{name}} is over {{limit}}',
+  emptyFile: '{{name}} is empty',
+  pickFailed: "Couldn't open that file. Try another one.",
+  waitForUploads: 'Wait for the uploads to finish, or remove those that failed',
+  errors: {
+    unsupported_image: "This picture can't be read. Try a JPEG or PNG.",
+    wrong_file_kind: "This kind of file can't be used here",
+    file_unavailable: 'A file is no longer available. Remove it and add it again.',
+  },
+};

@@ -1,0 +1,21 @@
+export const shell = {
+  tabs: { Feed: 'Feed', Learn: 'Learn', Calendar: 'Calendar', Files: 'Files', Store: 'Store' },
+  adminSections: {
+    AdminPosts: 'Posts',
+    AdminPolls: 'Polls',
+    AdminRaffles: 'Raffles',
+    AdminEvents: 'Events',
+    AdminCourses: 'Courses',
+    AdminFiles: 'Files',
+    AdminStoreItems: 'Store items',
+    AdminRedemptions: 'Redemptions',
+    AdminMembers: 'Members',
+    AdminTags: 'Tags',
+    AdminPointRules: 'Point rules',
+  },
+  adminMenu: 'Admin menu',
+  backToApp: 'Back to the app',
+  profile: 'Profile',
+  notifications: 'Notifications',
+  unreadNotifications: 'Notifications, {{count, number}} unread',
+};

@@ -1,0 +1,91 @@
+import dayjs, { type ConfigType } from 'dayjs';
+import { getLocales } from 'expo-localization';
+import { t } from 'i18next';
+
+const KILOBYTE = 1_024;
+const MEGABYTE = 1_048_576;
+const RELATIVE_DAY_LIMIT = 7;
+
+// Constructing an Intl formatter is slow on Hermes, so each is built once.
+const locale = getLocales()[0].languageTag;
+const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
+const dateFormatsByOptions = new Map<string, Intl.DateTimeFormat>();
+
+export function formatNumber(value: number): string {
+  return numberFormat.format(value);
+}
+
+/** Returns, for example, "+5" or "−180". */
+export function formatSignedNumber(value: number): string {
+  return `${value < 0 ? '−' : '+'}${formatNumber(Math.abs(value))}`;
+}
+
+/** Formats an instant, or a YYYY-MM-DD date as that day, in the phone's locale and time zone. */
+export function formatDateParts(value: ConfigType, options: Intl.DateTimeFormatOptions): string {
+  const cacheKey = JSON.stringify(options);
+  const format = dateFormatsByOptions.get(cacheKey) ?? new Intl.DateTimeFormat(locale, options);
+  dateFormatsByOptions.set(cacheKey, format);
+  return format.format(dayjs(value).toDate());
+}
+
+/** Returns, for example, "14 March", with the year when it is not the current one. */
+export function formatDate(value: ConfigType): string {
+  const year = dayjs(value).isSame(dayjs(), 'year') ? undefined : 'numeric';
+  return formatDateParts(value, { day: 'numeric', month: 'long', year });
+}
+
+export function formatTime(value: ConfigType): string {
+  return formatDateParts(value, { hour: 'numeric', minute: '2-digit' });
+}
+
+export function formatDateTime(value: ConfigType): string {
+  return t('time.dateTime', { date: formatDate(value), time: formatTime(value) });
+}
+
+/** Returns the number of calendar days from today to `value`. It is negative for a past day. */
+export function countDaysFromToday(value: ConfigType): number {
+  return dayjs(value).startOf('day').diff(dayjs().startOf('day'), 'day');
+}
+
+/** Returns "Today", "Yesterday", "Tomorrow" or the date. */
+export function formatDay(value: ConfigType): string {
+  switch (countDaysFromToday(value)) {
+    case -1:
+      return t('time.yesterday');
+    case 0:
+      return t('time.today');
+    case 1:
+      return t('time.tomorrow');
+    default:
+      return formatDate(value);
+  }
+}
+
+/** Describes a past instant: "Just now", "5 min ago", "2 h ago", "Yesterday", "3 days ago", then the date. */
+export function formatTimeAgo(value: ConfigType): string {
+  const minuteCount = dayjs().diff(value, 'minute');
+  const dayCount = -countDaysFromToday(value);
+  if (minuteCount < 1) {
+    return t('time.justNow');
+  }
+  if (minuteCount < 60) {
+    return t('time.minutesAgo', { count: minuteCount });
+  }
+  if (dayCount === 0) {
+    return t('time.hoursAgo', { count: dayjs().diff(value, 'hour') });
+  }
+  return dayCount > 1 && dayCount < RELATIVE_DAY_LIMIT
+    ? t('time.daysAgo', { count: dayCount })
+    : formatDay(value);
+}
+
+export function formatFileSize(sizeBytes: number): string {
+  return sizeBytes < MEGABYTE
+    ? t('units.kilobytes', { size: formatNumber(Math.ceil(sizeBytes / KILOBYTE)) })
+    : t('units.megabytes', { size: formatNumber(sizeBytes / MEGABYTE) });
+}
+
+/** Joins the parts of a caption, such as "2 h ago · Region South", leaving out empty ones. */
+export function joinCaption(parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

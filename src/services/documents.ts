@@ -1,0 +1,3 @@
+export interface Documents {
+  openRemoteDocument(url: string): Promise<void>;
+}

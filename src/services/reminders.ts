@@ -1,0 +1,3 @@
+export interface Reminders {
+  cancelAll(): Promise<void>;
+}
