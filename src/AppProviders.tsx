@@ -1,0 +1,34 @@
+import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { ServicesContext, type Services } from '@/services/services';
+import { usePreferencesStore } from '@/stores/preferences-store';
+import { ThemeNameContext } from '@/theme/theme';
+
+interface AppProvidersProps {
+  services: Services;
+  queryClient: QueryClient;
+  children: ReactNode;
+}
+
+export function AppProviders({ services, queryClient, children }: AppProvidersProps) {
+  const systemTheme = useColorScheme() === 'light' ? 'light' : 'dark';
+  const themeName = usePreferencesStore(({ theme }) => (theme === 'system' ? systemTheme : theme));
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <ServicesContext value={services}>
+          <QueryClientProvider client={queryClient}>
+            <ThemeNameContext value={themeName}>
+              <StatusBar style={themeName === 'dark' ? 'light' : 'dark'} />
+              {children}
+            </ThemeNameContext>
+          </QueryClientProvider>
+        </ServicesContext>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

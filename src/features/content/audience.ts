@@ -1,0 +1,47 @@
+import { t } from 'i18next';
+import { getAudienceSize, type Audience, type AudienceSize } from '@/api/audience.api';
+import type { Tag } from '@/api/tags.api';
+import { checkOnline, showErrorToast } from '@/api/use-api-mutation';
+import { requestConfirmation } from '@/components/ui/Confirmation';
+
+export const EVERYONE: Audience = { tagIds: [], isEmployeesOnly: false };
+
+export function formatAudienceSize({ memberCount, partnerCount }: AudienceSize): string {
+  if (memberCount === 0) {
+    return t('content.reachNobody');
+  }
+  const people = t('content.reach', { count: memberCount });
+  return partnerCount === 0
+    ? t('content.reachWithoutPartners', { people })
+    : t('content.reachSummary', { people, partners: t('content.partnerReach', { count: partnerCount }) });
+}
+
+/** Names an audience for a caption. `knownTags` are the member's own tags, or all tags in the admin area. */
+export function formatAudience({ tagIds, isEmployeesOnly }: Audience, knownTags: Tag[] = []): string {
+  if (tagIds.length === 0) {
+    return t(isEmployeesOnly ? 'content.employeesOnly' : 'common.everyone');
+  }
+  return knownTags
+    .filter((tag) => tagIds.includes(tag.id))
+    .map((tag) => tag.name)
+    .join(', ');
+}
+
+/**
+ * Call it before publishing. It asks, with the number of people reached, when no tag is chosen. For an item that is
+ * already published pass its `publishedAudience`: an edit that keeps it untagged is not asked about again.
+ */
+export async function confirmAudience(audience: Audience, publishedAudience?: Audience): Promise<boolean> {
+  if (audience.tagIds.length > 0 || publishedAudience?.tagIds.length === 0) {
+    return true;
+  }
+  const size = checkOnline() && (await getAudienceSize(audience).catch(showErrorToast));
+  if (!size) {
+    return false;
+  }
+  return requestConfirmation({
+    title: t('content.publishToAllTitle'),
+    message: t('content.publishToAllMessage', { reach: formatAudienceSize(size) }),
+    confirmLabel: t('content.publishToAll'),
+  });
+}

@@ -1,0 +1,3 @@
+export function CourseBuilderScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PerformanceScreen() {
+  return null;
+}

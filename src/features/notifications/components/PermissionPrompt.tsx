@@ -1,0 +1,3 @@
+export function PermissionPrompt() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PollEditorScreen() {
+  return null;
+}

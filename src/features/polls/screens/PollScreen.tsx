@@ -1,0 +1,3 @@
+export function PollScreen() {
+  return null;
+}

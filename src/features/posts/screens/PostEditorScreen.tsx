@@ -1,0 +1,3 @@
+export function PostEditorScreen() {
+  return null;
+}

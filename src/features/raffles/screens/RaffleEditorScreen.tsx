@@ -1,0 +1,3 @@
+export function RaffleEditorScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RafflesScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RedemptionsScreen() {
+  return null;
+}

@@ -1,0 +1,105 @@
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '@/api/api-error';
+import { LIMITS } from '@/api/limits';
+import type { AdminTag, TagInput } from '@/api/tags.api';
+import { FieldFrame } from '@/components/forms/FieldFrame';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { useDiscardGuard } from '@/components/forms/use-discard-guard';
+import { Header } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollContent } from '@/components/layout/ScrollContent';
+import { Button } from '@/components/ui/Button';
+import { requestConfirmation } from '@/components/ui/Confirmation';
+import { Notice } from '@/components/ui/Notice';
+import { OptionRow } from '@/components/ui/OptionRow';
+import { Column } from '@/components/ui/Stack';
+import { showToast } from '@/lib/toast';
+import { TAG_DIMENSIONS } from '../dimensions';
+import { useDeleteTag, useSaveTag } from '../queries';
+
+export function TagForm({ tag }: { tag?: AdminTag }) {
+  const { t } = useTranslation();
+  const { control, handleSubmit, setError, formState } = useForm<TagInput>({
+    defaultValues: { name: tag?.name ?? '', dimension: tag?.dimension ?? 'region' },
+  });
+  const leaveScreen = useDiscardGuard(formState.isDirty);
+  const saveTag = useSaveTag(tag?.id);
+  const deleteTag = useDeleteTag();
+
+  function finishEditing(message: string) {
+    showToast('success', message);
+    leaveScreen();
+  }
+
+  function submitForm(values: TagInput) {
+    saveTag.submit(values, {
+      onSuccess: () => finishEditing(t(tag ? 'common.saved' : 'tags.created')),
+      onError: (error) =>
+        hasErrorCode(error, 'tag_exists') && setError('name', { message: t('errors.tag_exists') }),
+    });
+  }
+
+  async function confirmDeletion({ id, name }: AdminTag) {
+    const isConfirmed = await requestConfirmation({
+      title: t('tags.deleteTitle', { name }),
+      message: t('tags.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      deleteTag.submit(id, { onSuccess: () => finishEditing(t('tags.deleted')) });
+    }
+  }
+
+  return (
+    <Screen
+      header={<Header title={t(tag ? 'tags.editTag' : 'tags.newTag')} />}
+      footer={
+        <Button
+          label={t(tag ? 'common.saveChanges' : 'tags.create')}
+          isLoading={saveTag.isPending}
+          onPress={handleSubmit(submitForm)}
+        />
+      }
+    >
+      <ScrollContent gap="xl">
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('tags.name')}
+          placeholder={t('tags.namePlaceholder')}
+          characterLimit={LIMITS.titleLength}
+        />
+        <Controller
+          control={control}
+          name="dimension"
+          render={({ field }) => (
+            <FieldFrame label={t('tags.dimension')}>
+              <Column role="radiogroup" gap="sm">
+                {TAG_DIMENSIONS.map((dimension) => (
+                  <OptionRow
+                    key={dimension}
+                    label={t(`tags.dimensions.${dimension}`)}
+                    isSelected={field.value === dimension}
+                    onPress={() => field.onChange(dimension)}
+                  />
+                ))}
+              </Column>
+            </FieldFrame>
+          )}
+        />
+        {tag?.isUsedByContent && <Notice icon="lock-closed" message={t('tags.inUse')} />}
+        {tag && !tag.isUsedByContent && (
+          <Button
+            variant="danger"
+            icon="trash-outline"
+            label={t('tags.deleteTag')}
+            isLoading={deleteTag.isPending}
+            onPress={() => confirmDeletion(tag)}
+          />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+import type { Tag, TagDimension } from '@/api/tags.api';
+import type { IconName } from '@/components/ui/Icon';
+import type { Tone } from '@/theme/colors';
+
+export const TAG_DIMENSIONS: TagDimension[] = ['region', 'sector', 'role', 'project'];
+
+export const DIMENSION_APPEARANCE: Record<TagDimension, { icon: IconName; tone: Tone }> = {
+  region: { icon: 'location', tone: 'accent' },
+  sector: { icon: 'business', tone: 'success' },
+  role: { icon: 'briefcase', tone: 'warning' },
+  project: { icon: 'flag', tone: 'like' },
+};
+
+/** Returns the dimensions that have a tag whose name contains `searchText`, each with those tags. */
+export function groupTagsByDimension<Item extends Tag>(tags: Item[], searchText: string) {
+  const matchingTags = tags.filter((tag) => tag.name.toLowerCase().includes(searchText.trim().toLowerCase()));
+  return TAG_DIMENSIONS.map((dimension) => ({
+    dimension,
+    tags: matchingTags.filter((tag) => tag.dimension === dimension),
+  })).filter((group) => group.tags.length > 0);
+}

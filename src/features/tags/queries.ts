@@ -1,0 +1,30 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { hasErrorCode } from '@/api/api-error';
+import { createTag, deleteTag, listTags, updateTag, type TagInput } from '@/api/tags.api';
+import { useApiMutation } from '@/api/use-api-mutation';
+import { getAllPages } from '@/api/use-paged-query';
+
+export const tagKeys = { all: ['tags'] as const };
+
+/** Every tag of the company. For admins only: a member's own tags are in `useCurrentUser`. */
+export function useTags() {
+  return useQuery({ queryKey: tagKeys.all, queryFn: () => getAllPages(listTags) });
+}
+
+export function useSaveTag(id: string | undefined) {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    mutationFn: (input: TagInput, idempotencyKey) =>
+      id ? updateTag(id, input) : createTag(input, idempotencyKey),
+    isErrorShownInline: (error) => hasErrorCode(error, 'tag_exists'),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: tagKeys.all }),
+  });
+}
+
+export function useDeleteTag() {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    mutationFn: deleteTag,
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: tagKeys.all }),
+  });
+}

@@ -1,0 +1,72 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { getRequests, mockApi, mockApiError, mockApiTimeout } from '../../../test/api-mock';
+import { buildUser } from '../../../test/fixtures/members';
+import { navigateTo, renderApp, setOffline } from '../../../test/render-app';
+
+const NORTH_TAG = {
+  id: 'north',
+  name: 'North',
+  dimension: 'region',
+  memberCount: 3,
+  isUsedByContent: false,
+} as const;
+
+async function fillNewTagForm(name: string) {
+  await renderApp({ user: buildUser({ role: 'admin' }) });
+  await navigateTo('TagEditor');
+  await userEvent.paste(screen.getByLabelText('Name'), name);
+}
+
+function pressCreate() {
+  return userEvent.press(screen.getByRole('button', { name: 'Create tag' }));
+}
+
+describe('tag editor', () => {
+  it('shows a duplicate name beside the field', async () => {
+    mockApiError('post', '/admin/tags', 409, 'tag_exists');
+    await fillNewTagForm('North');
+
+    await pressCreate();
+
+    expect(await screen.findByText('This tag already exists')).toBeOnTheScreen();
+  });
+
+  it('counts a name in code points', async () => {
+    await fillNewTagForm('😀'.repeat(121));
+
+    await pressCreate();
+
+    expect(await screen.findByText('121/120')).toBeOnTheScreen();
+  });
+
+  it('sends nothing while offline', async () => {
+    await fillNewTagForm('North');
+    await setOffline();
+
+    await pressCreate();
+
+    await screen.findByText("You're offline");
+    expect(getRequests('post', '/admin/tags')).toEqual([]);
+  });
+
+  it('reuses the idempotency key when a request that timed out is sent again', async () => {
+    mockApiTimeout('post', '/admin/tags');
+    await fillNewTagForm('North');
+    await pressCreate();
+    await screen.findByText('The server took too long to answer. Try again.');
+    mockApi('post', '/admin/tags', NORTH_TAG);
+
+    await pressCreate();
+
+    const [firstRequest, secondRequest] = getRequests('post', '/admin/tags');
+    expect(secondRequest?.idempotencyKey).toBe(firstRequest?.idempotencyKey ?? 'missing');
+  });
+
+  it('asks before discarding a typed name', async () => {
+    await fillNewTagForm('North');
+
+    await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,40 @@
+import type { ComponentType } from 'react';
+import type { IconName } from '@/components/ui/Icon';
+import { AdminEventsScreen } from '@/features/calendar/screens/AdminEventsScreen';
+import { AdminCoursesScreen } from '@/features/courses/admin/screens/AdminCoursesScreen';
+import { AdminFilesScreen } from '@/features/files/screens/AdminFilesScreen';
+import { AdminMembersScreen } from '@/features/members/screens/AdminMembersScreen';
+import { AdminPointRulesScreen } from '@/features/points/screens/AdminPointRulesScreen';
+import { AdminPollsScreen } from '@/features/polls/screens/AdminPollsScreen';
+import { AdminPostsScreen } from '@/features/posts/screens/AdminPostsScreen';
+import { AdminRafflesScreen } from '@/features/raffles/screens/AdminRafflesScreen';
+import { AdminRedemptionsScreen } from '@/features/rewards/screens/AdminRedemptionsScreen';
+import { AdminStoreItemsScreen } from '@/features/rewards/screens/AdminStoreItemsScreen';
+import { AdminTagsScreen } from '@/features/tags/screens/AdminTagsScreen';
+import type { User } from '@/stores/session-store';
+import type { AdminSectionName } from './route-types';
+
+interface AdminSection {
+  name: AdminSectionName;
+  icon: IconName;
+  component: ComponentType;
+  isSuperadminOnly?: boolean;
+}
+
+const ADMIN_SECTIONS: AdminSection[] = [
+  { name: 'AdminPosts', icon: 'newspaper', component: AdminPostsScreen },
+  { name: 'AdminPolls', icon: 'stats-chart', component: AdminPollsScreen },
+  { name: 'AdminRaffles', icon: 'ticket', component: AdminRafflesScreen },
+  { name: 'AdminEvents', icon: 'calendar', component: AdminEventsScreen },
+  { name: 'AdminCourses', icon: 'school', component: AdminCoursesScreen },
+  { name: 'AdminFiles', icon: 'folder', component: AdminFilesScreen },
+  { name: 'AdminStoreItems', icon: 'gift', component: AdminStoreItemsScreen },
+  { name: 'AdminRedemptions', icon: 'bag-check', component: AdminRedemptionsScreen },
+  { name: 'AdminMembers', icon: 'people', component: AdminMembersScreen },
+  { name: 'AdminTags', icon: 'pricetags', component: AdminTagsScreen },
+  { name: 'AdminPointRules', icon: 'sparkles', component: AdminPointRulesScreen, isSuperadminOnly: true },
+];
+
+export function getAdminSections(role: User['role']): AdminSection[] {
+  return ADMIN_SECTIONS.filter((section) => role === 'superadmin' || !section.isSuperadminOnly);
+}

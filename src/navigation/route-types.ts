@@ -1,0 +1,59 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { CalendarRoutes, CalendarAdminRoutes } from '@/features/calendar/routes';
+import type { CourseAdminRoutes } from '@/features/courses/admin/routes';
+import type { CourseRoutes } from '@/features/courses/routes';
+import type { FileRoutes, FileAdminRoutes } from '@/features/files/routes';
+import type { MediaRoutes } from '@/features/media/routes';
+import type { MemberRoutes, MemberAdminRoutes } from '@/features/members/routes';
+import type { NotificationRoutes } from '@/features/notifications/routes';
+import type { PointRoutes, PointAdminRoutes } from '@/features/points/routes';
+import type { PollRoutes, PollAdminRoutes } from '@/features/polls/routes';
+import type { PostRoutes, PostAdminRoutes } from '@/features/posts/routes';
+import type { RaffleRoutes, RaffleAdminRoutes } from '@/features/raffles/routes';
+import type { RewardRoutes, RewardAdminRoutes } from '@/features/rewards/routes';
+import type { TagAdminRoutes } from '@/features/tags/routes';
+import type { shell } from '@/i18n/en/shell';
+
+export type TabRoutes = Record<keyof typeof shell.tabs, undefined>;
+
+export type AdminSectionName = keyof typeof shell.adminSections;
+export type AdminSectionRoutes = Record<AdminSectionName, undefined>;
+
+type ShellRoutes = {
+  SignIn: undefined;
+  ProfileSetup: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** Without a section, it opens with its drawer showing. */
+  Admin: NavigatorScreenParams<AdminSectionRoutes> | undefined;
+};
+
+export type RootRoutes = ShellRoutes &
+  CalendarRoutes &
+  CourseRoutes &
+  FileRoutes &
+  MemberRoutes &
+  NotificationRoutes &
+  PointRoutes &
+  PollRoutes &
+  PostRoutes &
+  RaffleRoutes &
+  RewardRoutes &
+  MediaRoutes &
+  CalendarAdminRoutes &
+  CourseAdminRoutes &
+  FileAdminRoutes &
+  MemberAdminRoutes &
+  PointAdminRoutes &
+  PollAdminRoutes &
+  PostAdminRoutes &
+  RaffleAdminRoutes &
+  RewardAdminRoutes &
+  TagAdminRoutes;
+
+declare global {
+  namespace ReactNavigation {
+    // This empty interface is React Navigation's documented way to type useNavigation.
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootRoutes {}
+  }
+}

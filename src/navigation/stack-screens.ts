@@ -1,0 +1,40 @@
+import { calendarScreens, calendarAdminScreens } from '@/features/calendar/routes';
+import { courseAdminScreens } from '@/features/courses/admin/routes';
+import { courseScreens } from '@/features/courses/routes';
+import { fileScreens, fileAdminScreens } from '@/features/files/routes';
+import { mediaScreens } from '@/features/media/routes';
+import { memberScreens, memberAdminScreens } from '@/features/members/routes';
+import { notificationScreens } from '@/features/notifications/routes';
+import { pointScreens, pointAdminScreens } from '@/features/points/routes';
+import { pollScreens, pollAdminScreens } from '@/features/polls/routes';
+import { postScreens, postAdminScreens } from '@/features/posts/routes';
+import { raffleScreens, raffleAdminScreens } from '@/features/raffles/routes';
+import { rewardScreens, rewardAdminScreens } from '@/features/rewards/routes';
+import { tagAdminScreens } from '@/features/tags/routes';
+
+export const MEMBER_SCREENS = {
+  ...calendarScreens,
+  ...courseScreens,
+  ...fileScreens,
+  ...memberScreens,
+  ...notificationScreens,
+  ...pointScreens,
+  ...pollScreens,
+  ...postScreens,
+  ...raffleScreens,
+  ...rewardScreens,
+  ...mediaScreens,
+};
+
+export const ADMIN_SCREENS = {
+  ...calendarAdminScreens,
+  ...courseAdminScreens,
+  ...fileAdminScreens,
+  ...memberAdminScreens,
+  ...pointAdminScreens,
+  ...pollAdminScreens,
+  ...postAdminScreens,
+  ...raffleAdminScreens,
+  ...rewardAdminScreens,
+  ...tagAdminScreens,
+};

@@ -1,0 +1,5 @@
+import type { Reminders } from '@/services/reminders';
+
+export function createFakeReminders() {
+  return { cancelAll: jest.fn() } satisfies Reminders;
+}
