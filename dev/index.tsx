@@ -1,0 +1,24 @@
+import { App } from '@/App';
+import { registerRootComponent } from 'expo';
+import { useWindowDimensions } from 'react-native';
+import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { createPreviewServices } from './services/preview-services';
+
+const NOTCH_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
+const STATUS_BAR_INSETS = { top: 20, bottom: 0, left: 0, right: 0 };
+
+const services = createPreviewServices();
+
+/** The app in a browser, with the safe-area insets of a phone of the window's height. */
+function Preview() {
+  const { width, height } = useWindowDimensions();
+  return (
+    <SafeAreaFrameContext value={{ x: 0, y: 0, width, height }}>
+      <SafeAreaInsetsContext value={height > 700 ? NOTCH_INSETS : STATUS_BAR_INSETS}>
+        <App services={services} />
+      </SafeAreaInsetsContext>
+    </SafeAreaFrameContext>
+  );
+}
+
+registerRootComponent(Preview);

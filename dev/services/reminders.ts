@@ -1,0 +1,3 @@
+import type { Reminders } from '@/services/reminders';
+
+export const reminders: Reminders = { async cancelAll() {} };

@@ -1,0 +1,36 @@
+import { defineConfig } from '@playwright/test';
+import { API_PORT, API_URL, findChromium, PREVIEW_URL } from './e2e/support/environment';
+
+const PHONE = { width: 390, height: 844 };
+
+export default defineConfig({
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  forbidOnly: Boolean(process.env.CI),
+  use: {
+    baseURL: PREVIEW_URL,
+    viewport: PHONE,
+    locale: 'en-GB',
+    timezoneId: 'UTC',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: findChromium(),
+      // The preview's files come from an intercepted route, which Chromium would not let reach a loopback API.
+      args: ['--disable-features=LocalNetworkAccessChecks', '--disable-background-networking'],
+    },
+  },
+  projects: [
+    { name: 'acceptance', testDir: 'e2e/acceptance' },
+    { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+  ],
+  webServer: {
+    command: 'npx tsx dev/main.ts --e2e',
+    cwd: 'server',
+    env: { PORT: API_PORT, TZ: 'UTC' },
+    url: `${API_URL}/health`,
+    timeout: 240_000,
+  },
+});
