@@ -1,8 +1,7 @@
 import type { Context } from '../../src/context.ts';
-import { updateRow } from '../../src/database/sql.ts';
 import { createId } from '../../src/lib/ids.ts';
 import { addMilliseconds, DAY_MS } from '../../src/lib/time.ts';
-import { insertUser, replaceUserTags } from '../../src/modules/members/members.repository.ts';
+import { insertUser, replaceUserTags, updateUserRow } from '../../src/modules/members/members.repository.ts';
 import { tagSchema } from '../../src/modules/tags/tags.schemas.ts';
 import { createTag } from '../../src/modules/tags/tags.service.ts';
 import { DEMO_PEOPLE, DEMO_TAGS, type DemoTagName, type DemoUsername } from './people.ts';
@@ -41,14 +40,14 @@ export async function seedUsers(
     const birthday = addMilliseconds(now, (index - 7) * 9 * DAY_MS);
     await insertUser(database, { id, email: `${username}@example.com`, name, role, kind, createdAt });
     await replaceUserTags(database, id, getTagIds(tagNames));
-    await updateRow(database, 'users', id, { invited_at: createdAt, is_active: state !== 'deactivated' });
+    await updateUserRow(database, id, { invitedAt: createdAt, isActive: state !== 'deactivated' });
     if (state !== 'invited') {
-      await updateRow(database, 'users', id, {
+      await updateUserRow(database, id, {
         phone: `+1 202 555 01${String(index).padStart(2, '0')}`,
-        birthday_day: birthday.getDate(),
-        birthday_month: birthday.getMonth() + 1,
-        is_profile_complete: true,
-        last_signed_in_at: addMilliseconds(now, -(index % 9) * DAY_MS),
+        birthdayDay: birthday.getDate(),
+        birthdayMonth: birthday.getMonth() + 1,
+        isProfileComplete: true,
+        lastSignedInAt: addMilliseconds(now, -(index % 9) * DAY_MS),
       });
     }
     users.push({ username, id, role, kind, tagIds: getTagIds(tagNames), isSignedIn: !state });

@@ -1,9 +1,13 @@
 import { createTransport } from 'nodemailer';
 import type { Config } from '../config.ts';
+import { MINUTE_MS } from '../lib/time.ts';
 import type { Mailer } from './mailer.ts';
 
-export function createSmtpMailer({ SMTP_URL, MAIL_FROM }: Config): Mailer {
-  const transport = createTransport(SMTP_URL);
+// nodemailer's default of 10 minutes would outlast a job's lease, and a second worker would send the mail again.
+const SOCKET_TIMEOUT_MS = MINUTE_MS;
+
+export function createSmtpMailer({ SMTP_URL, MAIL_FROM }: Pick<Config, 'SMTP_URL' | 'MAIL_FROM'>): Mailer {
+  const transport = createTransport({ url: SMTP_URL, socketTimeout: SOCKET_TIMEOUT_MS });
   return {
     async sendMail(mail) {
       await transport.sendMail({ ...mail, from: MAIL_FROM });

@@ -2,16 +2,17 @@ import { hash } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createClient, requireSuccess } from '../../../test/client.ts';
 import { postCodeRequest, signIn } from '../../../test/factories/auth.ts';
-import { createAdmin, createMember, type TestMember } from '../../../test/factories/members.ts';
+import { createMember, type TestMember } from '../../../test/factories/members.ts';
 import { clock, dependencies, runDueJobs } from '../../../test/test-server.ts';
 import { insertRows, selectRows } from '../../database/sql.ts';
 import { DAY_MS, MINUTE_MS } from '../../lib/time.ts';
 
-function selectColumn(table: string, column: string): Promise<unknown[]> {
-  return selectRows<{ value: unknown }>(dependencies.pool, 'SELECT ?? AS value FROM ??', [
+async function selectColumn(table: string, column: string): Promise<unknown[]> {
+  const rows = await selectRows<{ value: unknown }>(dependencies.pool, 'SELECT ?? AS value FROM ??', [
     column,
     table,
-  ]).then((rows) => rows.map((row) => row.value));
+  ]);
+  return rows.map((row) => row.value);
 }
 
 async function useSessionFor360Days(member: TestMember): Promise<void> {
@@ -108,7 +109,7 @@ describe('the clean-up job', () => {
   });
 
   it('deletes only idempotency keys older than a week', async () => {
-    const { client } = await createAdmin();
+    const { client } = await createMember();
     await client.patch('/me', {}).set('Idempotency-Key', 'expired');
     clock.advanceTime(8 * DAY_MS);
     await client.patch('/me', {}).set('Idempotency-Key', 'current');
