@@ -7,6 +7,18 @@ import { createPreviewServices } from './services/preview-services';
 const NOTCH_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
 const STATUS_BAR_INSETS = { top: 20, bottom: 0, left: 0, right: 0 };
 
+// A browser scrolls even a clipped box to reveal a focused control. On a phone only scroll views scroll.
+document.addEventListener(
+  'scroll',
+  ({ target }) => {
+    if (target instanceof HTMLDivElement && getComputedStyle(target).overflow === 'hidden') {
+      target.scrollTo(0, 0);
+    }
+  },
+  { capture: true },
+);
+document.getElementById('root')?.setAttribute('style', 'position: fixed; inset: 0; overflow: clip');
+
 const services = createPreviewServices();
 
 /** The app in a browser, with the safe-area insets of a phone of the window's height. */

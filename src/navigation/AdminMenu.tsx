@@ -17,6 +17,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useSummary } from '@/features/shell/queries';
 import { formatNumber } from '@/lib/format';
 import { useCurrentUser } from '@/stores/current-user';
+import { applyOpacity } from '@/theme/colors';
 import { createThemedStyles } from '@/theme/theme';
 import { radii, spacing } from '@/theme/tokens';
 import { getAdminSections } from './admin-sections';
@@ -48,6 +49,7 @@ export function AdminMenu({ state, navigation, isInitiallyOpen }: AdminMenuProps
   return (
     <Glass radius={0} aria-hidden={!isOpen} style={styles.menu}>
       <ScrollView
+        style={styles.scrollView}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={[
           styles.content,
@@ -107,6 +109,7 @@ export function AdminMenu({ state, navigation, isInitiallyOpen }: AdminMenuProps
 
 const useStyles = createThemedStyles((colors) => ({
   menu: { flex: 1, boxShadow: 'none' },
+  scrollView: { backgroundColor: applyOpacity(colors.backgroundTop, 0.5) },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   sections: { padding: spacing.sm },
   section: {
