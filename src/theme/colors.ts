@@ -65,7 +65,17 @@ export const lightColors: Colors = {
 
 /** The colours that text and icons may have. */
 export type Tone =
-  'text' | 'secondary' | 'muted' | 'accent' | 'success' | 'warning' | 'danger' | 'like' | 'points' | 'onFill';
+  | 'text'
+  | 'secondary'
+  | 'muted'
+  | 'accent'
+  | 'success'
+  | 'warning'
+  | 'danger'
+  | 'like'
+  | 'points'
+  | 'gold'
+  | 'onFill';
 
 /** Each reaches a contrast of 4.5:1 with `onFill`. */
 export const AVATAR_COLORS = ['#4752C4', '#0F766E', '#BE185D', '#B45309', '#7C3AED', '#0369A1'] as const;

@@ -1,0 +1,60 @@
+import { t } from 'i18next';
+import { StyleSheet } from 'react-native';
+import type { PointEntry } from '@/api/points.api';
+import { IconCircle } from '@/components/ui/IconCircle';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { formatDay, formatSignedNumber, joinCaption } from '@/lib/format';
+import { spacing } from '@/theme/tokens';
+import { REASON_APPEARANCE } from '../reasons';
+
+function getTitle({ reason, isReversal }: PointEntry): string {
+  if (isReversal) {
+    return t(reason === 'like' ? 'points.likeRemoved' : 'points.commentDeleted');
+  }
+  return t(`points.reasons.${reason}`);
+}
+
+/** An item's title is shortened to keep the date in view. An admin's note is shown whole, since it is nowhere else. */
+function Caption({ entry: { reason, description, createdAt } }: { entry: PointEntry }) {
+  if (reason === 'admin' || !description) {
+    return (
+      <Text variant="caption" tone="muted">
+        {joinCaption([description, formatDay(createdAt)])}
+      </Text>
+    );
+  }
+  return (
+    <Row gap="xs">
+      <Text variant="caption" tone="muted" numberOfLines={1} style={styles.description}>
+        {description}
+      </Text>
+      <Text variant="caption" tone="muted" style={styles.date}>
+        · {formatDay(createdAt)}
+      </Text>
+    </Row>
+  );
+}
+
+/** One row of a `RowGroup` or of a grouped `PagedList`. */
+export function PointEntryRow({ entry }: { entry: PointEntry }) {
+  const { icon, tone } = REASON_APPEARANCE[entry.reason];
+  return (
+    <Row accessible style={styles.row}>
+      <IconCircle name={icon} tone={entry.isReversal ? 'muted' : tone} />
+      <Column gap="none" isFlexible>
+        <Text variant="label">{getTitle(entry)}</Text>
+        <Caption entry={entry} />
+      </Column>
+      <Text variant="label" tone={entry.amount > 0 ? 'success' : 'text'}>
+        {formatSignedNumber(entry.amount)}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 64, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  description: { flexShrink: 1 },
+  date: { maxWidth: '75%' },
+});
