@@ -131,6 +131,14 @@ export function useUploads(initialMedia: Media[] = []) {
     addFiles,
     removeItem,
 
+    /** Adds a file that the server already holds. */
+    addMedia(newMedia: Media) {
+      setItems((currentItems) => [
+        ...currentItems,
+        { key: newMedia.fileId, status: 'ready', media: newMedia },
+      ]);
+    },
+
     /** Keeps the current items when none of `files` is accepted. */
     replaceFiles(files: LocalFile[]) {
       if (addFiles(files).length > 0) {
