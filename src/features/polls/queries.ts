@@ -1,0 +1,127 @@
+import { queryOptions, skipToken, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { hasErrorCode, hasErrorStatus } from '@/api/api-error';
+import {
+  castVote,
+  closePoll,
+  createPoll,
+  deletePoll,
+  getAdminPoll,
+  getPoll,
+  listAdminPolls,
+  updatePoll,
+  type AdminPoll,
+  type Poll,
+  type PollChanges,
+} from '@/api/polls.api';
+import { useApiMutation } from '@/api/use-api-mutation';
+import { usePagedQuery } from '@/api/use-paged-query';
+import { feedKeys, replaceFeedItem } from '@/features/feed/feed-cache';
+import { summaryKeys } from '@/features/shell/queries';
+import { useHasPassed } from '@/lib/use-has-passed';
+
+const pollKeys = {
+  all: ['polls'] as const,
+  detail: (id: string) => ['polls', 'detail', id] as const,
+  adminList: (status: AdminPoll['status']) => ['polls', 'admin', 'list', status] as const,
+  adminDetail: (id: string | undefined) => ['polls', 'admin', 'detail', id] as const,
+};
+
+/** Loading a poll also updates its card in the feed. */
+function createPollQuery(queryClient: QueryClient, id: string) {
+  return queryOptions({
+    queryKey: pollKeys.detail(id),
+    staleTime: 0,
+    async queryFn() {
+      const poll = await getPoll(id);
+      replaceFeedItem(queryClient, poll);
+      return poll;
+    },
+  });
+}
+
+function reloadPoll(queryClient: QueryClient, id: string): Promise<void> {
+  return queryClient.prefetchQuery(createPollQuery(queryClient, id));
+}
+
+export function usePoll(id: string) {
+  return useQuery(createPollQuery(useQueryClient(), id));
+}
+
+/** Turns a card that is on screen at its closing time into the results. */
+export function useReloadAtClosingTime({ id, closesAt, isClosed }: Poll): void {
+  const queryClient = useQueryClient();
+  const isOverdue = useHasPassed(closesAt) && !isClosed;
+  useEffect(() => {
+    if (isOverdue) {
+      void reloadPoll(queryClient, id);
+    }
+  }, [isOverdue, queryClient, id]);
+}
+
+export function useCastVote(id: string) {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    mutationFn: (optionId: string) => castVote(id, optionId),
+    onSuccess({ pointsDelta, pointBalance, ...poll }) {
+      queryClient.setQueryData(pollKeys.detail(id), poll);
+      replaceFeedItem(queryClient, poll);
+    },
+    async onError(error) {
+      if (hasErrorStatus(error, 404)) {
+        void queryClient.invalidateQueries({ queryKey: feedKeys.all });
+        await reloadPoll(queryClient, id);
+      } else if (hasErrorStatus(error, 409) || hasErrorCode(error, 'unknown_option')) {
+        // An earlier vote whose response was lost has changed the balance too.
+        void queryClient.invalidateQueries({ queryKey: summaryKeys.all });
+        await reloadPoll(queryClient, id);
+      }
+    },
+  });
+}
+
+export function useAdminPolls(status: AdminPoll['status']) {
+  return usePagedQuery({
+    queryKey: pollKeys.adminList(status),
+    getPage: (cursor) => listAdminPolls(status, cursor),
+  });
+}
+
+/** Not cached, so that an editor never starts from old values. */
+export function useAdminPoll(id: string | undefined) {
+  return useQuery({
+    queryKey: pollKeys.adminDetail(id),
+    queryFn: id ? () => getAdminPoll(id) : skipToken,
+    gcTime: 0,
+  });
+}
+
+/** Reloads the polls after a refusal too, since that means the phone's copy is out of date. */
+function useAdminPollMutation<Result, Variables = void>(
+  mutationFn: (variables: Variables, idempotencyKey: string) => Promise<Result>,
+) {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    mutationFn,
+    onSettled() {
+      void queryClient.invalidateQueries({ queryKey: pollKeys.all });
+      void queryClient.invalidateQueries({ queryKey: feedKeys.all });
+    },
+  });
+}
+
+export function useCreatePoll() {
+  return useAdminPollMutation(createPoll);
+}
+
+export function useUpdatePoll() {
+  return useAdminPollMutation(({ id, ...changes }: PollChanges & { id: string }) => updatePoll(id, changes));
+}
+
+export function useClosePoll() {
+  return useAdminPollMutation(closePoll);
+}
+
+export function useDeletePoll() {
+  return useAdminPollMutation(deletePoll);
+}

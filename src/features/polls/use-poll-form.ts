@@ -1,0 +1,82 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { Audience } from '@/api/audience.api';
+import { LIMITS } from '@/api/limits';
+import type { AdminPoll } from '@/api/polls.api';
+import { useDiscardGuard } from '@/components/forms/use-discard-guard';
+import { confirmAudience, EVERYONE } from '@/features/content/audience';
+import { getDefaultDeadline } from '@/features/content/components/DeadlineField';
+import { showToast } from '@/lib/toast';
+import { useCreatePoll, useUpdatePoll } from './queries';
+
+export interface PollFormValues {
+  question: string;
+  options: { label: string }[];
+  closesAt: Date;
+  audience: Audience;
+  shouldNotify: boolean;
+}
+
+function getInitialValues(poll: AdminPoll | undefined): PollFormValues {
+  return {
+    question: poll?.question ?? '',
+    options:
+      poll?.options.map(({ label }) => ({ label })) ??
+      Array.from({ length: LIMITS.minPollOptionCount }, () => ({ label: '' })),
+    closesAt: poll ? new Date(poll.closesAt) : getDefaultDeadline(),
+    audience: poll ? { tagIds: poll.tagIds, isEmployeesOnly: poll.isEmployeesOnly } : EVERYONE,
+    shouldNotify: true,
+  };
+}
+
+export function usePollForm(poll: AdminPoll | undefined) {
+  const { t } = useTranslation();
+  const { control, getValues, handleSubmit, formState } = useForm({ defaultValues: getInitialValues(poll) });
+  const leaveScreen = useDiscardGuard(formState.isDirty);
+  const createPoll = useCreatePoll();
+  const updatePoll = useUpdatePoll();
+  const mutation = poll ? updatePoll : createPoll;
+  const isDraft = !poll || poll.status === 'draft';
+
+  /** An undefined `status` leaves the poll published or archived, as it is. */
+  function savePoll(values: PollFormValues, status: 'draft' | 'published' | undefined, message: string) {
+    const { question, audience, shouldNotify } = values;
+    const fields = { question, status, shouldNotify, ...audience };
+    const options = values.options.map(({ label }) => label);
+    const closesAt = values.closesAt.toISOString();
+    function finishEditing() {
+      showToast('success', message);
+      leaveScreen();
+    }
+
+    if (poll) {
+      // The poll may have got its first vote, or closed, while the form was open. Its other fields can still change.
+      const changes = {
+        options: poll.voteCount > 0 ? undefined : options,
+        closesAt: poll.isClosed ? undefined : closesAt,
+      };
+      updatePoll.submit({ id: poll.id, ...fields, ...changes }, { onSuccess: finishEditing });
+    } else {
+      createPoll.submit({ ...fields, options, closesAt }, { onSuccess: finishEditing });
+    }
+  }
+
+  return {
+    control,
+    getValues,
+    isDraft,
+    isSavingDraft: mutation.isPending && mutation.variables?.status === 'draft',
+    isPublishing: mutation.isPending && mutation.variables?.status !== 'draft',
+    saveDraft: handleSubmit((values) => savePoll(values, 'draft', t('polls.draftSaved'))),
+    publishPoll: handleSubmit(async (values) => {
+      if (await confirmAudience(values.audience)) {
+        savePoll(values, 'published', t('polls.published'));
+      }
+    }),
+    saveChanges: handleSubmit(async (values) => {
+      if (await confirmAudience(values.audience, poll)) {
+        savePoll(values, undefined, t('common.saved'));
+      }
+    }),
+  };
+}
