@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Raffle } from '@/api/raffles.api';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { joinCaption } from '@/lib/format';
+import { spacing } from '@/theme/tokens';
+import { formatEntryCount, formatRaffleDate } from '../format';
+import { EntryControl } from './EntryControl';
+import { RaffleOutcome } from './RaffleOutcome';
+import { RafflePicture } from './RafflePicture';
+
+export function RaffleCard({ raffle }: { raffle: Raffle }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOpen = raffle.status === 'open';
+  const openRaffle = () => navigation.navigate('Raffle', { raffleId: raffle.id });
+
+  return (
+    <Card isFlush>
+      <RafflePicture raffle={raffle} label={raffle.prize} onPress={openRaffle} style={styles.picture} />
+      <Touchable onPress={openRaffle} style={styles.summary}>
+        <Row gap="xs">
+          <Text variant="cardTitle" style={styles.title}>
+            {raffle.title}
+          </Text>
+          {isOpen && (
+            <Text variant="caption" tone="accent">
+              {t('raffles.rules')}
+            </Text>
+          )}
+          <Icon name="chevron-forward" size={14} tone={isOpen ? 'accent' : 'muted'} />
+        </Row>
+        <Text variant="caption" tone="muted">
+          {joinCaption([raffle.prize, formatRaffleDate(raffle), formatEntryCount(raffle.entryCount)])}
+        </Text>
+      </Touchable>
+      <View style={styles.footer}>
+        {/* A recycled list cell must not keep the previous raffle's request. */}
+        {isOpen ? <EntryControl key={raffle.id} raffle={raffle} /> : <RaffleOutcome raffle={raffle} />}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { aspectRatio: 2.2 },
+  summary: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  title: { flex: 1 },
+  footer: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});
