@@ -1,4 +1,6 @@
-import type { ExpoConfig } from 'expo/config';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import type { ConfigContext, ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'com.crewglow.app';
 const BACKGROUND_COLOR = '#050508';
@@ -14,7 +16,33 @@ function getApiUrl(): string | undefined {
   return apiUrl?.replace(/\/$/, '');
 }
 
-export default function createConfig(): ExpoConfig {
+/** The stores require a higher number for each upload. */
+function getBuildNumber(): number {
+  const buildNumber = process.env.BUILD_NUMBER ?? '1';
+  if (!/^[1-9]\d*$/.test(buildNumber)) {
+    throw new Error(`BUILD_NUMBER is ${buildNumber}, expected a positive integer`);
+  }
+  return Number(buildNumber);
+}
+
+// These fail without a Google services file. react-native.config.js links Firebase under the same condition.
+const FIREBASE_PLUGINS: NonNullable<ExpoConfig['plugins']> = [
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+  // Firebase's CocoaPods need frameworks, and its React Native modules must stay static libraries among them.
+  [
+    'expo-build-properties',
+    { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
+  ],
+];
+
+export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig {
+  const findFile = (filePath: string) =>
+    existsSync(path.join(projectRoot, filePath)) ? filePath : undefined;
+  const iosServicesFile = findFile('./GoogleService-Info.plist');
+  const androidServicesFile = findFile('./google-services.json');
+  const hasFirebase = { ios: Boolean(iosServicesFile), android: Boolean(androidServicesFile) };
+
   return {
     name: 'Crewglow',
     slug: 'crewglow',
@@ -27,10 +55,14 @@ export default function createConfig(): ExpoConfig {
     icon: './assets/icon.png',
     ios: {
       bundleIdentifier: APPLICATION_ID,
+      buildNumber: String(getBuildNumber()),
+      googleServicesFile: iosServicesFile,
       config: { usesNonExemptEncryption: false },
     },
     android: {
       package: APPLICATION_ID,
+      versionCode: getBuildNumber(),
+      googleServicesFile: androidServicesFile,
       allowBackup: false,
       adaptiveIcon: {
         foregroundImage: './assets/adaptive-icon-foreground.png',
@@ -58,7 +90,8 @@ export default function createConfig(): ExpoConfig {
       'expo-localization',
       'expo-video',
       'expo-web-browser',
+      ...(hasFirebase.ios || hasFirebase.android ? FIREBASE_PLUGINS : []),
     ],
-    extra: { apiUrl: getApiUrl() },
+    extra: { apiUrl: getApiUrl(), hasFirebase },
   };
 }

@@ -10,7 +10,7 @@ import { useColors } from '@/theme/theme';
 import { AdminDrawer } from './AdminDrawer';
 import { MainTabs } from './MainTabs';
 import { createStackNavigator } from './create-stack-navigator';
-import { useLinking } from './linking';
+import { useDeepLinks } from './linking';
 import { navigationRef } from './navigation-ref';
 import type { RootRoutes } from './route-types';
 import { ADMIN_SCREENS, MEMBER_SCREENS } from './stack-screens';
@@ -59,19 +59,14 @@ function renderAllowedScreens(user: User | null) {
 
 export function RootNavigator() {
   const colors = useColors();
-  const linking = useLinking();
   const hasSession = useSessionStore((state) => state.token !== null);
   const user = useUserStore((state) => (hasSession ? state.user : null));
   const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.backgroundTop } };
+  useDeepLinks();
 
   return (
     <CurrentUserContext value={user}>
-      <NavigationContainer
-        ref={navigationRef}
-        theme={theme}
-        linking={linking}
-        documentTitle={{ enabled: false }}
-      >
+      <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
         <BottomSheetModalProvider>
           <Stack.Navigator>{renderAllowedScreens(user)}</Stack.Navigator>
           <ConfirmationHost />

@@ -1,0 +1,20 @@
+import type { NotificationKind, PushTopic } from '@/api/notifications.api';
+import type { IconName } from '@/components/ui/Icon';
+import type { Tone } from '@/theme/colors';
+
+export const APPEARANCES: Record<NotificationKind | PushTopic, { icon: IconName; tone: Tone }> = {
+  post: { icon: 'newspaper', tone: 'accent' },
+  comment: { icon: 'chatbubble', tone: 'success' },
+  poll: { icon: 'stats-chart', tone: 'accent' },
+  raffle: { icon: 'ticket', tone: 'like' },
+  raffle_win: { icon: 'trophy', tone: 'points' },
+  course: { icon: 'school', tone: 'success' },
+  course_due: { icon: 'alarm', tone: 'warning' },
+  event: { icon: 'calendar', tone: 'accent' },
+  event_moved: { icon: 'calendar', tone: 'warning' },
+  event_cancelled: { icon: 'calendar-clear', tone: 'danger' },
+  redemption: { icon: 'gift', tone: 'success' },
+  redemption_approved: { icon: 'bag-check', tone: 'accent' },
+  redemption_delivered: { icon: 'gift', tone: 'success' },
+  redemption_rejected: { icon: 'arrow-undo', tone: 'danger' },
+};
