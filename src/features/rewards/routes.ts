@@ -1,12 +1,19 @@
+import type { RedemptionResult } from '@/api/rewards.api';
 import type { ScreenMap } from '@/lib/screen-types';
+import { RedeemedScreen } from './screens/RedeemedScreen';
 import { RedemptionsScreen } from './screens/RedemptionsScreen';
 import { StoreItemEditorScreen } from './screens/StoreItemEditorScreen';
+import { StoreItemScreen } from './screens/StoreItemScreen';
 
 export type RewardRoutes = {
+  StoreItem: { itemId: string };
+  Redeemed: { redemption: RedemptionResult };
   Redemptions: undefined;
 };
 
 export const rewardScreens: ScreenMap<RewardRoutes> = {
+  StoreItem: StoreItemScreen,
+  Redeemed: RedeemedScreen,
   Redemptions: RedemptionsScreen,
 };
 

@@ -1,6 +1,50 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { QueueStatus } from '@/api/rewards.api';
+import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
+import { CardsSkeleton } from '@/components/states/Skeleton';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { AdminHeader } from '@/features/shell/components/MainHeader';
+import { useSummary } from '@/features/shell/queries';
+import { QueueCard } from '../components/QueueCard';
+import { ReviewSheet } from '../components/ReviewSheet';
+import { useRedemptionQueue } from '../queries';
+import { useReviewFlow } from '../use-review-flow';
+
+const QUEUE_STATUSES: QueueStatus[] = ['pending', 'approved', 'closed'];
 
 export function AdminRedemptionsScreen() {
-  return <Screen header={<AdminHeader title="AdminRedemptions" />}>{null}</Screen>;
+  const { t } = useTranslation();
+  const [status, setStatus] = useState<QueueStatus>('pending');
+  const queueQuery = useRedemptionQueue(status);
+  const summaryQuery = useSummary();
+  const reviewFlow = useReviewFlow();
+  const pendingCount = summaryQuery.data?.pendingRedemptionCount ?? 0;
+
+  const options = QUEUE_STATUSES.map((value) => ({
+    value,
+    label:
+      value === 'pending' && pendingCount > 0
+        ? t('rewards.queue.pendingTab', { count: pendingCount })
+        : t(`rewards.queue.tabs.${value}`),
+  }));
+
+  return (
+    <Screen header={<AdminHeader title={t('shell.adminSections.AdminRedemptions')} />}>
+      <PagedList
+        query={queueQuery}
+        otherQueries={[summaryQuery]}
+        header={<SegmentedControl options={options} value={status} onChange={setStatus} />}
+        renderItem={(redemption) => <QueueCard redemption={redemption} onReview={reviewFlow.open} />}
+        skeleton={<CardsSkeleton cardCount={4} pictureHeight={0} />}
+        empty={{
+          icon: 'bag-check',
+          title: t(`rewards.queue.emptyTitles.${status}`),
+          message: t(`rewards.queue.emptyMessages.${status}`),
+        }}
+      />
+      <ReviewSheet flow={reviewFlow} />
+    </Screen>
+  );
 }

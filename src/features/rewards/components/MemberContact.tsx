@@ -1,0 +1,69 @@
+import { openURL } from 'expo-linking';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { AdminRedemption } from '@/api/rewards.api';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { showToast } from '@/lib/toast';
+import { sizes, spacing } from '@/theme/tokens';
+
+interface ContactLinkProps {
+  icon: IconName;
+  text: string;
+  label: string;
+  url: string;
+}
+
+function ContactLink({ icon, text, label, url }: ContactLinkProps) {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      role="link"
+      aria-label={label}
+      onPress={() => openURL(url).catch(() => showToast('error', t('rewards.queue.noContactApp')))}
+      style={styles.link}
+    >
+      <Icon name={icon} size={15} tone="accent" />
+      <Text variant="caption" tone="accent" style={styles.text}>
+        {text}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function MemberContact({ member: { email, phone } }: Pick<AdminRedemption, 'member'>) {
+  const { t } = useTranslation();
+  return (
+    <Row gap="none" isWrapping style={styles.links}>
+      <ContactLink
+        icon="mail-outline"
+        text={email}
+        label={t('rewards.queue.email', { email })}
+        url={`mailto:${email.split('@').map(encodeURIComponent).join('@')}`}
+      />
+      {phone ? (
+        <ContactLink
+          icon="call-outline"
+          text={phone}
+          label={t('rewards.queue.call', { phone })}
+          url={`tel:${phone.replace(/[^\d+]/g, '')}`}
+        />
+      ) : null}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margin gives the links full touch targets without making the card taller.
+  links: { columnGap: spacing.lg, marginVertical: -spacing.md },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: sizes.touchTarget,
+    maxWidth: '100%',
+  },
+  text: { flexShrink: 1 },
+});
