@@ -1,0 +1,14 @@
+import { requestApi } from './client';
+import type { RequestBody } from './types';
+
+export function requestSignInCode(email: string) {
+  return requestApi('post', '/auth/code', { body: { email } });
+}
+
+export function verifySignInCode(body: RequestBody<'post', '/auth/verify'>) {
+  return requestApi('post', '/auth/verify', { body });
+}
+
+export function endSession() {
+  return requestApi('post', '/auth/sign-out');
+}

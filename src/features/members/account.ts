@@ -1,0 +1,39 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { getCalendars, getLocales } from 'expo-localization';
+import { getAccount, updateProfile } from '@/api/members.api';
+import { setCurrentUser, useUserStore, type User } from '@/stores/session-store';
+
+export const accountKeys = { all: ['account'] as const };
+
+function getAccessKey({ tagIds, kind }: User): string {
+  return JSON.stringify([tagIds, kind]);
+}
+
+/** Stores the signed-in member's account. When their tags or kind have changed, so has everything that they see. */
+export function storeAccount(queryClient: QueryClient, user: User): void {
+  const previousUser = useUserStore.getState().user;
+  setCurrentUser(user);
+  if (previousUser && getAccessKey(previousUser) !== getAccessKey(user)) {
+    void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== accountKeys.all[0] });
+  }
+}
+
+/** Stores the result of a write. A read that started before it would bring back the previous account. */
+export async function storeSavedAccount(queryClient: QueryClient, user: User): Promise<void> {
+  await queryClient.cancelQueries({ queryKey: accountKeys.all });
+  queryClient.setQueryData(accountKeys.all, user);
+  storeAccount(queryClient, user);
+}
+
+/** Loads the account, and reports the phone's time zone and locale when the server has others. */
+export async function syncAccount(): Promise<User> {
+  const user = await getAccount();
+  const timeZone = getCalendars()[0].timeZone ?? undefined;
+  // A regional preference, as in "en-US-u-mu-celsius", is not part of the locale that the server stores.
+  const locale = getLocales()[0].languageTag.replace(/-u-.*/, '');
+  if (timeZone === user.timeZone && locale === user.locale) {
+    return user;
+  }
+  // A failed report is repeated at the next sync.
+  return updateProfile({ timeZone, locale }).catch(() => user);
+}
