@@ -12,7 +12,24 @@ function describeJson(schema: z.ZodType) {
   return { 'application/json': { schema } };
 }
 
-export function buildOpenApiDocument(endpoints: Endpoint[]): object {
+const nullableReferenceSchema = z.object({
+  allOf: z.tuple([
+    z.object({ $ref: z.string() }),
+    z.looseObject({ type: z.tuple([z.string(), z.literal('null')]) }),
+  ]),
+});
+
+/** The generator writes a nullable named schema as an `allOf`, which in OpenAPI 3.1 does not admit null. */
+function correctNullableReference(_key: string, value: unknown): unknown {
+  const match = nullableReferenceSchema.safeParse(value);
+  if (!match.success) {
+    return value;
+  }
+  const [reference, { type, ...annotations }] = match.data.allOf;
+  return { ...annotations, anyOf: [reference, { type: 'null' }] };
+}
+
+export function buildOpenApiDocument(endpoints: Endpoint[]): unknown {
   const registry = new OpenAPIRegistry();
   registry.registerComponent('securitySchemes', 'session', { type: 'http', scheme: 'bearer' });
 
@@ -46,8 +63,9 @@ export function buildOpenApiDocument(endpoints: Endpoint[]): object {
     });
   }
 
-  return new OpenApiGeneratorV31([...registry.definitions, limitsSchema]).generateDocument({
+  const document = new OpenApiGeneratorV31([...registry.definitions, limitsSchema]).generateDocument({
     openapi: '3.1.0',
     info: { title: 'Crewglow API', version: '1' },
   });
+  return JSON.parse(JSON.stringify(document), correctNullableReference);
 }
