@@ -57,15 +57,13 @@ describe('the production build', () => {
     );
     await requireSuccess(supertest(server.url).put(uploadUrl).type('image/jpeg').send(bytes));
     const post = await requireSuccess(
-      admin
-        .post('/admin/posts')
-        .send({
-          type: 'photo',
-          body: 'Hello',
-          status: 'published',
-          fileIds: [fileId],
-          tagIds: [south.tagId],
-        }),
+      admin.post('/admin/posts').send({
+        type: 'photo',
+        body: 'Hello',
+        status: 'published',
+        fileIds: [fileId],
+        tagIds: [south.tagId],
+      }),
     );
 
     const southFeed = await requireSuccess(south.member.get('/feed'));

@@ -25,13 +25,9 @@ export const submitQuizSchema = z.strictObject({
   answers: z
     .array(z.strictObject({ questionId: idSchema, choiceIndex: z.int().min(0) }))
     .max(LIMITS.questionCount),
-  expectedQuestionsHash: z
-    .string()
-    .max(64)
-    .optional()
-    .meta({
-      description: 'If the questions have changed since, the response is 409 and no attempt is used.',
-    }),
+  expectedQuestionsHash: z.string().max(64).optional().meta({
+    description: 'If the questions have changed since, the response is 409 and no attempt is used.',
+  }),
 });
 export type SubmitQuizInput = z.output<typeof submitQuizSchema>;
 

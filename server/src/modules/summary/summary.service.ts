@@ -1,8 +1,17 @@
 import type { ActorContext } from '../../context.ts';
+import { hasRole } from '../../http/authentication.ts';
+import { countUnreadNotifications } from '../notifications/inbox.repository.ts';
 import { getAccount } from '../points/ledger.service.ts';
+import { countOpenRaffles } from '../raffles/raffles.repository.ts';
+import { countPendingRedemptions } from '../rewards/redemptions.repository.ts';
 import type { Summary } from './summary.schemas.ts';
 
 export async function getSummary(context: ActorContext): Promise<Summary> {
-  const { pointBalance } = await getAccount(context, context.actor.id);
-  return { pointBalance, openRaffleCount: 0, unreadNotificationCount: 0, pendingRedemptionCount: 0 };
+  const { database, actor, now } = context;
+  return {
+    pointBalance: (await getAccount(context, actor.id)).pointBalance,
+    openRaffleCount: await countOpenRaffles(database, actor.id, now),
+    unreadNotificationCount: await countUnreadNotifications(database, actor.id),
+    pendingRedemptionCount: hasRole(actor, 'admin') ? await countPendingRedemptions(database) : 0,
+  };
 }
