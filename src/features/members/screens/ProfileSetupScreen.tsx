@@ -1,3 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollContent } from '@/components/layout/ScrollContent';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useSignOut } from '@/features/auth/queries';
+import { spacing } from '@/theme/tokens';
+import { ProfileFields } from '../components/ProfileFields';
+import { useProfileForm } from '../use-profile-form';
+
+/** Saving completes the profile, upon which the root navigator replaces this screen with the tabs. */
 export function ProfileSetupScreen() {
-  return null;
+  const { t } = useTranslation();
+  const form = useProfileForm();
+  const confirmSignOut = useSignOut();
+  return (
+    <Screen
+      footer={
+        <Button
+          label={t('members.form.continue')}
+          isLoading={form.isSaving}
+          onPress={() => form.submitForm()}
+        />
+      }
+    >
+      <ScrollContent gap="lg">
+        <Column gap="sm" style={styles.heading}>
+          <Text role="heading" variant="title" isCentered>
+            {t('members.form.setupTitle')}
+          </Text>
+          <Text tone="secondary" isCentered>
+            {t('members.form.setupMessage')}
+          </Text>
+        </Column>
+        <ProfileFields form={form} />
+        <Button isCompact variant="ghost" label={t('auth.signOut')} onPress={confirmSignOut} />
+      </ScrollContent>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ heading: { padding: spacing.lg, paddingBottom: spacing.xs } });

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { endSession, requestSignInCode, verifySignInCode } from '@/api/auth.api';
+import { useApiMutation } from '@/api/use-api-mutation';
+import { requestConfirmation } from '@/components/ui/Confirmation';
+import { useStartSession } from '@/features/shell/session';
+import { clearSession } from '@/stores/session-store';
+
+export function useRequestCode() {
+  return useApiMutation({ mutationFn: requestSignInCode, isErrorShownInline: () => true });
+}
+
+export function useVerifyCode() {
+  const startSession = useStartSession();
+  return useApiMutation({
+    mutationFn: verifySignInCode,
+    isErrorShownInline: () => true,
+    onSuccess: (session) => startSession(session),
+  });
+}
+
+export function useSignOut() {
+  const { t } = useTranslation();
+  return async function confirmSignOut(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('auth.signOutTitle'),
+      message: t('auth.signOutMessage'),
+      confirmLabel: t('auth.signOut'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      // Signing out must work offline. The server's session then expires unused, since its token is erased here.
+      endSession().catch(() => undefined);
+      clearSession();
+    }
+  };
+}

@@ -1,0 +1,55 @@
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { LIMITS } from '@/api/limits';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { EMAIL_FIELD_PROPS } from '../contact-fields';
+import { KINDS, ROLES } from '../member-filters';
+import type { AccountValues } from '../use-account-form';
+import { ChoiceField } from './ChoiceField';
+
+export interface AccountFieldsProps {
+  control: Control<AccountValues>;
+  emailHint: string;
+}
+
+export function AccountFields({ control, emailHint }: AccountFieldsProps) {
+  const { t } = useTranslation();
+  const { field: kind } = useController({ control, name: 'kind' });
+  const { field: role } = useController({ control, name: 'role' });
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('members.name')}
+        autoCapitalize="words"
+        autoComplete="off"
+        characterLimit={LIMITS.titleLength}
+      />
+      <FormTextField
+        {...EMAIL_FIELD_PROPS}
+        control={control}
+        name="email"
+        label={t('members.email')}
+        hint={emailHint}
+        autoComplete="off"
+      />
+      <ChoiceField
+        label={t('members.account.kind')}
+        hint={t(`members.account.kindHints.${kind.value}`)}
+        options={KINDS}
+        getOptionLabel={(option) => t(`common.kinds.${option}`)}
+        value={kind.value}
+        onChange={kind.onChange}
+      />
+      <ChoiceField
+        label={t('members.account.role')}
+        hint={t(`members.account.roleHints.${role.value}`)}
+        options={ROLES}
+        getOptionLabel={(option) => t(`common.roles.${option}`)}
+        value={role.value}
+        onChange={role.onChange}
+      />
+    </>
+  );
+}

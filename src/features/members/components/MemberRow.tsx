@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
+import { StyleSheet } from 'react-native';
+import { Avatar } from '@/components/media/Avatar';
+import { Chip } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { User } from '@/stores/session-store';
+import { spacing } from '@/theme/tokens';
+
+/** Only what differs from an active employee with the member role gets a chip. */
+function renderChips({ role, kind, active, lastSignedInAt }: User) {
+  return [
+    role !== 'member' && <Chip key="role" tone="accent" label={t(`common.roles.${role}`)} />,
+    kind === 'partner' && <Chip key="kind" label={t('common.kinds.partner')} />,
+    !active && <Chip key="state" tone="danger" label={t('members.list.statuses.deactivated')} />,
+    active && !lastSignedInAt && (
+      <Chip key="state" tone="warning" label={t('members.list.statuses.neverSignedIn')} />
+    ),
+  ].filter(Boolean);
+}
+
+export function MemberRow({ member }: { member: User }) {
+  const navigation = useNavigation();
+  const chips = renderChips(member);
+  return (
+    <Touchable onPress={() => navigation.navigate('MemberDetail', { userId: member.id })} style={styles.row}>
+      <Avatar person={member} />
+      <Column gap="none" isFlexible>
+        <Text variant="label" numberOfLines={2}>
+          {member.name}
+        </Text>
+        <Text variant="caption" tone="muted" numberOfLines={1}>
+          {member.email}
+        </Text>
+        {chips.length > 0 && (
+          <Row gap="xs" isWrapping style={styles.chips}>
+            {chips}
+          </Row>
+        )}
+      </Column>
+      <Icon name="chevron-forward" size={18} tone="muted" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  chips: { marginTop: 6 },
+});

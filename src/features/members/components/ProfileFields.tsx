@@ -1,0 +1,58 @@
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { LIMITS } from '@/api/limits';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useCurrentUser } from '@/stores/current-user';
+import { PHONE_FIELD_PROPS } from '../contact-fields';
+import type { ProfileForm } from '../use-profile-form';
+import { BirthdayField } from './BirthdayField';
+import { PhotoField } from './PhotoField';
+
+export function ProfileFields({ form: { control, uploads } }: { form: ProfileForm }) {
+  const { t } = useTranslation();
+  const { photoUrl } = useCurrentUser();
+  const name = useWatch({ control, name: 'name' });
+  const { field: photoFileId } = useController({ control, name: 'photoFileId' });
+  const { field: birthday } = useController({ control, name: 'birthday' });
+  const { field: isBirthdayHidden } = useController({ control, name: 'isBirthdayHidden' });
+
+  return (
+    <>
+      <PhotoField
+        person={{ name, photoUrl, photoFileId: photoFileId.value }}
+        uploads={uploads}
+        onRemoveStoredPhoto={() => photoFileId.onChange(null)}
+      />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('members.name')}
+        autoCapitalize="words"
+        autoComplete="name"
+        characterLimit={LIMITS.titleLength}
+      />
+      <FormTextField
+        {...PHONE_FIELD_PROPS}
+        control={control}
+        name="phone"
+        label={t('members.phone')}
+        hint={t('members.form.phoneHint')}
+        isOptional
+      />
+      <BirthdayField value={birthday.value} onChange={birthday.onChange} />
+      {birthday.value && (
+        <RowGroup>
+          <SwitchRow
+            icon="eye-off"
+            title={t('members.birthday.hide')}
+            subtitle={t('members.birthday.hideHint')}
+            value={isBirthdayHidden.value}
+            onChange={isBirthdayHidden.onChange}
+          />
+        </RowGroup>
+      )}
+    </>
+  );
+}
