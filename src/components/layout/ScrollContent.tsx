@@ -11,10 +11,17 @@ export interface ScrollContentProps {
   gap?: keyof typeof spacing;
   /** Reloaded by a pull, and when the screen regains focus. */
   queries?: RefreshableQuery[];
+  /** The height below the focused input that also stays above the keyboard. */
+  spaceBelowInput?: number;
 }
 
 /** A screen's scrolling body. It keeps the focused input above the keyboard and the footer. */
-export function ScrollContent({ children, gap = 'md', queries = [] }: ScrollContentProps) {
+export function ScrollContent({
+  children,
+  gap = 'md',
+  queries = [],
+  spaceBelowInput = spacing.xxl,
+}: ScrollContentProps) {
   const insets = useScreenInsets();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   useScrollToTop(scrollRef);
@@ -22,7 +29,7 @@ export function ScrollContent({ children, gap = 'md', queries = [] }: ScrollCont
   return (
     <KeyboardAwareScrollView
       ref={scrollRef}
-      bottomOffset={insets.keyboardOffset + spacing.xxl}
+      bottomOffset={insets.keyboardOffset + spaceBelowInput}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       refreshControl={useRefreshControl(queries)}

@@ -11,6 +11,9 @@ import { CodeStep } from '../components/CodeStep';
 import { EmailStep } from '../components/EmailStep';
 import { StarField } from '../components/StarField';
 
+// Keeps an error and the button above the keyboard.
+const SPACE_BELOW_INPUT = 130;
+
 export function SignInScreen() {
   const { t } = useTranslation();
   const [email, setEmail] = useState('');
@@ -34,7 +37,7 @@ export function SignInScreen() {
   return (
     <Screen>
       <StarField />
-      <ScrollContent>
+      <ScrollContent spaceBelowInput={SPACE_BELOW_INPUT}>
         <Column gap="xl" justify="center" style={styles.content}>
           <Column gap="sm" align="center">
             <Logo size={72} />
