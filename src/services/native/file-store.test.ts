@@ -35,6 +35,18 @@ describe('fileStore', () => {
     expect(await fileStore.readText(PATH)).toBe('previous');
   });
 
+  it('keeps the previous text when a write fails part-way', async () => {
+    await fileStore.writeText(PATH, 'previous');
+    jest.spyOn(File.prototype, 'write').mockImplementationOnce(function (this: File) {
+      this.write('part');
+      throw new Error('no space left on device');
+    });
+
+    await fileStore.writeText(PATH, 'partial text').catch(() => undefined);
+
+    expect(await fileStore.readText(PATH)).toBe('previous');
+  });
+
   it('deletes every file for the empty path', async () => {
     await fileStore.writeText(PATH, 'content');
 

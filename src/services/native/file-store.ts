@@ -39,9 +39,12 @@ export const fileStore: FileStore = {
   },
 
   async writeText(path, text) {
+    // `write` is not atomic: if the app is closed during it, the file at its destination is cut short.
+    const temporaryFile = new File(Paths.cache, randomUUID());
+    temporaryFile.write(text);
     const file = getFile(path);
     createParentDirectory(file);
-    file.write(text);
+    temporaryFile.moveSync(file, { overwrite: true });
   },
 
   async readText(path) {
