@@ -6,6 +6,9 @@ import { mediaSchema } from '../media/media.schemas.ts';
 import { pointsChangeFields } from '../points/ledger.schemas.ts';
 import { certificateSchema } from './certificates.schemas.ts';
 
+// With `.nullable()` at its first use, the OpenAPI generator would make the named schema itself nullable.
+const nullableCertificateSchema = z.union([certificateSchema, z.null()]);
+
 export const lessonKindSchema = z.enum(['text', 'image', 'video']).meta({ id: 'LessonKind' });
 
 const lessonSummarySchema = z
@@ -30,7 +33,7 @@ const moduleSummarySchema = z
     id: idSchema,
     title: z.string(),
     lessons: z.array(lessonSummarySchema),
-    quiz: quizSummarySchema.nullable(),
+    quiz: z.union([quizSummarySchema, z.null()]),
   })
   .meta({ id: 'CourseModuleSummary' });
 export type ModuleSummary = z.output<typeof moduleSummarySchema>;
@@ -75,7 +78,7 @@ export const courseSummarySchema = z
     dueAt: z.date().nullable().meta({ description: "This member's due date." }),
     modules: z.array(moduleSummarySchema),
     progress: progressSchema,
-    certificate: certificateSchema.nullable(),
+    certificate: nullableCertificateSchema,
   })
   .meta({ id: 'CourseSummary' });
 export type CourseSummary = z.output<typeof courseSummarySchema>;
@@ -93,7 +96,7 @@ export const courseIdsSchema = z.object({ courseIds: z.array(idSchema) });
 export const stepResultSchema = z
   .object({
     progress: progressSchema,
-    certificate: certificateSchema.nullable(),
+    certificate: nullableCertificateSchema,
     isCertificateNew: z.boolean().meta({ description: 'true when this request completed the course.' }),
     ...pointsChangeFields,
   })
