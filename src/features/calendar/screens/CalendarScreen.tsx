@@ -1,6 +1,50 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Calendar } from '@/api/calendar.api';
 import { Screen } from '@/components/layout/Screen';
+import { ScrollContent } from '@/components/layout/ScrollContent';
+import { QueryState } from '@/components/states/QueryState';
+import { RowsSkeleton } from '@/components/states/Skeleton';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { TabHeader } from '@/features/shell/components/MainHeader';
+import { buildAgendas, formatIsoDate, getLaterEvents } from '../agenda';
+import { DayAgenda } from '../components/DayAgenda';
+import { MonthCard } from '../components/MonthCard';
+import { formatWeekdayDate } from '../event-format';
+import { useCalendar } from '../queries';
+import { useReminderSync } from '../use-reminder-sync';
+
+const EMPTY_CALENDAR: Calendar = { events: [], birthdays: [], birthdayCounts: [] };
 
 export function CalendarScreen() {
-  return <Screen header={<TabHeader title="Calendar" />}>{null}</Screen>;
+  const { t } = useTranslation();
+  const [selectedDate, setSelectedDate] = useState(() => formatIsoDate());
+  const month = selectedDate.slice(0, 'YYYY-MM'.length);
+  const calendarQuery = useCalendar(month);
+  const reminderSync = useReminderSync();
+  const calendar = calendarQuery.data ?? EMPTY_CALENDAR;
+  const agendasByDate = useMemo(() => buildAgendas(calendar, month), [calendar, month]);
+  const agenda = agendasByDate.get(selectedDate);
+
+  return (
+    <Screen header={<TabHeader title={t('shell.tabs.Calendar')} />}>
+      <ScrollContent queries={[calendarQuery, reminderSync]}>
+        <MonthCard selectedDate={selectedDate} agendasByDate={agendasByDate} onSelectDate={setSelectedDate} />
+        {(calendarQuery.data || !calendarQuery.error) && (
+          <SectionHeader title={formatWeekdayDate(selectedDate)} />
+        )}
+        <QueryState query={calendarQuery} skeleton={<RowsSkeleton rowCount={3} />}>
+          {() =>
+            agenda && (
+              <DayAgenda
+                date={selectedDate}
+                agenda={agenda}
+                laterEvents={getLaterEvents(calendar, selectedDate)}
+              />
+            )
+          }
+        </QueryState>
+      </ScrollContent>
+    </Screen>
+  );
 }

@@ -1,0 +1,145 @@
+import type { Page } from '@playwright/test';
+import { callApi, createMember, createSession, createTag } from '../support/api';
+import { getUtcDate, selectDate } from '../support/calendar';
+import { captureScreen, captureStates, fulfillJson, interceptApi, scrollBy } from '../support/screenshots';
+import {
+  expect,
+  getButton,
+  getText,
+  launchApp,
+  openAdminSection,
+  openTab,
+  pickDateTime,
+  test,
+} from '../support/test';
+
+async function openCalendar(page: Page) {
+  await launchApp(page, await createSession('sam'));
+  await openTab(page, 'Calendar');
+}
+
+async function openAdminEvents(page: Page) {
+  await launchApp(page, await createSession('alex'));
+  await openAdminSection(page, 'Events');
+}
+
+test('calendar and event details', async ({ page }) => {
+  await openCalendar(page);
+  await expect(getText(page, 'Tomas Kerr')).toBeVisible();
+  await captureScreen(page, 'calendar/month');
+
+  await getText(page, 'Company anniversary').click();
+  await expect(getText(page, 'Every year')).toBeVisible();
+  await captureScreen(page, 'calendar/commemorative-date');
+
+  await getButton(page, 'Back').click();
+  await selectDate(page, getUtcDate(4));
+  await getText(page, 'Family open day').click();
+  await page.getByRole('switch', { name: 'Remind me' }).click();
+  await captureScreen(page, 'calendar/event');
+
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'calendar/month-reminder');
+
+  await getButton(page, 'Today').click();
+  await selectDate(page, getUtcDate(5));
+  await captureScreen(page, 'calendar/month-empty-day');
+});
+
+test('a day with many birthdays', async ({ page }) => {
+  const session = await createSession('alex');
+  const { items: people } = await callApi(session, 'get', '/admin/audience/members', {
+    query: { limit: 30 },
+  });
+  const date = getUtcDate(0);
+  const birthdays = people.map(({ id, ...person }) => ({ ...person, userId: id, date }));
+  await interceptApi(page, '/calendar', (route) =>
+    fulfillJson(route, {
+      events: [],
+      birthdays: birthdays.slice(0, 20),
+      birthdayCounts: [{ date, count: 30 }],
+    }),
+  );
+  await interceptApi(page, '/calendar/birthdays', (route) =>
+    fulfillJson(route, { items: birthdays, nextCursor: null }),
+  );
+  await openCalendar(page);
+  await getButton(page, 'See all 30 birthdays').click();
+  await captureScreen(page, 'calendar/birthdays');
+});
+
+test('a long multi-day event on a small phone', async ({ page }) => {
+  const tag = await createTag('Long event');
+  await callApi(await createSession('lia'), 'post', '/admin/events', {
+    body: {
+      kind: 'event',
+      title:
+        'Regional logistics and customer care summit on safer loading, greener routes and the opening of the new coastal centre',
+      location: 'Conference wing of the Harbour Road distribution centre, second floor, rooms 4 to 6',
+      startsAt: `${getUtcDate(70)}T09:00:00Z`,
+      endsAt: `${getUtcDate(72)}T17:00:00Z`,
+      tagIds: [tag.id],
+    },
+  });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await launchApp(page, await createMember({ tagIds: [tag.id] }));
+  await openTab(page, 'Calendar');
+  await selectDate(page, getUtcDate(71));
+  await captureScreen(page, 'calendar/month-small');
+  await page.getByRole('button', { name: 'Regional logistics' }).click();
+  await expect(getText(page, 'Place')).toBeAttached();
+  await captureScreen(page, 'calendar/event-small');
+});
+
+test('calendar states', async ({ page }) => {
+  await captureStates(page, {
+    name: 'calendar/month',
+    apiPath: '/calendar',
+    emptyBody: { events: [], birthdays: [], birthdayCounts: [] },
+    openScreen: () => openCalendar(page),
+  });
+});
+
+test('event states', async ({ page }) => {
+  await captureStates(page, {
+    name: 'calendar/event',
+    apiPath: /^\/events\//,
+    emptyBody: null,
+    async openScreen() {
+      await openCalendar(page);
+      await getText(page, 'Team dinner').click();
+    },
+  });
+});
+
+test('admin event list and editor', async ({ page }) => {
+  await openAdminEvents(page);
+  await expect(getText(page, 'Family open day')).toBeVisible();
+  await captureScreen(page, 'calendar/admin-list');
+
+  await getButton(page, 'New event').click();
+  await captureScreen(page, 'calendar/editor-new');
+  await pickDateTime(page, 'Ends (optional)', `${getUtcDate(0)}T08:00`);
+  await getButton(page, 'Publish').click();
+  await captureScreen(page, 'calendar/editor-errors');
+  await page.getByRole('radio', { name: 'Commemorative date' }).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('World safety day');
+  await captureScreen(page, 'calendar/editor-commemorative-date');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Discard').click();
+  await getText(page, 'Family open day').click();
+  await pickDateTime(page, 'Starts', `${getUtcDate(5)}T11:00`);
+  await captureScreen(page, 'calendar/editor-moved');
+  await scrollBy(page, 600);
+  await getButton(page, 'Delete event').click();
+  await captureScreen(page, 'calendar/editor-delete');
+});
+
+test('admin event list states', async ({ page }) => {
+  await captureStates(page, {
+    name: 'calendar/admin-list',
+    apiPath: '/admin/events',
+    openScreen: () => openAdminEvents(page),
+  });
+});

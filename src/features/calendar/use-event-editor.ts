@@ -1,0 +1,60 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { CalendarEvent, EventInput } from '@/api/calendar.api';
+import { useDiscardGuard } from '@/components/forms/use-discard-guard';
+import { requestConfirmation } from '@/components/ui/Confirmation';
+import { confirmAudience } from '@/features/content/audience';
+import { showToast } from '@/lib/toast';
+import { buildEventFormValues, buildEventInput, type EventFormValues } from './event-form';
+import { isEventOver } from './event-format';
+import { useDeleteEvent, useSaveEvent } from './queries';
+
+export function useEventEditor(event: CalendarEvent | undefined) {
+  const { t } = useTranslation();
+  const { control, handleSubmit, formState } = useForm<EventFormValues>({
+    defaultValues: buildEventFormValues(event),
+  });
+  const leaveScreen = useDiscardGuard(formState.isDirty);
+  const saveEvent = useSaveEvent(event?.id);
+  const deleteEvent = useDeleteEvent();
+  const isPublished = event?.status === 'published';
+  const doesChangeNotify = isPublished && event.kind === 'event' && !isEventOver(event);
+
+  function finishEditing(message: string) {
+    showToast('success', message);
+    leaveScreen();
+  }
+
+  function submitEvent(values: EventFormValues, status: EventInput['status'], successMessage: string) {
+    saveEvent.submit(buildEventInput(values, status), { onSuccess: () => finishEditing(successMessage) });
+  }
+
+  async function publishEvent(values: EventFormValues) {
+    if (await confirmAudience(values.audience, isPublished ? event : undefined)) {
+      submitEvent(values, 'published', t(isPublished ? 'common.saved' : 'calendar.published'));
+    }
+  }
+
+  async function confirmDeletion({ id, title }: CalendarEvent) {
+    const isConfirmed = await requestConfirmation({
+      title: t('calendar.deleteTitle', { title }),
+      message: t(doesChangeNotify ? 'calendar.cancelMessage' : 'calendar.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      deleteEvent.submit(id, { onSuccess: () => finishEditing(t('calendar.deleted')) });
+    }
+  }
+
+  return {
+    control,
+    isPublished,
+    willNotifyOfMove: doesChangeNotify && Boolean(formState.dirtyFields.start),
+    savingStatus: saveEvent.isPending ? saveEvent.variables?.status : undefined,
+    isDeleting: deleteEvent.isPending,
+    saveDraft: handleSubmit((values) => submitEvent(values, 'draft', t('calendar.draftSaved'))),
+    publishEvent: handleSubmit(publishEvent),
+    confirmDeletion,
+  };
+}
