@@ -1,5 +1,9 @@
 import type { Documents } from '@/services/documents';
 
 export function createFakeDocuments() {
-  return { openRemoteDocument: jest.fn() } satisfies Documents;
+  return {
+    pickDocuments: jest.fn().mockResolvedValue([]),
+    openRemoteDocument: jest.fn().mockResolvedValue(undefined),
+    openLocalDocument: jest.fn().mockResolvedValue(undefined),
+  } satisfies Documents;
 }

@@ -1,0 +1,106 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import type { FileDirectory } from '@/api/files.api';
+import { LIMITS } from '@/api/limits';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { Button } from '@/components/ui/Button';
+import { ChoiceChip } from '@/components/ui/ChoiceChip';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Sheet } from '@/components/ui/Sheet';
+import { spacing } from '@/theme/tokens';
+import { useRenameFileDirectory } from '../queries';
+
+export interface DirectoryFilterProps {
+  directories: FileDirectory[];
+  /** Undefined selects every directory. */
+  selectedName: string | undefined;
+  onSelect: (name: string | undefined) => void;
+}
+
+function RenameForm({ name, onRenamed }: { name: string; onRenamed: (newName: string) => void }) {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useForm({ defaultValues: { newName: name } });
+  const renameDirectory = useRenameFileDirectory();
+
+  function submitName({ newName }: { newName: string }) {
+    renameDirectory.submit({ name, newName }, { onSuccess: () => onRenamed(newName.trim()) });
+  }
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="newName"
+        label={t('files.directoryName')}
+        hint={t('files.mergeHint')}
+        characterLimit={LIMITS.titleLength}
+      />
+      <Button
+        label={t('common.save')}
+        isLoading={renameDirectory.isPending}
+        onPress={handleSubmit(submitName)}
+      />
+    </>
+  );
+}
+
+/** The admin list's directory chips, with the action that renames the selected directory. */
+export function DirectoryFilter({ directories, selectedName, onSelect }: DirectoryFilterProps) {
+  const { t } = useTranslation();
+  const [isRenaming, setIsRenaming] = useState(false);
+
+  function finishRenaming(newName: string) {
+    setIsRenaming(false);
+    onSelect(newName);
+  }
+
+  return (
+    <>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        showsHorizontalScrollIndicator={false}
+        style={styles.scroller}
+        contentContainerStyle={styles.chips}
+      >
+        <ChoiceChip
+          role="radio"
+          label={t('files.allDirectories')}
+          isSelected={selectedName === undefined}
+          onPress={() => onSelect(undefined)}
+        />
+        {directories.map(({ name }) => (
+          <ChoiceChip
+            key={name}
+            role="radio"
+            icon="folder-outline"
+            label={name}
+            isSelected={name === selectedName}
+            onPress={() => onSelect(name)}
+          />
+        ))}
+      </ScrollView>
+      {selectedName !== undefined && (
+        <SectionHeader
+          title={selectedName}
+          action={{
+            label: t('files.rename'),
+            accessibilityLabel: t('files.renameDirectory'),
+            onPress: () => setIsRenaming(true),
+          }}
+        />
+      )}
+      <Sheet isOpen={isRenaming} title={t('files.renameDirectory')} onClose={() => setIsRenaming(false)}>
+        <RenameForm name={selectedName ?? ''} onRenamed={finishRenaming} />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The chips scroll to the screen's edges.
+  scroller: { marginHorizontal: -spacing.lg },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+});
