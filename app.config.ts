@@ -64,6 +64,8 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
       versionCode: getBuildNumber(),
       googleServicesFile: androidServicesFile,
       allowBackup: false,
+      // Without it, Android 12 and later may deliver an event reminder late.
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
       adaptiveIcon: {
         foregroundImage: './assets/adaptive-icon-foreground.png',
         backgroundImage: './assets/adaptive-icon-background.png',
