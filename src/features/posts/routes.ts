@@ -1,9 +1,11 @@
 import type { ScreenMap } from '@/lib/screen-types';
+import type { PostContent } from './post-content';
 import { PostEditorScreen } from './screens/PostEditorScreen';
+import { PostPreviewScreen } from './screens/PostPreviewScreen';
 import { PostScreen } from './screens/PostScreen';
 
 export type PostRoutes = {
-  Post: { postId: string };
+  Post: { postId: string; shouldAutoplay?: boolean };
 };
 
 export const postScreens: ScreenMap<PostRoutes> = {
@@ -12,8 +14,10 @@ export const postScreens: ScreenMap<PostRoutes> = {
 
 export type PostAdminRoutes = {
   PostEditor: { postId: string } | undefined;
+  PostPreview: { post: PostContent };
 };
 
 export const postAdminScreens: ScreenMap<PostAdminRoutes> = {
   PostEditor: PostEditorScreen,
+  PostPreview: PostPreviewScreen,
 };

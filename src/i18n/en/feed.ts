@@ -1,1 +1,11 @@
-export const feed = {};
+export const feed = {
+  emptyTitle: 'Nothing for you yet',
+  emptyMessage: 'News and polls for your team will show up here.',
+  browseCourses: 'Browse courses',
+  writePost: 'Write a post',
+  points_one: 'point',
+  points_other: 'points',
+  openCount: '{{count, number}} open',
+  raffles_one: 'raffle',
+  raffles_other: 'raffles',
+};

@@ -1,6 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
+import { CardsSkeleton } from '@/components/states/Skeleton';
 import { TabHeader } from '@/features/shell/components/MainHeader';
+import { useSummary } from '@/features/shell/queries';
+import { useCurrentUser } from '@/stores/current-user';
+import { FeedCard } from '../components/FeedCard';
+import { ShortcutRow } from '../components/ShortcutRow';
+import { useFeed } from '../queries';
 
 export function FeedScreen() {
-  return <Screen header={<TabHeader title="Feed" />}>{null}</Screen>;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isAdmin = useCurrentUser().role !== 'member';
+  const feedQuery = useFeed();
+  const summaryQuery = useSummary();
+  const hasShortcuts = Boolean(feedQuery.data?.length) && !summaryQuery.isLoadingError;
+
+  const emptyAction = isAdmin
+    ? { label: t('feed.writePost'), onPress: () => navigation.navigate('PostEditor') }
+    : { label: t('feed.browseCourses'), onPress: () => navigation.navigate('Tabs', { screen: 'Learn' }) };
+
+  return (
+    <Screen header={<TabHeader title={t('shell.tabs.Feed')} />}>
+      <PagedList
+        query={feedQuery}
+        otherQueries={[summaryQuery]}
+        header={hasShortcuts && <ShortcutRow summary={summaryQuery.data} />}
+        renderItem={(item) => <FeedCard item={item} />}
+        getItemType={(item) => (item.kind === 'post' ? item.type : item.kind)}
+        skeleton={<CardsSkeleton />}
+        empty={{
+          icon: 'newspaper',
+          title: t('feed.emptyTitle'),
+          message: t('feed.emptyMessage'),
+          action: emptyAction,
+        }}
+      />
+    </Screen>
+  );
 }

@@ -1,3 +1,99 @@
-export function PostScreen() {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type TextInput } from 'react-native';
+import type { Post } from '@/api/posts.api';
+import { Header } from '@/components/layout/Header';
+import { PagedList, type PagedListHandle } from '@/components/layout/PagedList';
+import { QueryScreen } from '@/components/layout/QueryScreen';
+import { Screen } from '@/components/layout/Screen';
+import { CardsSkeleton, RowsSkeleton } from '@/components/states/Skeleton';
+import { Divider } from '@/components/ui/Divider';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import type { ScreenProps } from '@/lib/screen-types';
+import { useCurrentUser } from '@/stores/current-user';
+import { spacing } from '@/theme/tokens';
+import { CommentComposer } from '../components/CommentComposer';
+import { CommentRow } from '../components/CommentRow';
+import { PostDetail } from '../components/PostDetail';
+import { PostMenu } from '../components/PostMenu';
+import { PostReactions } from '../components/PostReactions';
+import { useComments, usePost } from '../queries';
+
+function NoComments() {
+  const { t } = useTranslation();
+  return (
+    <Column gap="xs" align="center" style={styles.noComments}>
+      <Text variant="label">{t('posts.comments.emptyTitle')}</Text>
+      <Text tone="muted" isCentered>
+        {t('posts.comments.emptyMessage')}
+      </Text>
+    </Column>
+  );
 }
+
+export function PostScreen({ route }: ScreenProps<'Post'>) {
+  const { postId, shouldAutoplay } = route.params;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const postQuery = usePost(postId);
+  const commentsQuery = useComments(postId);
+  const listRef = useRef<PagedListHandle>(null);
+  const inputRef = useRef<TextInput>(null);
+
+  function renderPost(post: Post) {
+    return (
+      <Column gap="xs" style={styles.post}>
+        <PostDetail
+          post={post}
+          knownTags={user.tags}
+          shouldAutoplay={shouldAutoplay}
+          menu={user.role !== 'member' && <PostMenu post={post} onRemoved={navigation.goBack} />}
+        />
+        <PostReactions post={post} onComment={() => inputRef.current?.focus()} />
+        <Divider />
+      </Column>
+    );
+  }
+
+  return (
+    // A notification can replace this screen's post, and the unsent comment must not move with it.
+    <QueryScreen
+      key={postId}
+      title={t('posts.title')}
+      query={postQuery}
+      skeleton={<CardsSkeleton cardCount={1} />}
+    >
+      {(post) => (
+        <Screen
+          header={<Header title={t('posts.title')} />}
+          footer={
+            <CommentComposer
+              postId={postId}
+              inputRef={inputRef}
+              onSent={() => listRef.current?.scrollToEnd()}
+            />
+          }
+        >
+          <PagedList
+            ref={listRef}
+            isKeyboardAware
+            query={commentsQuery}
+            otherQueries={[postQuery]}
+            header={renderPost(post)}
+            renderItem={(comment) => <CommentRow comment={comment} />}
+            skeleton={<RowsSkeleton rowCount={2} />}
+            empty={<NoComments />}
+          />
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  post: { paddingBottom: spacing.xs },
+  noComments: { paddingVertical: spacing.xl },
+});

@@ -1,0 +1,106 @@
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { LIMITS } from '@/api/limits';
+import type { Post, PostStatus } from '@/api/posts.api';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { Header, HeaderButton } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollContent } from '@/components/layout/ScrollContent';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Stack';
+import { AudienceField } from '@/features/content/components/AudienceField';
+import { ComposerSwitch } from '@/features/content/components/ComposerSwitch';
+import { NotifySwitch } from '@/features/content/components/NotifySwitch';
+import { usePostForm } from '../use-post-form';
+import { AttachmentField } from './AttachmentField';
+
+export function PostForm({ post }: { post?: Post }) {
+  const { t } = useTranslation();
+  const { form, uploads, save, isSavingAs, openPreview, isDeleting, confirmAndDelete } = usePostForm(post);
+  const { control } = form;
+
+  function renderSaveButton(label: string, variant: 'primary' | 'secondary', status?: PostStatus) {
+    return (
+      <Button
+        isFlexible
+        variant={variant}
+        label={label}
+        isLoading={isSavingAs(status)}
+        onPress={() => save(status)}
+      />
+    );
+  }
+
+  const footersByStatus = {
+    draft: (
+      <>
+        {renderSaveButton(t('content.saveDraft'), 'secondary', 'draft')}
+        {renderSaveButton(t('content.publish'), 'primary', 'published')}
+      </>
+    ),
+    published: renderSaveButton(t('common.saveChanges'), 'primary'),
+    archived: (
+      <>
+        {renderSaveButton(t('common.saveChanges'), 'secondary')}
+        {renderSaveButton(t('posts.admin.restore'), 'primary', 'published')}
+      </>
+    ),
+  };
+
+  return (
+    <Screen
+      header={
+        <Header title={t(post ? 'posts.admin.editPost' : 'posts.admin.newPost')}>
+          <HeaderButton icon="eye-outline" label={t('posts.editor.preview')} onPress={openPreview} />
+        </Header>
+      }
+      footer={<Row align="stretch">{footersByStatus[post?.status ?? 'draft']}</Row>}
+    >
+      <ScrollContent gap="lg">
+        {!post && <ComposerSwitch kind="post" />}
+        <FormTextField
+          isOptional
+          control={control}
+          name="title"
+          label={t('posts.editor.title')}
+          characterLimit={LIMITS.titleLength}
+        />
+        <FormTextField
+          isOptional
+          multiline
+          control={control}
+          name="body"
+          label={t('posts.editor.message')}
+          placeholder={t('posts.editor.messagePlaceholder')}
+          characterLimit={LIMITS.postBodyLength}
+        />
+        <AttachmentField form={form} uploads={uploads} />
+        <Controller
+          control={control}
+          name="audience"
+          render={({ field }) => <AudienceField value={field.value} onChange={field.onChange} />}
+        />
+        {!post?.publishedAt && (
+          <Controller
+            control={control}
+            name="shouldNotify"
+            render={({ field }) => <NotifySwitch value={field.value} onChange={field.onChange} />}
+          />
+        )}
+        {post && (
+          <Row align="stretch">
+            {post.status === 'published' &&
+              renderSaveButton(t('posts.admin.archive'), 'secondary', 'archived')}
+            <Button
+              isFlexible
+              variant="danger"
+              label={t('common.delete')}
+              isLoading={isDeleting}
+              onPress={confirmAndDelete}
+            />
+          </Row>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

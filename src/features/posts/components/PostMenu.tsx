@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import type { Post } from '@/api/posts.api';
+import { ActionMenu } from '@/components/ui/ActionSheet';
+import { confirmAudience } from '@/features/content/audience';
+import { useDeletePost, useSavePost } from '../admin-queries';
+import { confirmArchiving, confirmPostDeletion } from '../confirmations';
+import { getPostLabel } from '../post-content';
+
+export interface PostMenuProps {
+  post: Post;
+  /** Called once the post is archived or deleted. */
+  onRemoved?: () => void;
+}
+
+/** An admin's actions on a post. In a list it must be keyed by the post's id. */
+export function PostMenu({ post, onRemoved }: PostMenuProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const savePost = useSavePost(post.id);
+  const deletePost = useDeletePost();
+
+  async function handleArchive() {
+    if (await confirmArchiving()) {
+      savePost.submit({ status: 'archived' }, { onSuccess: onRemoved });
+    }
+  }
+
+  async function handleRestore() {
+    if (await confirmAudience(post)) {
+      savePost.submit({ status: 'published' });
+    }
+  }
+
+  async function handleDelete() {
+    if (await confirmPostDeletion()) {
+      deletePost.submit(post.id, { onSuccess: onRemoved });
+    }
+  }
+
+  return (
+    <ActionMenu
+      label={t('posts.admin.actions', { name: getPostLabel(post) })}
+      actions={[
+        {
+          icon: 'create-outline',
+          label: t('posts.admin.editPost'),
+          onPress: () => navigation.navigate('PostEditor', { postId: post.id }),
+        },
+        post.status === 'published' && {
+          icon: 'archive-outline',
+          label: t('posts.admin.archive'),
+          onPress: handleArchive,
+        },
+        post.status === 'archived' && {
+          icon: 'arrow-undo-outline',
+          label: t('posts.admin.restore'),
+          onPress: handleRestore,
+        },
+        { icon: 'trash-outline', tone: 'danger', label: t('common.delete'), onPress: handleDelete },
+      ]}
+    />
+  );
+}

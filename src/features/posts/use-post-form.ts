@@ -1,0 +1,130 @@
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { Audience } from '@/api/audience.api';
+import type { Media } from '@/api/media.api';
+import type { Post, PostStatus } from '@/api/posts.api';
+import { useDiscardGuard } from '@/components/forms/use-discard-guard';
+import { confirmAudience, EVERYONE } from '@/features/content/audience';
+import { useUploads } from '@/features/media/use-uploads';
+import { useCurrentUser } from '@/stores/current-user';
+import { useDeletePost, useSavePost } from './admin-queries';
+import { confirmArchiving, confirmPostDeletion } from './confirmations';
+
+export interface PostFormValues {
+  title: string;
+  body: string;
+  /** Empty for a post without a link. */
+  linkUrl: string;
+  linkTitle: string;
+  audience: Audience;
+  shouldNotify: boolean;
+}
+
+function getDefaultValues(post: Post | undefined): PostFormValues {
+  return {
+    title: post?.title ?? '',
+    body: post?.body ?? '',
+    linkUrl: post?.linkUrl ?? '',
+    linkTitle: post?.linkTitle ?? '',
+    audience: post ? { tagIds: post.tagIds, isEmployeesOnly: post.isEmployeesOnly } : EVERYONE,
+    shouldNotify: true,
+  };
+}
+
+function getPostType(linkUrl: string, [firstMedia, secondMedia]: Media[]): Post['type'] {
+  if (linkUrl) {
+    return 'link';
+  }
+  if (!firstMedia) {
+    return 'text';
+  }
+  if (firstMedia.kind === 'video') {
+    return 'video';
+  }
+  return secondMedia ? 'carousel' : 'photo';
+}
+
+function buildContentFields({ title, body, linkUrl, linkTitle }: PostFormValues, media: Media[]) {
+  return {
+    type: getPostType(linkUrl, media),
+    title: title.trim() || null,
+    body: body.trim(),
+    linkUrl: linkUrl || null,
+    linkTitle: linkTitle.trim() || null,
+  };
+}
+
+/** The state and the actions of the post editor. `post` is undefined for a new post. */
+export function usePostForm(post: Post | undefined) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, name, photoFileId, photoUrl } = useCurrentUser();
+  const form = useForm({ defaultValues: getDefaultValues(post) });
+  const { isDirty, dirtyFields } = form.formState;
+  const uploads = useUploads(post?.media);
+  const leaveScreen = useDiscardGuard(isDirty || uploads.isDirty);
+  const savePost = useSavePost(post?.id);
+  const deletePost = useDeletePost();
+
+  function checkContent({ body, linkUrl }: PostFormValues): boolean {
+    if (!body.trim() && !linkUrl && uploads.items.length === 0) {
+      form.setError('body', { message: t('posts.editor.emptyPost') }, { shouldFocus: true });
+      return false;
+    }
+    return uploads.checkComplete();
+  }
+
+  async function confirmStatus(audience: Audience, status: PostStatus | undefined): Promise<boolean> {
+    if (status === 'archived') {
+      return confirmArchiving();
+    }
+    if ((status ?? post?.status) === 'published') {
+      return confirmAudience(audience, post?.status === 'published' ? post : undefined);
+    }
+    return true;
+  }
+
+  async function saveValues(values: PostFormValues, status: PostStatus | undefined) {
+    if (checkContent(values) && (await confirmStatus(values.audience, status))) {
+      const changes = {
+        ...buildContentFields(values, uploads.media),
+        // An untouched audience is not sent, so that it cannot undo another admin's change.
+        ...(dirtyFields.audience && values.audience),
+        fileIds: uploads.fileIds,
+        shouldNotify: values.shouldNotify,
+        status,
+      };
+      savePost.submit(changes, { onSuccess: leaveScreen });
+    }
+  }
+
+  function showPreview(values: PostFormValues) {
+    if (checkContent(values)) {
+      navigation.navigate('PostPreview', {
+        post: {
+          ...buildContentFields(values, uploads.media),
+          ...values.audience,
+          media: uploads.media,
+          author: post?.author ?? { id, name, photoFileId, photoUrl },
+          publishedAt: post?.publishedAt ?? null,
+        },
+      });
+    }
+  }
+
+  return {
+    form,
+    uploads,
+    /** Without `status` the post keeps its own. */
+    save: (status?: PostStatus) => form.handleSubmit((values) => saveValues(values, status))(),
+    isSavingAs: (status?: PostStatus) => savePost.isPending && savePost.variables?.status === status,
+    openPreview: () => form.handleSubmit(showPreview)(),
+    isDeleting: deletePost.isPending,
+    async confirmAndDelete() {
+      if (post && (await confirmPostDeletion())) {
+        deletePost.submit(post.id, { onSuccess: leaveScreen });
+      }
+    },
+  };
+}
