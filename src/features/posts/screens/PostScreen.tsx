@@ -59,13 +59,7 @@ export function PostScreen({ route }: ScreenProps<'Post'>) {
   }
 
   return (
-    // A notification can replace this screen's post, and the unsent comment must not move with it.
-    <QueryScreen
-      key={postId}
-      title={t('posts.title')}
-      query={postQuery}
-      skeleton={<CardsSkeleton cardCount={1} />}
-    >
+    <QueryScreen title={t('posts.title')} query={postQuery} skeleton={<CardsSkeleton cardCount={1} />}>
       {(post) => (
         <Screen
           header={<Header title={t('posts.title')} />}
