@@ -1,8 +1,11 @@
 // The native halves of these libraries do not exist under Jest. Most mocks are the ones that the libraries ship.
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
-jest.mock('react-native-keyboard-controller', () =>
-  jest.requireActual('react-native-keyboard-controller/jest'),
-);
+jest.mock('react-native-keyboard-controller', () => {
+  const libraryMock = jest.requireActual('react-native-keyboard-controller/jest');
+  // The real component is an object. FlashList would call the mock's class as a render function.
+  const KeyboardAwareScrollView = jest.requireActual('react').memo(libraryMock.KeyboardAwareScrollView);
+  return { ...libraryMock, KeyboardAwareScrollView };
+});
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
