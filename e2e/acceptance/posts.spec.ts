@@ -1,10 +1,10 @@
 import { callApi, createMember, createSession } from '../support/api';
+import { PHOTO_PATH } from '../support/members';
 import {
   createTeam,
   getCardLikeButton,
   getMessageField,
   openNewPost,
-  PHOTO_PATH,
   publishPost,
   VIDEO_PATH,
 } from '../support/posts';
@@ -129,6 +129,25 @@ test('a comment earns two points, and deleting it takes them back', async ({ pag
   await expect(getText(page, 'No comments yet')).toBeVisible();
   await getButton(page, 'Back').click();
   await expect(getButton(page, '0 points')).toBeVisible();
+});
+
+test('a long discussion scrolls to the comment that was just sent', async ({ page }) => {
+  const { tag, member } = await createTeam();
+  const { id } = await publishPost(tag);
+  for (let index = 0; index < 30; index += 1) {
+    await callApi(member, 'post', '/posts/{id}/comments', {
+      params: { id },
+      body: { text: `Comment ${index}` },
+    });
+  }
+  await launchApp(page, member, `/posts/${id}`);
+  await expect(getText(page, 'Comment 0')).toBeVisible();
+
+  await page.getByRole('textbox', { name: 'Write a comment' }).fill('The last word');
+  await getButton(page, 'Send comment').click();
+
+  await expect(getButton(page, '31 comments')).toBeAttached();
+  await expect(getText(page, 'The last word').and(page.locator('div'))).toBeInViewport();
 });
 
 test('a video that an admin uploads plays for a member', async ({ page }) => {

@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 import type { Post } from '@/api/posts.api';
 import { callApi, createMember, createSession } from '../support/api';
+import { PHOTO_PATH } from '../support/members';
 import {
   createTeam,
   getCardLikeButton,
   getMessageField,
   openNewPost,
-  PHOTO_PATH,
   publishPost,
   VIDEO_PATH,
 } from '../support/posts';
@@ -158,13 +158,19 @@ test('admin post list', async ({ page }) => {
   }
 
   await openScreen();
-  await expect(getText(page, 'Family day is back')).toBeVisible();
+  const menuButton = getButton(page, /^Actions for /).first();
+  await expect(menuButton).toBeVisible();
   await captureScreen(page, 'post-admin/list');
-  await getButton(page, 'Actions for Snow on the pass tonight').click();
+  await menuButton.click();
   await captureScreen(page, 'post-admin/menu');
   await page.getByRole('button', { name: 'Edit post' }).click();
   await expect(getMessageField(page)).toBeVisible();
   await captureScreen(page, 'post-admin/editor-published');
+
+  await getButton(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Drafts' }).click();
+  await expect(getText(page, 'Family day is back')).toBeVisible();
+  await captureScreen(page, 'post-admin/list-drafts');
 
   await captureStates(page, { name: 'post-admin/list', apiPath: '/admin/posts', openScreen });
 });

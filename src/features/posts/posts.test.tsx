@@ -122,9 +122,17 @@ describe('post editor', () => {
     expect(screen.getByText(/Couldn't read that page/)).toBeOnTheScreen();
   });
 
+  it('asks for a message when the post has nothing else', async () => {
+    await openEditor();
+
+    await pressButton('Save draft');
+
+    expect(await screen.findByText('Fill this in')).toBeOnTheScreen();
+  });
+
   it('does not send an audience that the admin left untouched', async () => {
     await openEditor(buildPost({ tagIds: ['north'] }));
-    await userEvent.paste(await screen.findByLabelText('Message (optional)'), 'Edited');
+    await userEvent.paste(await screen.findByLabelText('Message'), 'Edited');
 
     await pressButton('Save changes');
 

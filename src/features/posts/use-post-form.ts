@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useEffect } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import type { Audience } from '@/api/audience.api';
 import type { Media } from '@/api/media.api';
 import type { Post, PostStatus } from '@/api/posts.api';
@@ -57,7 +57,6 @@ function buildContentFields({ title, body, linkUrl, linkTitle }: PostFormValues,
 
 /** The state and the actions of the post editor. `post` is undefined for a new post. */
 export function usePostForm(post: Post | undefined) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, name, photoFileId, photoUrl } = useCurrentUser();
   const form = useForm({ defaultValues: getDefaultValues(post) });
@@ -66,14 +65,15 @@ export function usePostForm(post: Post | undefined) {
   const leaveScreen = useDiscardGuard(isDirty || uploads.isDirty);
   const savePost = useSavePost(post?.id);
   const deletePost = useDeletePost();
+  const hasAttachment =
+    useWatch({ control: form.control, name: 'linkUrl' }) !== '' || uploads.items.length > 0;
 
-  function checkContent({ body, linkUrl }: PostFormValues): boolean {
-    if (!body.trim() && !linkUrl && uploads.items.length === 0) {
-      form.setError('body', { message: t('posts.editor.emptyPost') }, { shouldFocus: true });
-      return false;
+  // The message is required only while the post has nothing else.
+  useEffect(() => {
+    if (hasAttachment) {
+      form.clearErrors('body');
     }
-    return uploads.checkComplete();
-  }
+  }, [form, hasAttachment]);
 
   async function confirmStatus(audience: Audience, status: PostStatus | undefined): Promise<boolean> {
     if (status === 'archived') {
@@ -86,7 +86,7 @@ export function usePostForm(post: Post | undefined) {
   }
 
   async function saveValues(values: PostFormValues, status: PostStatus | undefined) {
-    if (checkContent(values) && (await confirmStatus(values.audience, status))) {
+    if (uploads.checkComplete() && (await confirmStatus(values.audience, status))) {
       const changes = {
         ...buildContentFields(values, uploads.media),
         // An untouched audience is not sent, so that it cannot undo another admin's change.
@@ -100,7 +100,7 @@ export function usePostForm(post: Post | undefined) {
   }
 
   function showPreview(values: PostFormValues) {
-    if (checkContent(values)) {
+    if (uploads.checkComplete()) {
       navigation.navigate('PostPreview', {
         post: {
           ...buildContentFields(values, uploads.media),
@@ -116,6 +116,7 @@ export function usePostForm(post: Post | undefined) {
   return {
     form,
     uploads,
+    hasAttachment,
     /** Without `status` the post keeps its own. */
     save: (status?: PostStatus) => form.handleSubmit((values) => saveValues(values, status))(),
     isSavingAs: (status?: PostStatus) => savePost.isPending && savePost.variables?.status === status,

@@ -50,9 +50,9 @@ export const posts = {
   },
   editor: {
     title: 'Title',
+    titlePlaceholder: 'A short headline',
     message: 'Message',
     messagePlaceholder: 'What should people know?',
-    emptyPost: 'Write a message, or add a photo, video or link',
     addPhotos: 'Add photos',
     addVideo: 'Add video',
     addLink: 'Add link',

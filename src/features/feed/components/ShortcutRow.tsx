@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { Summary } from '@/api/summary.api';
 import { SkeletonBlock } from '@/components/states/Skeleton';
 import { Card } from '@/components/ui/Card';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import type { IconName } from '@/components/ui/Icon';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -31,12 +31,17 @@ function Shortcut({ icon, tone, value, caption, onPress }: ShortcutProps) {
     >
       <IconCircle name={icon} tone={tone} size={34} />
       <Column gap="none" isFlexible>
-        {value ? <Text variant="label">{value}</Text> : <SkeletonBlock width="60%" height={14} />}
+        {value ? (
+          <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
+            {value}
+          </Text>
+        ) : (
+          <SkeletonBlock width="60%" height={14} />
+        )}
         <Text variant="caption" tone="muted">
           {caption}
         </Text>
       </Column>
-      <Icon name="chevron-forward" size={14} tone="muted" />
     </Card>
   );
 }

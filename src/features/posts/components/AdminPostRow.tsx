@@ -1,13 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Post } from '@/api/posts.api';
 import type { Tag } from '@/api/tags.api';
 import { Thumbnail } from '@/components/media/Thumbnail';
 import { Chip } from '@/components/ui/Chip';
 import type { IconName } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { formatAudience } from '@/features/content/audience';
 import { formatTimeAgo, joinCaption } from '@/lib/format';
+import { spacing } from '@/theme/tokens';
 import { getPostLabel } from '../post-content';
 import { PostMenu } from './PostMenu';
 
@@ -22,31 +26,50 @@ const TYPE_ICONS: Record<Post['type'], IconName> = {
 export function AdminPostRow({ post, tags }: { post: Post; tags: Tag[] | undefined }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isPublished = post.status === 'published';
-  const captionLines = [
-    joinCaption([formatTimeAgo(post.publishedAt ?? post.createdAt), formatAudience(post, tags)]),
-    isPublished &&
-      joinCaption([
-        t('posts.likeCount', { count: post.likeCount }),
-        t('posts.commentCount', { count: post.commentCount }),
-      ]),
-  ];
-
   return (
-    <ListRow
-      leading={<Thumbnail media={post.media.find((media) => media.blurhash)} icon={TYPE_ICONS[post.type]} />}
-      title={getPostLabel(post)}
-      subtitle={captionLines.filter(Boolean).join('\n')}
-      trailing={
-        !isPublished && (
-          <Chip
-            tone={post.status === 'draft' ? 'warning' : 'secondary'}
-            label={t(`content.statuses.${post.status}`)}
-          />
-        )
-      }
-      action={<PostMenu key={post.id} post={post} />}
-      onPress={() => navigation.navigate('PostEditor', { postId: post.id })}
-    />
+    <Row gap="none" style={styles.row}>
+      <Touchable
+        onPress={() => navigation.navigate('PostEditor', { postId: post.id })}
+        style={styles.content}
+      >
+        <Thumbnail media={post.media.find((media) => media.blurhash)} icon={TYPE_ICONS[post.type]} />
+        <Column gap="none" isFlexible>
+          <Text variant="label" numberOfLines={2}>
+            {getPostLabel(post)}
+          </Text>
+          <Text variant="caption" tone="muted" numberOfLines={2}>
+            {joinCaption([formatTimeAgo(post.publishedAt ?? post.createdAt), formatAudience(post, tags)])}
+          </Text>
+          {post.status === 'published' ? (
+            <Text variant="caption" tone="muted">
+              {joinCaption([
+                t('posts.likeCount', { count: post.likeCount }),
+                t('posts.commentCount', { count: post.commentCount }),
+              ])}
+            </Text>
+          ) : (
+            <Chip
+              tone={post.status === 'draft' ? 'warning' : 'secondary'}
+              label={t(`content.statuses.${post.status}`)}
+              style={styles.status}
+            />
+          )}
+        </Column>
+      </Touchable>
+      <PostMenu key={post.id} post={post} />
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingRight: spacing.xs },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  status: { alignSelf: 'flex-start', marginTop: spacing.xs },
+});

@@ -15,7 +15,7 @@ import { useCreateComment } from '../queries';
 export interface CommentComposerProps {
   postId: string;
   inputRef: Ref<TextInput>;
-  onSent: () => void;
+  onSent: (commentId: string) => void;
 }
 
 export function CommentComposer({ postId, inputRef, onSent }: CommentComposerProps) {
@@ -29,12 +29,12 @@ export function CommentComposer({ postId, inputRef, onSent }: CommentComposerPro
 
   function sendComment() {
     createComment.submit(text, {
-      onSuccess() {
+      onSuccess({ id }) {
         // Keeps what was typed while the request was in progress.
         setText((currentText) =>
           currentText.startsWith(text) ? currentText.slice(text.length) : currentText,
         );
-        onSent();
+        onSent(id);
       },
     });
   }

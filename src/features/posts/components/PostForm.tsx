@@ -16,7 +16,8 @@ import { AttachmentField } from './AttachmentField';
 
 export function PostForm({ post }: { post?: Post }) {
   const { t } = useTranslation();
-  const { form, uploads, save, isSavingAs, openPreview, isDeleting, confirmAndDelete } = usePostForm(post);
+  const { form, uploads, hasAttachment, save, isSavingAs, openPreview, isDeleting, confirmAndDelete } =
+    usePostForm(post);
   const { control } = form;
 
   function renderSaveButton(label: string, variant: 'primary' | 'secondary', status?: PostStatus) {
@@ -63,10 +64,11 @@ export function PostForm({ post }: { post?: Post }) {
           control={control}
           name="title"
           label={t('posts.editor.title')}
+          placeholder={t('posts.editor.titlePlaceholder')}
           characterLimit={LIMITS.titleLength}
         />
         <FormTextField
-          isOptional
+          isOptional={hasAttachment}
           multiline
           control={control}
           name="body"

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 import type { Post } from '@/api/posts.api';
@@ -42,6 +42,14 @@ export function PostScreen({ route }: ScreenProps<'Post'>) {
   const commentsQuery = useComments(postId);
   const listRef = useRef<PagedListHandle>(null);
   const inputRef = useRef<TextInput>(null);
+  const [sentCommentId, setSentCommentId] = useState<string>();
+  const listedSentCommentId = commentsQuery.data?.find(({ id }) => id === sentCommentId)?.id;
+
+  useEffect(() => {
+    if (listedSentCommentId) {
+      listRef.current?.scrollToEnd();
+    }
+  }, [listedSentCommentId]);
 
   function renderPost(post: Post) {
     return (
@@ -63,13 +71,7 @@ export function PostScreen({ route }: ScreenProps<'Post'>) {
       {(post) => (
         <Screen
           header={<Header title={t('posts.title')} />}
-          footer={
-            <CommentComposer
-              postId={postId}
-              inputRef={inputRef}
-              onSent={() => listRef.current?.scrollToEnd()}
-            />
-          }
+          footer={<CommentComposer postId={postId} inputRef={inputRef} onSent={setSentCommentId} />}
         >
           <PagedList
             ref={listRef}
