@@ -1,10 +1,13 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { requestConfirmation } from '@/components/ui/Confirmation';
+import { requestConfirmation, type ConfirmationRequest } from '@/components/ui/Confirmation';
 
 /** Asks before a screen with unsaved changes is left by any route. Returns the function that leaves after a save. */
-export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
+export function useDiscardGuard(
+  hasUnsavedChanges: boolean,
+  wording?: Partial<ConfirmationRequest>,
+): () => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSaved = useRef(false);
@@ -16,6 +19,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
       confirmLabel: t('forms.discard'),
       cancelLabel: t('forms.keepEditing'),
       isDestructive: true,
+      ...wording,
     });
   }
 
