@@ -95,7 +95,7 @@ interface DemoRedemption {
   itemKey: ItemKey;
   dayOffset: number;
   memberNote?: string;
-  /** Each follows the previous step by half a day. */
+  /** Each follows the previous step by a day. */
   reviews?: [action: keyof typeof REVIEW_ACTIONS, note?: string][];
 }
 
@@ -181,7 +181,7 @@ async function seedRedemption(seeder: Seeder, itemId: string, redemption: DemoRe
     createRedemption(context, { itemId, expectedCost: ITEMS[itemKey].cost, memberNote }),
   );
   for (const [index, [action, note]] of reviews.entries()) {
-    await seeder.runAs('lia', dayOffset + (index + 1) / 2, (context) =>
+    await seeder.runAs('lia', dayOffset + index + 1, (context) =>
       REVIEW_ACTIONS[action](context, id, { note }),
     );
   }

@@ -1,13 +1,16 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import {
+  adjustPoints,
   listMemberPointRules,
   listPointEntries,
   listPointRules,
   listUserPointEntries,
   updatePointRule,
+  type PointAdjustmentInput,
 } from '@/api/points.api';
 import { useApiMutation } from '@/api/use-api-mutation';
 import { usePagedQuery } from '@/api/use-paged-query';
+import { memberKeys } from '@/features/members/queries';
 import { useSummary } from '@/features/shell/queries';
 import { POINTS_QUERY_KEY } from '@/features/shell/query-client';
 import { useCurrentUser } from '@/stores/current-user';
@@ -50,5 +53,19 @@ export function useUpdatePointRule() {
   return useApiMutation({
     mutationFn: updatePointRule,
     onSuccess: () => queryClient.invalidateQueries({ queryKey: pointKeys.all }),
+  });
+}
+
+export function useAdjustPoints(userId: string) {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    mutationFn: (input: PointAdjustmentInput, idempotencyKey) => adjustPoints(userId, input, idempotencyKey),
+    meta: { isPointsToastHidden: true },
+    // Also after a failure: the history then shows whether a request that timed out was applied.
+    onSettled() {
+      for (const queryKey of [memberKeys.detail(userId), pointKeys.userEntries(userId)]) {
+        void queryClient.invalidateQueries({ queryKey });
+      }
+    },
   });
 }

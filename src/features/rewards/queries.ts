@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { hasErrorStatus, isConnectionError, ApiError } from '@/api/api-error';
+import { ApiError, hasErrorCode, hasErrorStatus, isConnectionError } from '@/api/api-error';
 import {
   createRedemption,
   createStoreItem,
@@ -83,7 +83,7 @@ export function useCreateStoreItem() {
 
 export function useUpdateStoreItem() {
   const reloadRewards = useReloadRewards();
-  return useApiMutation({ mutationFn: updateStoreItem, onSuccess: () => void reloadRewards() });
+  return useApiMutation({ mutationFn: updateStoreItem, isErrorShownInline: (error) => hasErrorCode(error, 'stock_changed'), onSuccess: () => void reloadRewards() });
 }
 
 export function useDeleteStoreItem() {

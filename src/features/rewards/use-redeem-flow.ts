@@ -27,6 +27,8 @@ export function useRedeemFlow(item: StoreItem) {
         navigation.dispatch(StackActions.replace('Redeemed', { redemption }));
       },
       onError(error) {
+        // The sheet explains the failure, also when it was swiped away during the request.
+        setIsOpen(true);
         setSeenCost(input.expectedCost);
         setConflictMessage(hasErrorStatus(error, 409) ? getErrorMessage(error) : undefined);
         setUnconfirmedInput(isOutcomeUnknown(error) ? input : undefined);

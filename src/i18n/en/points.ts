@@ -47,8 +47,8 @@ export const points = {
   limitDaily: 'Daily limit',
   limitDailyHint: 'Further actions that day earn nothing',
   ruleCap: 'Rewarded times a day',
-  dailyMaximum_one: 'A member can earn up to {{count, number}} point a day this way',
-  dailyMaximum_other: 'A member can earn up to {{count, number}} points a day this way',
+  dailyMaximum_one: 'Members earn up to {{count, number}} point a day',
+  dailyMaximum_other: 'Members earn up to {{count, number}} points a day',
 
   adjustTitle: 'Adjust points',
   directions: { add: 'Add', remove: 'Remove' },

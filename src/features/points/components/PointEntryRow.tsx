@@ -56,5 +56,5 @@ export function PointEntryRow({ entry }: { entry: PointEntry }) {
 const styles = StyleSheet.create({
   row: { minHeight: 64, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   description: { flexShrink: 1 },
-  date: { maxWidth: '75%' },
+  date: { flexShrink: 0, maxWidth: '75%' },
 });

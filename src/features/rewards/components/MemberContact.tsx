@@ -1,9 +1,8 @@
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { AdminRedemption } from '@/api/rewards.api';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { showToast } from '@/lib/toast';
@@ -36,7 +35,7 @@ function ContactLink({ icon, text, label, url }: ContactLinkProps) {
 export function MemberContact({ member: { email, phone } }: Pick<AdminRedemption, 'member'>) {
   const { t } = useTranslation();
   return (
-    <Row gap="none" isWrapping style={styles.links}>
+    <View style={styles.links}>
       <ContactLink
         icon="mail-outline"
         text={email}
@@ -51,13 +50,13 @@ export function MemberContact({ member: { email, phone } }: Pick<AdminRedemption
           url={`tel:${phone.replace(/[^\d+]/g, '')}`}
         />
       ) : null}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   // The negative margin gives the links full touch targets without making the card taller.
-  links: { columnGap: spacing.lg, marginVertical: -spacing.md },
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, marginVertical: -spacing.md },
   link: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -21,16 +21,6 @@ function RedeemForm({ item, balance, flow }: RedeemSheetProps) {
   const { t } = useTranslation();
   const unavailableReason = findUnavailableReason(item, balance);
 
-  // The reloaded stock and balance may already include the unconfirmed redemption, so they do not block its retry.
-  if (flow.isUnconfirmed) {
-    return (
-      <>
-        <Notice tone="warning" icon="cloud-offline" message={t('rewards.unconfirmed')} />
-        <Button label={t('common.tryAgain')} isLoading={flow.isPending} onPress={flow.confirm} />
-      </>
-    );
-  }
-
   const costMessage =
     item.cost === flow.seenCost
       ? undefined
@@ -82,8 +72,10 @@ export function RedeemSheet(props: RedeemSheetProps) {
   const { item, flow } = props;
   return (
     <Sheet isOpen={flow.isOpen} title={t('rewards.confirmTitle')} onClose={flow.close}>
+      {flow.isUnconfirmed && <Notice tone="warning" icon="cloud-offline" message={t('rewards.unconfirmed')} />}
       <RewardSummary image={item.image} name={item.name} caption={formatStock(item.stock)} />
-      <RedeemForm {...props} />
+      {/* The reloaded stock and balance may already include an unconfirmed redemption, so they do not block its retry. */}
+      {flow.isUnconfirmed ? <Button label={t('common.tryAgain')} isLoading={flow.isPending} onPress={flow.confirm} /> : <RedeemForm {...props} />}
     </Sheet>
   );
 }
