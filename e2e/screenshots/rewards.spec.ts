@@ -5,6 +5,7 @@ import { captureScreen, captureStates, fulfillJson, interceptApi, scrollBy } fro
 import { expect, getButton, getText, launchApp, openAdminSection, test } from '../support/test';
 
 const ITEM_PATH = /^\/store-items\/\w+$/;
+const ADMIN_ITEM_PATH = /^\/admin\/store-items\/\w+$/;
 
 async function openAdminScreen(page: Page, sectionName: string): Promise<void> {
   await launchApp(page, await createSession('alex'));
@@ -100,6 +101,7 @@ test('redeem sheet', async ({ page }) => {
   await interceptApi(page, '/redemptions', (route) => route.abort());
   await getButton(page, 'Confirm').click();
   await expect(getButton(page, 'Try again')).toBeVisible();
+  await expect(getText(page, /Couldn't reach the server/)).toHaveCount(0);
   await captureScreen(page, 'store/redeem-unconfirmed');
 
   const [redemption] = (await callApi(session, 'get', '/redemptions')).items;
@@ -171,7 +173,7 @@ test('store item list and editor', async ({ page }) => {
   await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Crew T-shirt');
   await captureScreen(page, 'store-admin/editor');
 
-  await interceptItem(page, /^\/admin\/store-items\/\w+$/, { stock: 2 });
+  await interceptItem(page, ADMIN_ITEM_PATH, { stock: 2 });
   await page.getByRole('textbox', { name: 'Stock' }).fill('23');
   await getButton(page, 'Save changes').click();
   await expect(page.getByText('The stock changed to 2')).toBeVisible();
@@ -183,6 +185,18 @@ test('store item list states', async ({ page }) => {
     name: 'store-admin/list',
     apiPath: '/admin/store-items',
     openScreen: () => openAdminScreen(page, 'Store items'),
+  });
+});
+
+test('store item editor states', async ({ page }) => {
+  await captureStates(page, {
+    name: 'store-admin/editor',
+    apiPath: ADMIN_ITEM_PATH,
+    emptyBody: null,
+    async openScreen() {
+      await openAdminScreen(page, 'Store items');
+      await pressListButton(page, 'Coffee on us');
+    },
   });
 });
 

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { Schemas } from '@/api/types';
 import { callApi, createSession, type Session } from './api';
 import { scrollBy } from './screenshots';
-import { expect, getButton, launchApp, openTab, test as baseTest } from './test';
+import { expect, getButton, launchApp, openAdminSection, openTab, test as baseTest } from './test';
 
 type StoreItem = Schemas['AdminStoreItem'];
 type ItemOptions = Partial<Pick<StoreItem, 'name' | 'cost' | 'stock'>>;
@@ -65,4 +65,12 @@ export async function openRedeemSheet(page: Page, session: Session, itemName: st
   await pressListButton(page, itemName);
   await getButton(page, 'Redeem').click();
   await expect(getButton(page, 'Confirm')).toBeVisible();
+}
+
+export async function openPointAdjustment(page: Page, memberName: string): Promise<void> {
+  await launchApp(page, await createSession('alex'));
+  await openAdminSection(page, 'Members');
+  await page.getByRole('searchbox').fill(memberName);
+  await page.getByRole('button', { name: memberName }).click();
+  await page.getByRole('button', { name: 'Adjust points' }).click();
 }

@@ -23,7 +23,10 @@ function pressButton(name: string) {
 
 describe('point history', () => {
   it('names a reversal by what was undone', async () => {
-    mockApi('get', '/me/point-entries', { items: [{ ...LIKE_ENTRY, amount: -1, isReversal: true }], nextCursor: null });
+    mockApi('get', '/me/point-entries', {
+      items: [{ ...LIKE_ENTRY, amount: -1, isReversal: true }],
+      nextCursor: null,
+    });
     await renderApp();
 
     await navigateTo('PointHistory');
@@ -64,7 +67,9 @@ describe('point rule editor', () => {
     await pressButton('Save changes');
 
     await screen.findByText('Saved');
-    expect(getRequests('put', '/admin/point-rules/{reason}')).toMatchObject([{ body: { amount: 1, dailyCap: null } }]);
+    expect(getRequests('put', '/admin/point-rules/{reason}')).toMatchObject([
+      { body: { amount: 1, dailyCap: null } },
+    ]);
   });
 });
 

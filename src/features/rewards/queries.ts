@@ -83,7 +83,11 @@ export function useCreateStoreItem() {
 
 export function useUpdateStoreItem() {
   const reloadRewards = useReloadRewards();
-  return useApiMutation({ mutationFn: updateStoreItem, isErrorShownInline: (error) => hasErrorCode(error, 'stock_changed'), onSuccess: () => void reloadRewards() });
+  return useApiMutation({
+    mutationFn: updateStoreItem,
+    isErrorShownInline: (error) => hasErrorCode(error, 'stock_changed'),
+    onSuccess: () => void reloadRewards(),
+  });
 }
 
 export function useDeleteStoreItem() {

@@ -30,7 +30,12 @@ export function MemberPointHistory({ userId }: { userId: string }) {
         }
       </QueryState>
       {entriesQuery.hasNextPage && (
-        <Button variant="ghost" label={t('points.showMore')} isLoading={entriesQuery.isFetchingNextPage} onPress={entriesQuery.loadNextPage} />
+        <Button
+          variant="ghost"
+          label={t('points.showMore')}
+          isLoading={entriesQuery.isFetchingNextPage}
+          onPress={entriesQuery.loadNextPage}
+        />
       )}
     </Column>
   );

@@ -36,9 +36,16 @@ function AdjustmentForm({ member }: { member: User }) {
         <Controller
           control={control}
           name="direction"
-          render={({ field }) => <SegmentedControl options={options} value={field.value} onChange={field.onChange} />}
+          render={({ field }) => (
+            <SegmentedControl options={options} value={field.value} onChange={field.onChange} />
+          )}
         />
-        <FormTextField control={control} name="amount" label={t('points.amount')} integerRange={{ min: 1, max: LIMITS.pointAmount }} />
+        <FormTextField
+          control={control}
+          name="amount"
+          label={t('points.amount')}
+          integerRange={{ min: 1, max: LIMITS.pointAmount }}
+        />
         <FormTextField
           control={control}
           name="note"
@@ -50,7 +57,11 @@ function AdjustmentForm({ member }: { member: User }) {
         <BalanceBreakdown
           balance={member.pointBalance}
           change={change}
-          labels={{ balance: t('points.currentBalance'), change: t('points.adjustment'), result: t('points.newBalance') }}
+          labels={{
+            balance: t('points.currentBalance'),
+            change: t('points.adjustment'),
+            result: t('points.newBalance'),
+          }}
         />
         {change < 0 && member.pointBalance + change < 0 && (
           <Notice tone="warning" icon="warning" message={t('points.negativeBalance')} />

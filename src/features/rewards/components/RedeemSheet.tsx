@@ -72,10 +72,16 @@ export function RedeemSheet(props: RedeemSheetProps) {
   const { item, flow } = props;
   return (
     <Sheet isOpen={flow.isOpen} title={t('rewards.confirmTitle')} onClose={flow.close}>
-      {flow.isUnconfirmed && <Notice tone="warning" icon="cloud-offline" message={t('rewards.unconfirmed')} />}
+      {flow.isUnconfirmed && (
+        <Notice tone="warning" icon="cloud-offline" message={t('rewards.unconfirmed')} />
+      )}
       <RewardSummary image={item.image} name={item.name} caption={formatStock(item.stock)} />
       {/* The reloaded stock and balance may already include an unconfirmed redemption, so they do not block its retry. */}
-      {flow.isUnconfirmed ? <Button label={t('common.tryAgain')} isLoading={flow.isPending} onPress={flow.confirm} /> : <RedeemForm {...props} />}
+      {flow.isUnconfirmed ? (
+        <Button label={t('common.tryAgain')} isLoading={flow.isPending} onPress={flow.confirm} />
+      ) : (
+        <RedeemForm {...props} />
+      )}
     </Sheet>
   );
 }
