@@ -7,7 +7,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { useAdminFileDirectories } from '../queries';
 import type { FileFormValues } from '../use-file-editor';
 
-const MAX_SUGGESTION_COUNT = 12;
+const MAX_SUGGESTION_COUNT = 8;
 
 export interface DirectoryFieldProps {
   control: Control<FileFormValues>;

@@ -33,15 +33,13 @@ export function FileForm(options: FileEditorOptions) {
       }
     >
       <ScrollContent gap="lg">
-        {kind === 'document' ? (
+        {kind === 'document' && (
           <DocumentUploads
             uploads={uploads}
             item={item}
             error={editor.fileError}
             onPick={editor.pickDocuments}
           />
-        ) : (
-          <GalleryUploads uploads={uploads} error={editor.fileError} />
         )}
         {editor.isBatch ? (
           <Notice icon="information-circle" message={t('files.titlesFromFileNames')} />
@@ -56,6 +54,8 @@ export function FileForm(options: FileEditorOptions) {
         )}
         <DirectoryField control={control} onChoose={editor.chooseDirectory} />
         <AudienceField value={audience} onChange={setAudience} />
+        {/* Last, because a large gallery would push the other fields several screens down. */}
+        {kind === 'gallery' && <GalleryUploads uploads={uploads} error={editor.fileError} />}
         {item && (
           <Button
             variant="danger"
