@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import type { CourseReport, ReportState } from '@/api/admin-courses.api';
+import { ChoiceChip } from '@/components/ui/ChoiceChip';
+import { MetricCard } from '@/components/ui/MetricCard';
+import { Row } from '@/components/ui/Stack';
+import { formatNumber } from '@/lib/format';
+
+export function ReportMetrics({ report }: { report: CourseReport }) {
+  const { t } = useTranslation();
+  const { memberCount, completedCount, overdueCount, dueDayCount } = report;
+  // Rounded down, so that 100% means that everyone has finished.
+  const percent = memberCount > 0 ? Math.floor((completedCount * 100) / memberCount) : 0;
+  return (
+    <Row align="stretch">
+      <MetricCard
+        icon="ribbon"
+        tone="success"
+        label={t('courseAdmin.report.states.completed')}
+        value={t('common.percent', { value: percent })}
+        caption={t('courseAdmin.report.finishedOf', { finishedCount: completedCount, count: memberCount })}
+      />
+      <MetricCard
+        icon="alarm"
+        tone={overdueCount > 0 ? 'danger' : 'accent'}
+        label={t('courseAdmin.report.states.overdue')}
+        value={formatNumber(overdueCount)}
+        caption={
+          dueDayCount ? t('courseAdmin.dueDays', { count: dueDayCount }) : t('courseAdmin.report.noDueDate')
+        }
+      />
+    </Row>
+  );
+}
+
+export interface ReportStateFilterProps {
+  report: CourseReport;
+  value: ReportState | undefined;
+  onChange: (state: ReportState | undefined) => void;
+}
+
+export function ReportStateFilter({ report, value, onChange }: ReportStateFilterProps) {
+  const { t } = useTranslation();
+  const options: { state?: ReportState; count: number }[] = [
+    { count: report.memberCount },
+    { state: 'not_started', count: report.notStartedCount },
+    { state: 'in_progress', count: report.inProgressCount },
+    { state: 'overdue', count: report.overdueCount },
+    { state: 'completed', count: report.completedCount },
+  ];
+  return (
+    <Row role="radiogroup" gap="sm" isWrapping>
+      {options.map(({ state, count }) => (
+        <ChoiceChip
+          key={state ?? 'all'}
+          role="radio"
+          label={t('courseAdmin.report.stateCount', {
+            state: t(state ? `courseAdmin.report.states.${state}` : 'courseAdmin.report.allStates'),
+            count,
+          })}
+          isSelected={state === value}
+          onPress={() => onChange(state)}
+        />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,104 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { clearSession } from '@/stores/session-store';
+import {
+  getRequests,
+  mockApi,
+  mockApiError,
+  mockApiTimeout,
+  mockNetworkError,
+} from '../../../../test/api-mock';
+import { buildAdminCourse } from '../../../../test/fixtures/admin-courses';
+import { buildUser } from '../../../../test/fixtures/members';
+import { navigateTo, relaunchApp, renderApp } from '../../../../test/render-app';
+
+const DRAFT_PATH = 'course-drafts/safety/draft.json';
+
+async function editDescription(text: string) {
+  mockApi('get', '/admin/courses/{id}', buildAdminCourse());
+  const services = await renderApp({ user: buildUser({ role: 'admin' }) });
+  await navigateTo('CourseBuilder', { courseId: 'safety' });
+  await userEvent.paste(await screen.findByLabelText('Description (optional)'), text);
+  return services;
+}
+
+async function storeDescription(text: string) {
+  const services = await editDescription(text);
+  await waitFor(() => expect(services.fileStore.files.has(DRAFT_PATH)).toBe(true));
+  return services;
+}
+
+function pressButton(name: string) {
+  return userEvent.press(screen.getByRole('button', { name }));
+}
+
+describe('course builder', () => {
+  it('opens unsaved changes after a relaunch without the server', async () => {
+    const services = await storeDescription('Typed on the bus');
+    mockNetworkError('get', '/admin/courses/{id}');
+
+    await relaunchApp(services);
+    await navigateTo('CourseBuilder', { courseId: 'safety' });
+
+    expect(await screen.findByDisplayValue('Typed on the bus')).toBeOnTheScreen();
+  });
+
+  it("keeps the draft's content out of AsyncStorage", async () => {
+    await storeDescription('Typed on the bus');
+
+    const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+
+    expect(JSON.stringify(storedEntries)).not.toContain('Typed on the bus');
+  });
+
+  it('deletes the stored draft once the course is saved', async () => {
+    const { fileStore } = await storeDescription('Done');
+    mockApi('put', '/admin/courses/{id}', buildAdminCourse({ description: 'Done', version: 2 }));
+
+    await pressButton('Save draft');
+
+    await screen.findByText('Draft saved');
+    expect(fileStore.files.has(DRAFT_PATH)).toBe(false);
+  });
+
+  it('stores no draft after the session has ended', async () => {
+    const { fileStore } = await editDescription('Confidential');
+
+    await act(async () => clearSession());
+
+    expect(fileStore.files.size).toBe(0);
+  });
+
+  it('says so when the phone cannot store the draft', async () => {
+    const { fileStore } = await storeDescription('First');
+    fileStore.writeText = () => Promise.reject(new Error('no space left on device'));
+
+    await userEvent.paste(screen.getByLabelText('Title'), 'Second');
+
+    expect(await screen.findByText(/Couldn't keep your changes on this phone/)).toBeOnTheScreen();
+  });
+
+  it('repeats a save that timed out with the same idempotency key', async () => {
+    await editDescription('Done');
+    mockApiTimeout('put', '/admin/courses/{id}');
+    await pressButton('Save draft');
+    await screen.findByText('The server took too long to answer. Try again.');
+
+    await pressButton('Save draft');
+
+    const [firstRequest, secondRequest] = getRequests('put', '/admin/courses/{id}');
+    expect(secondRequest?.idempotencyKey).toBe(firstRequest?.idempotencyKey ?? 'missing');
+  });
+
+  it('saves the draft of a deleted course as a new course', async () => {
+    await editDescription('Worth keeping');
+    mockApiError('put', '/admin/courses/{id}', 404, 'not_found');
+    mockApiError('get', '/admin/courses/{id}', 404, 'not_found');
+    mockApi('post', '/admin/courses', buildAdminCourse({ id: 'copy' }));
+    await pressButton('Save draft');
+
+    await userEvent.press(await screen.findByText('Save mine as a copy'));
+
+    expect(getRequests('post', '/admin/courses')[0]?.body).toMatchObject({ description: 'Worth keeping' });
+  });
+});

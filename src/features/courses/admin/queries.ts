@@ -1,0 +1,153 @@
+import { queryOptions, skipToken, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import {
+  createCourse,
+  deleteCourse,
+  getAdminCourse,
+  getCertificateByCode,
+  getCourseReport,
+  listAdminCourses,
+  listReportMembers,
+  replaceCourse,
+  updateCourse,
+  type AdminCourseSummary,
+  type CourseInput,
+  type CourseStatus,
+  type ReportFilter,
+} from '@/api/admin-courses.api';
+import { useApiMutation } from '@/api/use-api-mutation';
+import { usePagedQuery } from '@/api/use-paged-query';
+import { tagKeys } from '@/features/tags/queries';
+import { useServices } from '@/services/services';
+import { courseKeys } from '../queries';
+import { buildCourseInput, createDraft, isSameContent, type CourseDraft } from './draft/draft';
+import { findOpenDraft, setDraft } from './draft/open-drafts';
+import { deleteStoredDraft, readStoredDraft } from './draft/stored-drafts';
+
+const adminCourseKeys = {
+  all: ['admin-courses'] as const,
+  list: (status?: CourseStatus) => ['admin-courses', 'list', status] as const,
+  detail: (id?: string) => ['admin-courses', 'detail', id] as const,
+  report: (id: string, tagId?: string) => ['admin-courses', 'report', id, tagId] as const,
+  reportMembers: (id: string, filter: ReportFilter) => ['admin-courses', 'members', id, filter] as const,
+  certificate: (code?: string) => ['admin-courses', 'certificate', code] as const,
+  // Outside `all`: reloading it would replace what the admin has typed.
+  initialDraft: (builderId: string) => ['course-draft', builderId] as const,
+};
+
+function invalidateCourses(queryClient: QueryClient): void {
+  for (const queryKey of [adminCourseKeys.all, courseKeys.all, tagKeys.all]) {
+    void queryClient.invalidateQueries({ queryKey });
+  }
+}
+
+function buildCourseQuery(id: string | undefined) {
+  return queryOptions({
+    queryKey: adminCourseKeys.detail(id),
+    queryFn: id ? () => getAdminCourse(id) : skipToken,
+  });
+}
+
+export function useAdminCourses(status: CourseStatus | undefined) {
+  return usePagedQuery({
+    queryKey: adminCourseKeys.list(status),
+    getPage: (cursor) => listAdminCourses(status, cursor),
+  });
+}
+
+export function useLatestCourse(id: string | undefined) {
+  return useQuery(buildCourseQuery(id));
+}
+
+export type DraftSource = { courseId: string } | { draftId: string } | undefined;
+
+/** The unsaved draft on this phone, which needs no connection, or else a draft of the server's version. */
+export function useInitialDraft(builderId: string, source: DraftSource) {
+  const queryClient = useQueryClient();
+  const { fileStore } = useServices();
+
+  async function loadDraft(): Promise<CourseDraft> {
+    if (!source) {
+      return createDraft(null);
+    }
+    if ('draftId' in source) {
+      return (
+        (await readStoredDraft(fileStore, source.draftId)) ?? { ...createDraft(null), id: source.draftId }
+      );
+    }
+    return (
+      (await readStoredDraft(fileStore, source.courseId)) ??
+      createDraft(await queryClient.fetchQuery({ ...buildCourseQuery(source.courseId), staleTime: 0 }))
+    );
+  }
+
+  return useQuery({
+    queryKey: adminCourseKeys.initialDraft(builderId),
+    queryFn: loadDraft,
+    staleTime: 'static',
+    gcTime: 0,
+    retry: false,
+  });
+}
+
+export interface SaveRequest extends Pick<CourseInput, 'status' | 'shouldNotify' | 'title'> {
+  draft: CourseDraft;
+}
+
+export function useSaveCourse(builderId: string) {
+  const queryClient = useQueryClient();
+  const { fileStore } = useServices();
+  return useApiMutation({
+    mutationFn({ draft, ...overrides }: SaveRequest, idempotencyKey) {
+      const input = { ...buildCourseInput(draft), ...overrides };
+      return draft.course
+        ? replaceCourse(draft.course.id, { ...input, expectedVersion: draft.course.version }, idempotencyKey)
+        : createCourse(input, idempotencyKey);
+    },
+    onSuccess(course, { draft }) {
+      queryClient.setQueryData(adminCourseKeys.detail(course.id), course);
+      // Edits made while the request was in progress are kept, and then reviewed like another admin's.
+      if (isSameContent(findOpenDraft(builderId)?.fields ?? draft.fields, draft.fields)) {
+        setDraft(builderId, createDraft(course));
+        void deleteStoredDraft(fileStore, draft.id);
+      }
+    },
+    onSettled: () => invalidateCourses(queryClient),
+  });
+}
+
+export function useSetCourseStatus() {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    mutationFn: ({ course, status }: { course: AdminCourseSummary; status: CourseStatus }, idempotencyKey) =>
+      updateCourse(course.id, { status, expectedVersion: course.version }, idempotencyKey),
+    onSettled: () => invalidateCourses(queryClient),
+  });
+}
+
+export function useDeleteCourse() {
+  const queryClient = useQueryClient();
+  const { fileStore } = useServices();
+  return useApiMutation({
+    mutationFn: deleteCourse,
+    onSuccess: (_result, id) => void deleteStoredDraft(fileStore, id),
+    onSettled: () => invalidateCourses(queryClient),
+  });
+}
+
+export function useCourseReport(id: string, tagId: string | undefined) {
+  return useQuery({ queryKey: adminCourseKeys.report(id, tagId), queryFn: () => getCourseReport(id, tagId) });
+}
+
+export function useReportMembers(id: string, filter: ReportFilter) {
+  return usePagedQuery({
+    queryKey: adminCourseKeys.reportMembers(id, filter),
+    getPage: (cursor) => listReportMembers(id, filter, cursor),
+  });
+}
+
+export function useCertificateLookup(code: string | undefined) {
+  return useQuery({
+    queryKey: adminCourseKeys.certificate(code),
+    queryFn: code ? () => getCertificateByCode(code) : skipToken,
+  });
+}
