@@ -66,6 +66,8 @@ test('lessons of each kind', async ({ page }) => {
   await openCourse(page, session, 'Our electric vans');
   await getButton(page, 'Start course').click();
   await captureScreen(page, 'courses/lesson-video');
+  await getButton(page, 'Play video').click();
+  await captureScreen(page, 'courses/lesson-video-playing');
 
   await openCourse(page, session, 'Giving useful');
   await pressRow(page, 'Better conversations');

@@ -80,6 +80,17 @@ describe('lesson', () => {
     expect(await screen.findByRole('button', { name: 'Next step' })).toBeOnTheScreen();
   });
 
+  it('does not call a lesson removed while only an older copy of its course is at hand', async () => {
+    const services = await openLesson();
+    await waitFor(() => expect(services.fileStore.files.size).toBe(1));
+    mockApiError('get', '/courses/{id}', 500, 'internal_error');
+    await relaunchApp(services);
+
+    await navigateTo('Lesson', { courseId: 'safety', lessonId: 'added-later' });
+
+    expect(await screen.findByText("Couldn't load this")).toBeOnTheScreen();
+  });
+
   it('deletes the offline copy when the course answers 404', async () => {
     const services = await openLesson();
     await waitFor(() => expect(services.fileStore.files.size).toBe(1));

@@ -69,7 +69,7 @@ export function useCourses(): PagedQuery<CourseSummary> {
 /** A course. Its offline copy is shown until the server answers, and whenever it does not. */
 export function useCourse(id: string) {
   const { fileStore } = useServices();
-  const { data, error, dataUpdatedAt, isStale, refetch } = useQuery({
+  const { data, error, dataUpdatedAt, isStale, isFetching, refetch } = useQuery({
     queryKey: courseKeys.detail(id),
     queryFn: () => getCourse(id),
   });
@@ -84,6 +84,7 @@ export function useCourse(id: string) {
     error,
     dataUpdatedAt: dataUpdatedAt || (copy?.savedAt ?? 0),
     isStale,
+    isFetching,
     refetch,
     isAvailableOffline: copy?.hasAllImages ?? false,
   };
@@ -103,6 +104,7 @@ export function useOfflineCoursePruning() {
       await deleteOfflineCourse(fileStore, id);
       void queryClient.resetQueries({ queryKey: courseKeys.offlineCopies });
       void queryClient.resetQueries({ queryKey: courseKeys.detail(id) });
+      void queryClient.invalidateQueries({ queryKey: courseKeys.list });
     }
     return hiddenIds;
   }

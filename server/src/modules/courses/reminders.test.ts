@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { completeLessons, createCourse } from '../../../test/factories/courses.ts';
 import { createMember, createTag } from '../../../test/factories/members.ts';
-import { clock, dependencies } from '../../../test/test-server.ts';
+import { clock, dependencies, runDueJobs } from '../../../test/test-server.ts';
 import { createContext } from '../../context.ts';
 import { selectRows } from '../../database/sql.ts';
 import { queueDueDateReminders } from './reminders.service.ts';
@@ -28,6 +28,18 @@ async function getQueuedReminders() {
   );
   return rows.map((row) => row.payload);
 }
+
+describe('due date reminder job', () => {
+  it("puts the reminder in the member's inbox", async () => {
+    const { member } = await createDueCourse();
+    clock.setTime('2027-03-17T12:00:00Z');
+
+    await runDueJobs();
+
+    const response = await member.client.get('/notifications');
+    expect(response.body.items).toContainEqual(expect.objectContaining({ kind: 'course_due' }));
+  });
+});
 
 describe('queueDueDateReminders', () => {
   it('reminds the audience three days before the due date', async () => {

@@ -67,24 +67,24 @@ export function CourseOutline({ modules, progress, onOpenStep }: CourseOutlinePr
         const steps = allSteps.filter((step) => step.moduleId === module.id);
         return (
           <Column key={module.id}>
-            <Row align="flex-end">
-              <Column gap="none" isFlexible>
+            <Column gap="none">
+              <Row justify="space-between">
                 <Text variant="overline" tone="accent">
                   {t('courses.outline.module', { number: index + 1 })}
                 </Text>
-                <Text role="heading" variant="section">
-                  {module.title}
-                </Text>
-              </Column>
-              {progress && (
-                <Text variant="caption" tone="muted">
-                  {t('courses.completedSteps', {
-                    completedCount: steps.filter((step) => isStepCompleted(progress, step.id)).length,
-                    count: steps.length,
-                  })}
-                </Text>
-              )}
-            </Row>
+                {progress && (
+                  <Text variant="caption" tone="muted">
+                    {t('courses.completedSteps', {
+                      completedCount: steps.filter((step) => isStepCompleted(progress, step.id)).length,
+                      count: steps.length,
+                    })}
+                  </Text>
+                )}
+              </Row>
+              <Text role="heading" variant="section">
+                {module.title}
+              </Text>
+            </Column>
             <RowGroup>
               {steps.map((step) => (
                 <StepRow

@@ -40,7 +40,7 @@ function StatusNotice({ course }: { course: Course }) {
     dueStatus && (
       <Notice
         icon="time"
-        tone={dueStatus.tone}
+        tone={dueStatus.tone === 'warning' ? 'warning' : 'accent'}
         message={t('courses.detail.finishBy', { date: formatDateTime(dueStatus.dueAt) })}
       />
     )

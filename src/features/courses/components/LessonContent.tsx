@@ -17,6 +17,8 @@ import { LessonMarkdown } from './LessonMarkdown';
 
 export interface LessonContentProps {
   lesson: Omit<Lesson, 'id'>;
+  /** Shown in place of a YouTube video until it is started. */
+  youtubePoster?: Media;
 }
 
 function LessonImage({ media, title }: { media: Media; title: string }) {
@@ -43,7 +45,10 @@ function LessonImage({ media, title }: { media: Media; title: string }) {
   );
 }
 
-export function LessonContent({ lesson: { title, kind, content, media, youtubeUrl } }: LessonContentProps) {
+export function LessonContent({
+  lesson: { title, kind, content, media, youtubeUrl },
+  youtubePoster,
+}: LessonContentProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const youtubeVideoId = findYoutubeVideoId(youtubeUrl ?? '');
@@ -55,7 +60,7 @@ export function LessonContent({ lesson: { title, kind, content, media, youtubeUr
       {kind === 'image' && media && <LessonImage media={media} title={title} />}
       {kind === 'video' && media && <MediaVideo media={media} style={styles.media} />}
       {kind === 'video' && youtubeVideoId ? (
-        <YoutubeVideo videoId={youtubeVideoId} style={styles.media} />
+        <YoutubeVideo videoId={youtubeVideoId} poster={youtubePoster} style={styles.media} />
       ) : null}
       {kind === 'video' && isOffline && (
         <Notice icon="videocam-off" message={t('courses.lesson.videoOffline')} />

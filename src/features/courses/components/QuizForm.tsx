@@ -29,7 +29,12 @@ export function QuizForm({ title, course, quiz, staleness, onResult }: QuizFormP
   const { answers, getChoiceIndex, selectChoice } = useQuizAnswers(questions);
   const submission = useSubmitQuiz(course, quiz.id);
   const isLocked = remainingAttemptCount === 0;
-  useDiscardGuard(answers.length > 0 && !isLocked);
+  useDiscardGuard(answers.length > 0 && !isLocked, {
+    title: t('courses.quiz.leaveTitle'),
+    message: t('courses.quiz.leaveMessage'),
+    confirmLabel: t('courses.quiz.leave'),
+    cancelLabel: t('courses.quiz.stay'),
+  });
 
   const unansweredCount = questions.length - answers.length;
   const earlierScore = course.progress.quizScores.find(({ quizId }) => quizId === quiz.id);

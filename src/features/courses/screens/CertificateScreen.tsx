@@ -9,7 +9,6 @@ import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { CardsSkeleton } from '@/components/states/Skeleton';
 import { Button } from '@/components/ui/Button';
-import { IconCircle } from '@/components/ui/IconCircle';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { ScreenProps } from '@/lib/screen-types';
@@ -20,6 +19,7 @@ import { createThemedStyles } from '@/theme/theme';
 import { radii, spacing } from '@/theme/tokens';
 import { CertificateView } from '../components/CertificateView';
 import { CompletionHeading } from '../components/CompletionHeading';
+import { TrophyBadge } from '../components/TrophyBadge';
 import { useCertificate } from '../queries';
 
 const IMAGE_WIDTH_PIXELS = 1_800;
@@ -74,7 +74,7 @@ function CertificateDetails({ certificate }: { certificate: Certificate }) {
       >
         <ScrollContent>
           <Column align="center" gap="lg" style={styles.content}>
-            <IconCircle name="trophy" tone="points" size={72} />
+            <TrophyBadge size={72} />
             <CompletionHeading name={certificate.recipientName} />
             <View style={styles.paper}>
               <CertificateView

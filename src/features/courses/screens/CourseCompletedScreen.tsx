@@ -14,6 +14,7 @@ import type { ScreenProps } from '@/lib/screen-types';
 import { useCurrentUser } from '@/stores/current-user';
 import { CompletionHeading } from '../components/CompletionHeading';
 import { Confetti } from '../components/Confetti';
+import { TrophyBadge } from '../components/TrophyBadge';
 import { useCourse } from '../queries';
 import { useOpenCertificate } from '../use-course-navigation';
 
@@ -43,7 +44,7 @@ export function CourseCompletedScreen({ route }: ScreenProps<'CourseCompleted'>)
           <Column align="center">
             <View style={styles.trophy}>
               <Confetti />
-              <IconCircle name="trophy" tone="points" size={120} />
+              <TrophyBadge size={120} />
             </View>
             <CompletionHeading name={user.name} />
             {earnedPoints > 0 && (

@@ -46,28 +46,25 @@ function LessonActions({ course, lessonId }: LessonProps) {
     }
   }
 
-  const skipButton = (
-    <Button
-      variant="secondary"
-      label={t(followingStep ? 'courses.lesson.next' : 'courses.backToCourse')}
-      onPress={() => moveToStep(followingStep)}
-    />
-  );
+  const moveLabel = t(followingStep ? 'courses.lesson.next' : 'courses.backToCourse');
   if (isStepCompleted(course.progress, lessonId)) {
-    return skipButton;
+    return <Button variant="secondary" label={moveLabel} onPress={() => moveToStep(followingStep)} />;
   }
   const isFinalStep = !course.certificate && !findNextStep(course, lessonId);
   return (
-    <>
-      {/* Offline a lesson cannot be completed, but the member can read on. */}
-      {isOffline && skipButton}
+    <Row gap="sm">
       <Button
+        isFlexible
         icon="checkmark"
         label={t(isFinalStep ? 'courses.lesson.completeCourse' : 'courses.lesson.complete')}
         isLoading={completion.isPending}
         onPress={() => completion.submit(lessonId, { onSuccess: handleCompleted })}
       />
-    </>
+      {/* Offline a lesson cannot be completed, but the member can read on. */}
+      {isOffline && (
+        <HeaderButton icon="arrow-forward" label={moveLabel} onPress={() => moveToStep(followingStep)} />
+      )}
+    </Row>
   );
 }
 
@@ -103,7 +100,7 @@ function LessonView({ course, lessonId, staleness }: LessonProps & { staleness: 
               </Row>
               <CourseProgressBar progress={course.progress} />
             </Column>
-            <LessonContent lesson={lesson} />
+            <LessonContent lesson={lesson} youtubePoster={course.cover ?? undefined} />
           </>
         ) : (
           <StateView
@@ -121,7 +118,11 @@ function LessonView({ course, lessonId, staleness }: LessonProps & { staleness: 
 export function LessonScreen({ route }: ScreenProps<'Lesson'>) {
   const { courseId, lessonId } = route.params;
   const { t } = useTranslation();
-  const query = useCourse(courseId);
+  const courseQuery = useCourse(courseId);
+  // A lesson that the saved copy lacks may be new, so it is not called removed before the server has answered.
+  const hasLesson = listSteps(courseQuery.data?.modules ?? []).some((step) => step.id === lessonId);
+  const isAwaitingLesson = !hasLesson && (courseQuery.isFetching || courseQuery.error !== null);
+  const query = isAwaitingLesson ? { ...courseQuery, data: undefined } : courseQuery;
   return (
     <QueryScreen title={t('courses.lesson.title')} query={query} skeleton={<LessonSkeleton />}>
       {(course) => (
