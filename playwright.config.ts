@@ -24,7 +24,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'acceptance', testDir: 'e2e/acceptance' },
-    { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+    { name: 'screenshots', testDir: 'e2e/screenshots' },
   ],
   webServer: {
     command: 'npx tsx dev/main.ts --e2e',
