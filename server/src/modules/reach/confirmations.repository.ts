@@ -1,0 +1,59 @@
+import {
+  buildCursorCondition,
+  escapeValue,
+  executeStatement,
+  selectRows,
+  type Database,
+} from '../../database/sql.ts';
+import type { NamePageQuery } from '../../http/pagination.ts';
+import { IS_IN_AUDIENCE } from '../content/visibility.repository.ts';
+import type { PersonRow } from '../members/person.ts';
+
+/** Holds when `viewer` (a `users` row) has confirmed the post `content_items`. */
+export const IS_CONFIRMED = `EXISTS (SELECT 1 FROM must_read_confirmations
+  WHERE post_id = content_items.id AND user_id = viewer.id)`;
+
+/** Returns the tables of a post's current audience: `viewer`, each with their row of `confirmations` or NULLs. */
+export function buildConfirmationTables(postId: string): string {
+  return `content_items
+    JOIN users AS viewer ON content_items.id = ${escapeValue(postId)} AND ${IS_IN_AUDIENCE}
+    LEFT JOIN must_read_confirmations AS confirmations
+      ON confirmations.post_id = content_items.id AND confirmations.user_id = viewer.id`;
+}
+
+export function selectConfirmations(
+  database: Database,
+  postId: string,
+  { isConfirmed, tagId, cursor, limit }: NamePageQuery & { isConfirmed: boolean; tagId?: string },
+) {
+  const tagCondition = tagId
+    ? `EXISTS (SELECT 1 FROM user_tags WHERE user_id = viewer.id AND tag_id = ${escapeValue(tagId)})`
+    : 'TRUE';
+  return selectRows<PersonRow & { confirmedAt: Date | null }>(
+    database,
+    `SELECT viewer.id, viewer.name, viewer.photo_file_id AS photoFileId, confirmations.confirmed_at AS confirmedAt
+     FROM ${buildConfirmationTables(postId)}
+     WHERE confirmations.user_id IS ${isConfirmed ? 'NOT NULL' : 'NULL'} AND ${tagCondition}
+       AND ${buildCursorCondition(['viewer.name', 'viewer.id'], 'ASC', cursor)}
+     ORDER BY viewer.name, viewer.id LIMIT ${limit + 1}`,
+  );
+}
+
+/** A repeated confirmation keeps the time of the first. */
+export async function insertConfirmation(
+  database: Database,
+  postId: string,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  await executeStatement(
+    database,
+    `INSERT INTO must_read_confirmations (post_id, user_id, confirmed_at) VALUES (?, ?, ?)
+     ON DUPLICATE KEY UPDATE confirmed_at = confirmed_at`,
+    [postId, userId, now],
+  );
+}
+
+export async function deleteConfirmations(database: Database, postId: string): Promise<void> {
+  await executeStatement(database, 'DELETE FROM must_read_confirmations WHERE post_id = ?', [postId]);
+}
