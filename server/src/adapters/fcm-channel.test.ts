@@ -32,21 +32,15 @@ describe('the FCM request', () => {
     });
   });
 
-  it('is a data message with the keys that expo-notifications presents', async () => {
+  it('is a notification message with the custom data where expo-notifications reads it', async () => {
     const { request } = await sendPush({ status: 200 });
 
     expect(request?.body).toEqual({
       message: {
         token: 'device:1',
-        android: { priority: 'HIGH', ttl: '86400s' },
-        data: {
-          title: 'New post',
-          message: 'Opening day',
-          body: '{"url":"crewglow://posts/1","userId":"user-1"}',
-          tag: 'key-1',
-          badge: '3',
-          channelId: 'updates',
-        },
+        notification: { title: 'New post', body: 'Opening day' },
+        android: { priority: 'HIGH', ttl: '86400s', notification: { channel_id: 'updates', tag: 'key-1' } },
+        data: { body: '{"url":"crewglow://posts/1","userId":"user-1"}', tag: 'key-1' },
       },
     });
   });

@@ -30,19 +30,18 @@ const errorBodySchema = z.object({
   }),
 });
 
-function buildMessage(token: string, { title, body, collapseKey, badgeCount, data }: PushMessage) {
+function buildMessage(token: string, { title, body, collapseKey, data }: PushMessage) {
   return {
     token,
-    android: { priority: 'HIGH', ttl: `${PUSH_TIME_TO_LIVE_SECONDS}s` },
-    // expo-notifications presents a data message from these keys, and replaces a notification with the same `tag`.
-    data: {
-      title,
-      message: body,
-      body: JSON.stringify(data),
-      tag: collapseKey,
-      badge: String(badgeCount),
-      channelId: ANDROID_CHANNEL_ID,
+    // Without `notification`, expo-notifications shows nothing while the app is in the foreground.
+    notification: { title, body },
+    android: {
+      priority: 'HIGH',
+      ttl: `${PUSH_TIME_TO_LIVE_SECONDS}s`,
+      notification: { channel_id: ANDROID_CHANNEL_ID, tag: collapseKey },
     },
+    // expo-notifications reads the custom data from `body`, and replaces a notification that has the same `tag`.
+    data: { body: JSON.stringify(data), tag: collapseKey },
   };
 }
 

@@ -5,6 +5,7 @@ export interface PushMessage {
   body: string;
   /** A push replaces an earlier one with the same key on the phone. At most 64 bytes. */
   collapseKey: string;
+  /** For the app's icon on iOS. Android counts the visible notifications itself. */
   badgeCount: number;
   /** What the app receives: the link to open, the recipient, and the inbox row unless the push covers several. */
   data: { url: string; userId: string; notificationId?: string };
