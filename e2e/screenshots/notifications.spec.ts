@@ -7,8 +7,8 @@ import { expect, getButton, getText, launchApp, pickDateTime, test } from '../su
 
 const LONG_TEXT = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff '.repeat(3).slice(0, 120);
 
-async function openInbox(page: Page, appPath = '/notifications'): Promise<void> {
-  await launchApp(page, await createSession('sam'), appPath);
+async function openInbox(page: Page): Promise<void> {
+  await launchApp(page, await createSession('sam'), '/notifications');
   await expect(page.getByRole('heading', { name: 'Notifications', exact: true })).toBeVisible();
 }
 
@@ -65,7 +65,7 @@ test('settings', async ({ page }) => {
   await captureScreen(page, 'notifications/settings');
 
   await pickDateTime(page, 'Until', '21:30');
-  await expect(getText(page, 'Choose two different times')).toBeVisible();
+  await expect(getText(page, "Start and end can't be the same")).toBeVisible();
   await page.setViewportSize({ width: 320, height: 568 });
   await captureScreen(page, 'notifications/settings-small-invalid');
 

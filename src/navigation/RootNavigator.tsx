@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 import { ConfirmationHost } from '@/components/ui/Confirmation';
 import { SignInScreen } from '@/features/auth/screens/SignInScreen';
 import { ProfileSetupScreen } from '@/features/members/screens/ProfileSetupScreen';
+import { usePushUnregistration } from '@/features/notifications/use-push-unregistration';
 import { CurrentUserContext } from '@/stores/current-user';
 import { useSessionStore, useUserStore, type User } from '@/stores/session-store';
 import { useColors } from '@/theme/theme';
@@ -63,6 +64,7 @@ export function RootNavigator() {
   const user = useUserStore((state) => (hasSession ? state.user : null));
   const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.backgroundTop } };
   useDeepLinks();
+  usePushUnregistration(hasSession);
 
   return (
     <CurrentUserContext value={user}>

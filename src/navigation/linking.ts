@@ -1,4 +1,5 @@
 import { StackActions } from '@react-navigation/native';
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { useEffect } from 'react';
 import { openLink, useLinkStore } from '@/stores/link-store';
@@ -34,24 +35,30 @@ export function getLinkTarget(url: string): LinkTarget | undefined {
   return ITEM_TARGETS.get(parentSegment)?.(lastSegment) ?? SCREEN_TARGETS.get(lastSegment);
 }
 
-function showTarget({ name, params }: LinkTarget): void {
+function isCurrentScreen({ name, params }: LinkTarget): boolean {
   const currentRoute = navigationRef.getCurrentRoute();
-  if (name === 'Tabs') {
-    navigationRef.dispatch(StackActions.popTo(name, params));
-  } else if (currentRoute?.name !== name || JSON.stringify(currentRoute.params) !== JSON.stringify(params)) {
+  return currentRoute?.name === name && JSON.stringify(currentRoute.params) === JSON.stringify(params);
+}
+
+function showTarget(target: LinkTarget, queryClient: QueryClient): void {
+  if (target.name === 'Tabs') {
+    navigationRef.dispatch(StackActions.popTo(target.name, target.params));
+  } else if (isCurrentScreen(target)) {
+    void queryClient.refetchQueries({ type: 'active', stale: true });
+  } else {
     // `navigate` would give an open screen another item, and keep what the member had typed into it.
-    navigationRef.dispatch(StackActions.push(name, params));
+    navigationRef.dispatch(StackActions.push(target.name, target.params));
   }
 }
 
-function openPendingLink(): void {
+function openPendingLink(queryClient: QueryClient): void {
   const { pendingUrl } = useLinkStore.getState();
   // The tabs exist only once the member has signed in and completed their profile.
   if (pendingUrl && navigationRef.isReady() && navigationRef.getRootState()?.routeNames.includes('Tabs')) {
     useLinkStore.setState({ pendingUrl: null });
     const target = getLinkTarget(pendingUrl);
     if (target) {
-      showTarget(target);
+      showTarget(target, queryClient);
     }
   }
 }
@@ -66,16 +73,19 @@ function handleSystemLink(url: string | null): void {
 
 /** Opens the links that the system, a notification or the inbox hands to the app, after sign-in if needed. */
 export function useDeepLinks(): void {
+  const queryClient = useQueryClient();
+
   useEffect(() => {
+    const handleChange = () => openPendingLink(queryClient);
     const linkSubscription = addEventListener('url', ({ url }) => handleSystemLink(url));
-    const unsubscribeFromStore = useLinkStore.subscribe(openPendingLink);
-    const unsubscribeFromNavigation = navigationRef.addListener('state', openPendingLink);
+    const unsubscribeFromStore = useLinkStore.subscribe(handleChange);
+    const unsubscribeFromNavigation = navigationRef.addListener('state', handleChange);
     handleSystemLink(getLinkingURL());
-    openPendingLink();
+    handleChange();
     return () => {
       linkSubscription.remove();
       unsubscribeFromStore();
       unsubscribeFromNavigation();
     };
-  }, []);
+  }, [queryClient]);
 }

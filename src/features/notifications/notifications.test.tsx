@@ -11,7 +11,6 @@ import { navigateTo, relaunchApp, renderApp, setOffline } from '../../../test/re
 const SETTINGS: NotificationSettings = {
   topics: [{ topic: 'post', isEnabled: true }],
   quietHours: { isEnabled: false, startTime: '22:00', endTime: '07:00' },
-  timeZone: 'UTC',
 };
 
 function renderWithPermission(permission: NotificationPermission) {
@@ -60,6 +59,17 @@ describe('the push token', () => {
     await act(async () => onlineManager.setOnline(true));
 
     await waitFor(() => expect(getRequests('put', '/me/push-token')).toHaveLength(failureCount + 1));
+  });
+
+  it('is revoked when the connection returns after an offline sign-out', async () => {
+    const pushNotifications = await renderWithToken();
+    await setOffline();
+    await act(async () => clearSession());
+    pushNotifications.reset.mockClear();
+
+    await act(async () => onlineManager.setOnline(true));
+
+    expect(pushNotifications.reset).toHaveBeenCalledTimes(1);
   });
 
   it('is registered for the next member after an offline sign-out', async () => {

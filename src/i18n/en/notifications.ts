@@ -23,7 +23,7 @@ export const notifications = {
     event_cancelled: 'Event cancelled',
     redemption_approved: 'Redemption approved',
     redemption_delivered: 'Reward delivered',
-    redemption_rejected: 'Redemption rejected, points returned',
+    redemption_rejected: 'Redemption rejected',
   },
   permission: {
     explanationTitle: 'Stay in the loop',
@@ -44,11 +44,11 @@ export const notifications = {
   },
   topics: {
     post: { title: 'New posts', description: 'News for your team' },
-    comment: { title: 'Comments', description: 'On posts you wrote or commented on' },
+    comment: { title: 'Comments', description: 'On posts you took part in' },
     poll: { title: 'New polls', description: 'When you can vote' },
     course: { title: 'New courses', description: 'When there is training for you' },
     course_due: { title: 'Due dates', description: 'Three days before a course is due' },
-    event: { title: 'Event changes', description: 'When an event moves or is cancelled' },
+    event: { title: 'Event changes', description: 'Moved or cancelled events' },
     raffle: { title: 'New raffles', description: 'When you can enter' },
     raffle_win: { title: 'Raffle wins', description: 'When your name is drawn' },
     redemption: { title: 'Redemptions', description: 'Approved, delivered or rejected' },
@@ -59,7 +59,7 @@ export const notifications = {
     start: 'From',
     end: 'Until',
     note: 'Every day, in your local time. Event reminders still arrive.',
-    sameTime: 'Choose two different times',
+    sameTime: "Start and end can't be the same",
   },
   errors: {},
 };

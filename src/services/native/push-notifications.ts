@@ -98,7 +98,7 @@ export const pushNotifications: PushNotifications = {
   },
 
   async reset() {
-    // Unregistering fails on an offline Android phone. The next sign-in then takes the token from the old session.
+    // Unregistering fails on an offline Android phone, which must not keep the other steps from running.
     await Promise.allSettled([
       Notifications.unregisterForNotificationsAsync(),
       Notifications.dismissAllNotificationsAsync(),

@@ -57,7 +57,7 @@ const topicSwitchSchema = z
   .meta({ id: 'PushTopicSwitch' });
 
 export const notificationSettingsSchema = z
-  .object({ topics: z.array(topicSwitchSchema), quietHours: quietHoursSchema, timeZone: z.string() })
+  .object({ topics: z.array(topicSwitchSchema), quietHours: quietHoursSchema })
   .meta({ id: 'NotificationSettings' });
 export type NotificationSettings = z.output<typeof notificationSettingsSchema>;
 

@@ -24,7 +24,6 @@ export async function getNotificationSettings({
   return {
     topics: pushTopicSchema.options.map((topic) => ({ topic, isEnabled: !mutedTopics.includes(topic) })),
     quietHours: (await findQuietHours(database, actor.id)) ?? DEFAULT_QUIET_HOURS,
-    timeZone: actor.timeZone,
   };
 }
 

@@ -76,8 +76,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   kindBadge: {
     position: 'absolute',
-    right: -spacing.xs,
-    bottom: -spacing.xs,
+    right: -6,
+    bottom: -6,
     width: 22,
     height: 22,
     alignItems: 'center',
