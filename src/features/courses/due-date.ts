@@ -6,7 +6,7 @@ import { countDaysFromToday, formatDate } from '@/lib/format';
 const URGENT_DAY_COUNT = 3;
 const RELATIVE_DAY_COUNT = 14;
 
-export interface DueStatus {
+interface DueStatus {
   dueAt: string;
   label: string;
   tone: 'danger' | 'warning' | 'secondary';

@@ -9,12 +9,9 @@ interface IndexEntry {
 }
 
 /** The opened courses by id. Their text and images are files, because async storage is small. */
-export const useOfflineCourseIndex = createAccountStore<Partial<Record<string, IndexEntry>>>(
-  'offline-courses',
-  {},
-);
+const useOfflineCourseIndex = createAccountStore<Partial<Record<string, IndexEntry>>>('offline-courses', {});
 
-export interface OfflineCourse {
+interface OfflineCourse {
   course: Course;
   savedAt: number;
   imageUrisByFileId: Record<string, string | null>;

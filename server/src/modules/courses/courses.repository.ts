@@ -44,7 +44,7 @@ export function selectCoursePage(database: Database, userId: string, { cursor, l
   );
 }
 
-export interface MemberCourseRow extends CourseRow, EnrollmentRow {
+interface MemberCourseRow extends CourseRow, EnrollmentRow {
   dueAt: Date | null;
 }
 

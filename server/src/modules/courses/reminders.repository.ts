@@ -4,7 +4,7 @@ import { CERTIFICATE_JOIN, COURSE_TABLES, DUE_AT } from './courses.repository.ts
 import type { EnrollmentKey } from './progress.repository.ts';
 
 /** Members whose due date lies after `start` and not after `end` are reminded. */
-export interface ReminderWindow {
+interface ReminderWindow {
   start: Date;
   end: Date;
 }
