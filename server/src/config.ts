@@ -11,6 +11,7 @@ const configSchema = z.object({
   SIGNING_SECRET: z.string().min(32),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string().includes('@'),
+  INVITATIONS_PER_MINUTE: z.coerce.number().int().min(1).default(30),
   COMPANY_NAME: z.string().trim().min(1).default('Crewglow'),
   COMPANY_TIME_ZONE: timeZoneSchema.default('UTC'),
   IOS_INSTALL_URL: z.url({ protocol: /^https$/ }).optional(),

@@ -29,5 +29,6 @@ export const LIMITS = {
   jsonBodyBytes: 2 * MEGABYTE,
   videoBytes: 200 * MEGABYTE,
   fileBytes: 20 * MEGABYTE,
+  importRowCount: 50_000,
   imagePixelCount: 50_000_000,
 } as const;

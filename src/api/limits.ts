@@ -27,6 +27,7 @@ export const LIMITS: Schemas['Limits'] = {
   jsonBodyBytes: 2_097_152,
   videoBytes: 209_715_200,
   fileBytes: 20_971_520,
+  importRowCount: 50_000,
   imagePixelCount: 50_000_000,
   questionPromptLength: 500,
   dueDayCount: 365,

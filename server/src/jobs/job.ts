@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import type { Context } from '../context.ts';
-import { insertJob } from './jobs.repository.ts';
+import { insertJobs } from './jobs.repository.ts';
 
 /** Names a kind of deferred work and its JSON payload. It is separate from the handler so that services can queue it. */
 export interface JobType<Payload> {
@@ -51,5 +51,17 @@ export function enqueueJob<Payload>(
   payload: NoInfer<Payload>,
   runAt = now,
 ): Promise<void> {
-  return insertJob(database, { kind, payload, runAt, createdAt: now });
+  return insertJobs(database, [{ kind, payload, runAt, createdAt: now }]);
+}
+
+/** Like `enqueueJob`, for many jobs of one type in one statement. */
+export function enqueueJobs<Payload>(
+  { database, now }: Context,
+  { kind }: JobType<Payload>,
+  jobs: { payload: NoInfer<Payload>; runAt: Date }[],
+): Promise<void> {
+  return insertJobs(
+    database,
+    jobs.map((job) => ({ ...job, kind, createdAt: now })),
+  );
 }

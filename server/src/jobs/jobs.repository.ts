@@ -1,4 +1,4 @@
-import { executeStatement, insertRow, selectRow, updateRow, type Database } from '../database/sql.ts';
+import { executeStatement, insertRows, selectRow, updateRow, type Database } from '../database/sql.ts';
 import { createId } from '../lib/ids.ts';
 
 export interface JobRow {
@@ -9,17 +9,21 @@ export interface JobRow {
   createdAt: Date;
 }
 
-export function insertJob(
+export function insertJobs(
   database: Database,
-  job: { kind: string; payload: unknown; runAt: Date; createdAt: Date },
+  jobs: { kind: string; payload: unknown; runAt: Date; createdAt: Date }[],
 ): Promise<void> {
-  return insertRow(database, 'jobs', {
-    id: createId(),
-    kind: job.kind,
-    payload: JSON.stringify(job.payload),
-    run_at: job.runAt,
-    created_at: job.createdAt,
-  });
+  return insertRows(
+    database,
+    'jobs',
+    jobs.map((job) => ({
+      id: createId(),
+      kind: job.kind,
+      payload: JSON.stringify(job.payload),
+      run_at: job.runAt,
+      created_at: job.createdAt,
+    })),
+  );
 }
 
 export async function insertRecurringJob(database: Database, kind: string, now: Date): Promise<void> {

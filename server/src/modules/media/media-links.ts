@@ -21,7 +21,7 @@ function computeSignature({ config }: Context, path: string, expires: number): s
     .slice(0, SIGNATURE_LENGTH);
 }
 
-function signPath(context: Context, path: string): string {
+export function signPath(context: Context, path: string): string {
   const expires = getLinkExpiry(context.now).getTime() / SECOND_MS;
   return `${path}?expires=${expires}&signature=${computeSignature(context, path, expires)}`;
 }

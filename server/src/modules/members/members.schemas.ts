@@ -23,7 +23,7 @@ export const emailSchema = z
   .max(LIMITS.emailLength, { abort: true })
   .refine((email) => EMAIL_PATTERN.test(email), 'expected an e-mail address');
 
-const phoneSchema = defineNullableText(LIMITS.phoneLength).refine(
+export const phoneSchema = defineNullableText(LIMITS.phoneLength).refine(
   (phone) => phone === null || (PHONE_PATTERN.test(phone) && /\d/.test(phone)),
   'expected digits, optionally with spaces and the characters ( ) + . / -',
 );
