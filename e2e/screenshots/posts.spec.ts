@@ -49,6 +49,9 @@ test('feed', async ({ page, context }) => {
     .first()
     .click();
   await captureScreen(page, 'feed/cached-offline');
+  await getText(page, CAROUSEL_TEXT).click();
+  await captureScreen(page, 'posts/cached-offline');
+  await getButton(page, 'Back').click();
   await context.setOffline(false);
   await expect(getText(page, "You're offline")).toHaveCount(0);
 

@@ -48,6 +48,20 @@ describe('post screen', () => {
     expect(openBrowserAsync).toHaveBeenCalledWith('https://example.com/a');
   });
 
+  it('shows a comment that was added since the last visit', async () => {
+    await openPost(buildPost());
+    await screen.findByText('No comments yet');
+    await pressButton('Back');
+    mockApi('get', '/posts/{id}/comments', {
+      items: [buildComment({ text: 'Added later' })],
+      nextCursor: null,
+    });
+
+    await navigateTo('Post', { postId: 'post' });
+
+    expect(await screen.findByText('Added later')).toBeOnTheScreen();
+  });
+
   it('keeps a comment whose request timed out', async () => {
     mockApiTimeout('post', '/posts/{id}/comments');
     await openPost(buildPost());
@@ -128,6 +142,21 @@ describe('post editor', () => {
     await pressButton('Save draft');
 
     expect(await screen.findByText('Fill this in')).toBeOnTheScreen();
+  });
+
+  it('sends a change to the partner switch alone', async () => {
+    await openEditor(buildPost({ tagIds: ['north'] }));
+    await pressButton('Edit who sees this');
+    await userEvent.press(await screen.findByRole('switch', { name: 'Leave out partners' }));
+    await pressButton('Done');
+
+    await pressButton('Save changes');
+
+    await screen.findByText('Saved');
+    expect(getRequests('patch', '/admin/posts/{id}')[0]?.body).toMatchObject({
+      tagIds: ['north'],
+      isEmployeesOnly: true,
+    });
   });
 
   it('does not send an audience that the admin left untouched', async () => {

@@ -96,10 +96,17 @@ function sortUniqueComments(comments: Comment[]): Comment[] {
 }
 
 export function useComments(postId: string): PagedQuery<Comment> {
+  const queryClient = useQueryClient();
   const query = usePagedQuery({
     queryKey: postKeys.comments(postId),
     getPage: (cursor) => listComments(postId, cursor),
   });
+  // The next visit reloads the list, since it may come from the notification of a new comment.
+  useEffect(
+    () => () =>
+      void queryClient.invalidateQueries({ queryKey: postKeys.comments(postId), refetchType: 'none' }),
+    [queryClient, postId],
+  );
   const data = useMemo(() => query.data && sortUniqueComments(query.data), [query.data]);
   return { ...query, data };
 }

@@ -32,6 +32,10 @@ function getDefaultValues(post: Post | undefined): PostFormValues {
   };
 }
 
+function isSameAudience(first: Audience, second: Audience): boolean {
+  return first.isEmployeesOnly === second.isEmployeesOnly && first.tagIds.join() === second.tagIds.join();
+}
+
 function getPostType(linkUrl: string, [firstMedia, secondMedia]: Media[]): Post['type'] {
   if (linkUrl) {
     return 'link';
@@ -60,7 +64,7 @@ export function usePostForm(post: Post | undefined) {
   const navigation = useNavigation();
   const { id, name, photoFileId, photoUrl } = useCurrentUser();
   const form = useForm({ defaultValues: getDefaultValues(post) });
-  const { isDirty, dirtyFields } = form.formState;
+  const { isDirty } = form.formState;
   const uploads = useUploads(post?.media);
   const leaveScreen = useDiscardGuard(isDirty || uploads.isDirty);
   const savePost = useSavePost(post?.id);
@@ -90,7 +94,7 @@ export function usePostForm(post: Post | undefined) {
       const changes = {
         ...buildContentFields(values, uploads.media),
         // An untouched audience is not sent, so that it cannot undo another admin's change.
-        ...(dirtyFields.audience && values.audience),
+        ...(!(post && isSameAudience(post, values.audience)) && values.audience),
         fileIds: uploads.fileIds,
         shouldNotify: values.shouldNotify,
         status,
@@ -118,7 +122,7 @@ export function usePostForm(post: Post | undefined) {
     uploads,
     hasAttachment,
     /** Without `status` the post keeps its own. */
-    save: (status?: PostStatus) => form.handleSubmit((values) => saveValues(values, status))(),
+    submitForm: (status?: PostStatus) => form.handleSubmit((values) => saveValues(values, status))(),
     isSavingAs: (status?: PostStatus) => savePost.isPending && savePost.variables?.status === status,
     openPreview: () => form.handleSubmit(showPreview)(),
     isDeleting: deletePost.isPending,

@@ -16,7 +16,7 @@ import { AttachmentField } from './AttachmentField';
 
 export function PostForm({ post }: { post?: Post }) {
   const { t } = useTranslation();
-  const { form, uploads, hasAttachment, save, isSavingAs, openPreview, isDeleting, confirmAndDelete } =
+  const { form, uploads, hasAttachment, submitForm, isSavingAs, openPreview, isDeleting, confirmAndDelete } =
     usePostForm(post);
   const { control } = form;
 
@@ -27,7 +27,7 @@ export function PostForm({ post }: { post?: Post }) {
         variant={variant}
         label={label}
         isLoading={isSavingAs(status)}
-        onPress={() => save(status)}
+        onPress={() => submitForm(status)}
       />
     );
   }
