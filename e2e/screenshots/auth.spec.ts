@@ -1,3 +1,4 @@
+import { createSession } from '../support/api';
 import { PHOTO_PATH, pickBirthday } from '../support/members';
 import { captureScreen, fulfillJson, interceptApi } from '../support/screenshots';
 import { enterCode, getMailedCode, getWrongCode, signInWithCode, submitEmail } from '../support/sign-in';
@@ -52,21 +53,19 @@ test('sign-in: deactivated', async ({ page }) => {
 });
 
 test('first-time profile', async ({ page }) => {
-  await launchApp(page, null);
-  await signInWithCode(page, 'jordan@example.com');
+  await launchApp(page, await createSession('jordan'));
   await expect(getButton(page, 'Continue')).toBeVisible();
   await captureScreen(page, 'auth/setup');
+
+  await chooseFiles(page, getButton(page, 'Add a photo'), PHOTO_PATH);
+  await page.getByRole('textbox', { name: 'Phone' }).fill('+1 202 555 0199');
+  await pickBirthday(page, 'Mar', '14');
+  await captureScreen(page, 'auth/setup-filled');
 
   await interceptApi(page, '/files/upload-url', (route) =>
     fulfillJson(route, { code: 'internal_error', message: '' }, 500),
   );
-  await chooseFiles(page, getButton(page, 'Add a photo'), PHOTO_PATH);
+  await chooseFiles(page, getButton(page, 'Change photo'), PHOTO_PATH);
   await expect(getButton(page, 'Upload again')).toBeVisible();
   await captureScreen(page, 'auth/setup-upload-failed');
-
-  await page.unrouteAll();
-  await getButton(page, 'Upload again').click();
-  await page.getByRole('textbox', { name: 'Phone' }).fill('+1 202 555 0199');
-  await pickBirthday(page, 'Mar', '14');
-  await captureScreen(page, 'auth/setup-filled');
 });

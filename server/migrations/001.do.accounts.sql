@@ -20,7 +20,8 @@ CREATE TABLE users (
   last_signed_in_at DATETIME(3) NULL,
   created_at DATETIME(3) NOT NULL,
   UNIQUE KEY users_email (email),
-  KEY users_name (name, id),
+  -- The further columns let the member list search and filter without reading the rows.
+  KEY users_name (name, id, is_active, last_signed_in_at, role, kind, email),
   KEY users_role (role, is_active),
   KEY users_birthday (birthday_month, birthday_day),
   CONSTRAINT users_birthday_complete CHECK ((birthday_day IS NULL) = (birthday_month IS NULL))

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { TOKEN_KEY } from '@/features/shell/session';
 import { getRequests, mockApi, mockNetworkError } from '../../../test/api-mock';
 import { buildUser } from '../../../test/fixtures/members';
@@ -19,7 +19,8 @@ describe('the code step', () => {
     mockApi('post', '/auth/verify', SESSION);
     const { services, codeInput } = await openCodeStep();
 
-    await userEvent.paste(codeInput, '482 913');
+    // userEvent would go on to blur the input, which a successful sign-in has unmounted.
+    fireEvent.changeText(codeInput, '482913');
 
     await screen.findByText('Welcome to the crew');
     expect(await services.secureStorage.getItem(TOKEN_KEY)).toBe('new-token');

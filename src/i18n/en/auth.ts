@@ -5,7 +5,7 @@ export const auth = {
   email: 'E-mail address',
   emailPlaceholder: 'name@company.com',
   sendCode: 'Send code',
-  invitationOnly: 'Crewglow is by invitation. Ask your admin if you need an account.',
+  invitationOnly: 'No account yet? Ask your admin for an invitation.',
   codeTitle: 'Check your e-mail',
   codeMessage: 'Enter the 6-digit code we sent to',
   code: '6-digit code',
@@ -14,8 +14,7 @@ export const auth = {
   resendCountdown: 'Send a new code in {{time}}',
   resend: 'Send a new code',
   resent: 'We sent a new code',
-  missingMailHint:
-    'No e-mail? Look in your spam folder, and check that this is the address that was invited.',
+  missingMailHint: 'No e-mail? Check the address and your spam folder.',
   changeEmail: 'Use a different e-mail',
   connectionNeeded: 'Connection needed to sign in',
   retryInMinutes_one: 'Too many tries. Try again in a minute.',

@@ -12,7 +12,7 @@ export function createSignInMail({ email, code, lifetimeMinutes, companyName }: 
   const subject = `${code} is your Crewglow sign-in code`;
   const instruction = `Enter this code in the app to sign in to ${companyName}.`;
   const validity = `It works once and expires in ${lifetimeMinutes} minutes. Never share it with anyone.`;
-  const footer = "If you didn't ask for a code, you can ignore this e-mail.";
+  const footer = "Didn't ask for a code? You can ignore this.";
   return {
     to: email,
     subject,

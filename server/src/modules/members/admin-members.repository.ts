@@ -26,11 +26,13 @@ function buildUserConditions({ cursor, search, role, kind, tagId, active, hasSig
 }
 
 export function selectUsers(database: Database, query: UsersQuery): Promise<UserRow[]> {
-  // The derived table keeps the tag subquery of USER_COLUMNS to the rows of one page.
+  // The derived table reads only the users_name index, so whole rows are read for one page alone.
   return selectRows<UserRow>(
     database,
     `SELECT ${USER_COLUMNS}
-     FROM (SELECT * FROM users WHERE ${buildUserConditions(query)} ORDER BY name, id LIMIT ${query.limit + 1}) AS users
+     FROM (SELECT id FROM users WHERE ${buildUserConditions(query)}
+           ORDER BY name, id LIMIT ${query.limit + 1}) AS page
+     JOIN users USING (id)
      ORDER BY name, id`,
   );
 }

@@ -5,17 +5,20 @@ import { useColors, useThemeName } from '@/theme/theme';
 
 const WIDTH = 390;
 const HEIGHT = 844;
-const STAR_COUNT = 56;
-const STARS_PER_LINE = 4;
+// One star lies somewhere in each cell of a grid, which keeps the stars from clustering.
+const COLUMN_COUNT = 5;
+const ROW_COUNT = 10;
+const STARS_PER_LINE = 3;
 
 /** Returns a number from 0 to 1 that looks random and is the same at every launch. */
 function getPseudoRandom(seed: number): number {
   return Math.abs(Math.sin(seed * 12.9898) * 43_758.5453) % 1;
 }
 
-const STARS = Array.from({ length: STAR_COUNT }, (_, index) => {
+const STARS = Array.from({ length: COLUMN_COUNT * ROW_COUNT }, (_, index) => {
   const getValue = (offset: number) => getPseudoRandom(index * 6 + offset);
-  const [x, y] = [getValue(1) * WIDTH, getValue(2) * HEIGHT];
+  const x = (((index % COLUMN_COUNT) + getValue(1)) * WIDTH) / COLUMN_COUNT;
+  const y = ((Math.floor(index / COLUMN_COUNT) + getValue(2)) * HEIGHT) / ROW_COUNT;
   return {
     x,
     y,
@@ -47,7 +50,7 @@ export function StarField() {
           <G key={index} opacity={opacity}>
             <Circle cx={x} cy={y} r={radius} fill={starColor} />
             {lineEnd && (
-              <Line x1={x} y1={y} {...lineEnd} stroke={starColor} strokeOpacity={0.3} strokeWidth={0.7} />
+              <Line x1={x} y1={y} {...lineEnd} stroke={starColor} strokeOpacity={0.4} strokeWidth={0.7} />
             )}
           </G>
         ))}

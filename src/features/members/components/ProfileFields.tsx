@@ -1,4 +1,4 @@
-import { useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '@/api/limits';
 import { FormTextField } from '@/components/forms/FormTextField';
@@ -12,8 +12,7 @@ import { PhotoField } from './PhotoField';
 
 export function ProfileFields({ form: { control, uploads } }: { form: ProfileForm }) {
   const { t } = useTranslation();
-  const { photoUrl } = useCurrentUser();
-  const name = useWatch({ control, name: 'name' });
+  const { name, photoUrl } = useCurrentUser();
   const { field: photoFileId } = useController({ control, name: 'photoFileId' });
   const { field: birthday } = useController({ control, name: 'birthday' });
   const { field: isBirthdayHidden } = useController({ control, name: 'isBirthdayHidden' });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Header } from '@/components/layout/Header';
+import { Header, HeaderButton } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Button } from '@/components/ui/Button';
@@ -29,10 +29,17 @@ export function ProfileScreen() {
   const summaryQuery = useSummary();
   const confirmSignOut = useSignOut();
   const birthday = getBirthday(user);
+  const openEditor = () => navigation.navigate('ProfileEditor');
   const hasTags = user.tags.length > 0;
 
   return (
-    <Screen header={<Header title={t('members.profile.title')} />}>
+    <Screen
+      header={
+        <Header title={t('members.profile.title')}>
+          <HeaderButton icon="create-outline" label={t('members.profile.edit')} onPress={openEditor} />
+        </Header>
+      }
+    >
       <ScrollContent queries={[accountQuery, summaryQuery]}>
         <MemberHero member={user} />
         <PermissionPrompt />
@@ -40,8 +47,8 @@ export function ProfileScreen() {
           member={user}
           action={{
             label: t('common.edit'),
-            accessibilityLabel: t('members.profile.edit'),
-            onPress: () => navigation.navigate('ProfileEditor'),
+            accessibilityLabel: t('members.profile.editContact'),
+            onPress: openEditor,
           }}
         >
           <DetailRow
