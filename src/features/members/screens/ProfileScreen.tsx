@@ -11,6 +11,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { useSignOut } from '@/features/auth/queries';
 import { PermissionPrompt } from '@/features/notifications/components/PermissionPrompt';
+import { usePointBalance } from '@/features/points/queries';
 import { useSummary } from '@/features/shell/queries';
 import { TagChips } from '@/features/tags/components/TagChips';
 import { useCurrentUser } from '@/stores/current-user';
@@ -27,6 +28,7 @@ export function ProfileScreen() {
   const user = useCurrentUser();
   const accountQuery = useAccount();
   const summaryQuery = useSummary();
+  const pointBalance = usePointBalance();
   const confirmSignOut = useSignOut();
   const birthday = getBirthday(user);
   const openEditor = () => navigation.navigate('ProfileEditor');
@@ -62,7 +64,7 @@ export function ProfileScreen() {
             icon="sparkles"
             tone="points"
             title={t('members.profile.pointHistory')}
-            subtitle={t('common.pointCount', { count: summaryQuery.data?.pointBalance ?? user.pointBalance })}
+            subtitle={t('common.pointCount', { count: pointBalance })}
             onPress={() => navigation.navigate('PointHistory')}
           />
           <ListRow
