@@ -17,9 +17,9 @@ export function useNotificationPermission() {
 
   /** Shows the system's dialog. Call it only after the member has read why. */
   async function showSystemDialog(): Promise<boolean> {
-    const answer = await pushNotifications.requestPermission();
-    queryClient.setQueryData(notificationKeys.permission, answer);
-    return answer === 'granted';
+    const newPermission = await pushNotifications.requestPermission();
+    queryClient.setQueryData(notificationKeys.permission, newPermission);
+    return newPermission === 'granted';
   }
 
   /** Explains and asks, or offers the phone's settings once asking is no longer possible. Returns whether it is granted. */

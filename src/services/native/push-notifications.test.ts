@@ -24,7 +24,7 @@ const library = jest.requireMock<Record<keyof typeof Notifications, jest.Mock>>(
 const isAndroid = Platform.OS === 'android';
 const NOTIFICATION = { request: { content: { data: { url: 'crewglow://posts/1', userId: 'sam' } } } };
 
-function subscribe() {
+function subscribeListeners() {
   const listeners = { onReceive: jest.fn(), onOpen: jest.fn(), onToken: jest.fn() };
   pushNotifications.subscribe(listeners);
   return listeners;
@@ -81,11 +81,11 @@ describe('subscribe', () => {
   it('reports the tap that launched the app', () => {
     library.getLastNotificationResponse.mockReturnValue({ notification: NOTIFICATION });
 
-    expect(subscribe().onOpen).toHaveBeenCalledWith({ url: 'crewglow://posts/1', userId: 'sam' });
+    expect(subscribeListeners().onOpen).toHaveBeenCalledWith({ url: 'crewglow://posts/1', userId: 'sam' });
   });
 
   it('clears a tap once it is reported', () => {
-    subscribe();
+    subscribeListeners();
 
     library.addNotificationResponseReceivedListener.mock.calls[0][0]({ notification: NOTIFICATION });
 
@@ -95,7 +95,7 @@ describe('subscribe', () => {
   it.each([true, false])(
     'shows a foreground notification when onReceive returns true (%s)',
     async (isShown) => {
-      subscribe().onReceive.mockReturnValue(isShown);
+      subscribeListeners().onReceive.mockReturnValue(isShown);
 
       const behavior = await library.setNotificationHandler.mock.calls[0][0].handleNotification(NOTIFICATION);
 
