@@ -37,7 +37,7 @@ export function WinnerSheet({ raffle, isOpen, onClose }: WinnerSheetProps) {
             icon="mail"
             title={winnerEmail}
             subtitle={t('raffles.email')}
-            onPress={() => openContact(`mailto:${winnerEmail}`)}
+            onPress={() => openContact(`mailto:${winnerEmail.split('@').map(encodeURIComponent).join('@')}`)}
           />
         ) : null}
         {winnerPhone ? (
