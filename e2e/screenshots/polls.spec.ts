@@ -13,6 +13,11 @@ async function findDemoPollId(question: string): Promise<string | undefined> {
   return items.find((poll) => poll.question === question)?.id;
 }
 
+/** Keeps a test's own poll out of the admin list's screenshots. */
+async function deletePoll(id: string): Promise<void> {
+  await callApi(await createSession('lia'), 'delete', '/admin/polls/{id}', { params: { id } });
+}
+
 test('voting', async ({ page }) => {
   const tag = await createTag('Barbecue');
   const poll = await createPoll(tag.id);
@@ -33,6 +38,7 @@ test('voting', async ({ page }) => {
   await getButton(page, 'Vote · +5 points').click();
   await expect(getText(page, '6 votes · You voted')).toBeVisible();
   await captureScreen(page, 'polls/poll-voted');
+  await deletePoll(poll.id);
 });
 
 test('closed poll', async ({ page }) => {
@@ -53,6 +59,7 @@ test('long texts on a small phone', async ({ page }) => {
   await getButton(page, 'Vote · +5 points').click();
   await expect(getText(page, '1 vote · You voted')).toBeVisible();
   await captureScreen(page, 'polls/poll-small-phone');
+  await deletePoll(poll.id);
 });
 
 test('poll states', async ({ page }) => {

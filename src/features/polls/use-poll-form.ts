@@ -50,7 +50,7 @@ export function usePollForm(poll: AdminPoll | undefined) {
     }
 
     if (poll) {
-      // The poll may have got its first vote, or closed, while the form was open. Its other fields can still change.
+      // The form does not show a field that can no longer change, so its value is not sent.
       const changes = {
         options: poll.voteCount > 0 ? undefined : options,
         closesAt: poll.isClosed ? undefined : closesAt,

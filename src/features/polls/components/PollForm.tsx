@@ -52,6 +52,9 @@ export function PollForm({ poll }: { poll?: AdminPoll }) {
         <FormTextField
           control={control}
           name="question"
+          multiline
+          submitBehavior="blurAndSubmit"
+          returnKeyType="done"
           label={t('polls.question')}
           placeholder={t('polls.questionPlaceholder')}
           characterLimit={LIMITS.titleLength}

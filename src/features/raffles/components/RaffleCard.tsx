@@ -35,8 +35,9 @@ export function RaffleCard({ raffle }: { raffle: Raffle }) {
           )}
           <Icon name="chevron-forward" size={14} tone={isOpen ? 'accent' : 'muted'} />
         </Row>
+        <Text tone="secondary">{raffle.prize}</Text>
         <Text variant="caption" tone="muted">
-          {joinCaption([raffle.prize, formatRaffleDate(raffle), formatEntryCount(raffle.entryCount)])}
+          {joinCaption([formatRaffleDate(raffle), formatEntryCount(raffle.entryCount)])}
         </Text>
       </Touchable>
       <View style={styles.footer}>
@@ -49,7 +50,7 @@ export function RaffleCard({ raffle }: { raffle: Raffle }) {
 
 const styles = StyleSheet.create({
   picture: { aspectRatio: 2.2 },
-  summary: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  summary: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   title: { flex: 1 },
   footer: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

@@ -1,5 +1,6 @@
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { LIMITS } from '@/api/limits';
 import type { AdminRaffle } from '@/api/raffles.api';
 import { FormTextField } from '@/components/forms/FormTextField';
@@ -66,6 +67,7 @@ export function RaffleForm({ raffle }: { raffle?: AdminRaffle }) {
           placeholder={t('raffles.rulesPlaceholder')}
           hint={t('raffles.rulesHint')}
           characterLimit={LIMITS.descriptionLength}
+          style={raffle && styles.filledRules}
         />
         {!raffle && (
           <Controller
@@ -78,3 +80,5 @@ export function RaffleForm({ raffle }: { raffle?: AdminRaffle }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ filledRules: { minHeight: 250 } });
