@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import dayjs from 'dayjs';
 import { callApi, createMember, createSession, createTag } from '../support/api';
 import { createPoll } from '../support/polls';
 import {
@@ -9,6 +8,7 @@ import {
   getText,
   launchApp,
   openAdminSection,
+  pickDateTime,
   test,
 } from '../support/test';
 
@@ -50,7 +50,19 @@ test('a vote from a card loaded before the poll closed turns the card into resul
   await expect(getResult(page, 'Friday lunch: 0%, No votes')).toBeVisible();
 });
 
-test('an admin publishes a poll with a third option', async ({ page }) => {
+test('a vote in a poll that was deleted removes its card from the feed', async ({ page }) => {
+  const tag = await createTag('Poll');
+  const { id } = await createPoll(tag.id);
+  await launchApp(page, await createMember({ tagIds: [tag.id] }));
+  await getOption(page, 'Friday lunch').click();
+  await callApi(await createSession('lia'), 'delete', '/admin/polls/{id}', { params: { id } });
+
+  await getButton(page, 'Vote · +5 points').click();
+
+  await expect(getOption(page, 'Friday lunch')).toHaveCount(0);
+});
+
+test('an admin publishes a poll with a third option and a closing time', async ({ page }) => {
   const tag = await createTag('Poll');
   const member = await createMember({ tagIds: [tag.id] });
   await launchApp(page, await createSession('lia'));
@@ -62,18 +74,20 @@ test('an admin publishes a poll with a third option', async ({ page }) => {
   for (const [index, label] of ['Tea', 'Coffee', 'Water'].entries()) {
     await page.getByRole('textbox', { name: `Option ${index + 1}` }).fill(label);
   }
+  await pickDateTime(page, 'Closes', '2099-05-04T16:30');
   await chooseAudience(page, tag.name);
   await getButton(page, 'Publish').click();
 
   await expect(page.getByRole('heading', { name: 'Tea or coffee?' })).toBeVisible();
   await launchApp(page, member);
   await expect(getOption(page, 'Water')).toBeVisible();
+  await expect(getText(page, 'Closes 4 May 2099, 16:30')).toBeVisible();
 });
 
 test('an admin closes a poll early', async ({ page }) => {
   const tag = await createTag('Poll');
   const question = `Lunch in ${tag.name}?`;
-  const { id } = await createPoll(tag.id, { question, closesAt: dayjs().add(1, 'year').toISOString() });
+  const { id } = await createPoll(tag.id, { question });
   const admin = await createSession('lia');
   await launchApp(page, admin);
   await openAdminSection(page, 'Polls');

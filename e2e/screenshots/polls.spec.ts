@@ -41,6 +41,15 @@ test('voting', async ({ page }) => {
   await deletePoll(poll.id);
 });
 
+test('poll in the feed', async ({ page }) => {
+  const tag = await createTag('Barbecue');
+  const poll = await createPoll(tag.id);
+  await launchApp(page, await createMember({ tagIds: [tag.id] }));
+  await page.getByRole('radio', { name: 'Friday lunch' }).click();
+  await captureScreen(page, 'polls/feed-chosen');
+  await deletePoll(poll.id);
+});
+
 test('closed poll', async ({ page }) => {
   const pollId = await findDemoPollId('How do you usually get to work?');
   await launchApp(page, await createSession('sam'), `/polls/${pollId}`);

@@ -16,7 +16,7 @@ import {
 } from '@/api/polls.api';
 import { useApiMutation } from '@/api/use-api-mutation';
 import { usePagedQuery } from '@/api/use-paged-query';
-import { feedKeys, replaceFeedItem } from '@/features/feed/feed-cache';
+import { feedKeys, removeFeedItem, replaceFeedItem } from '@/features/feed/feed-cache';
 import { summaryKeys } from '@/features/shell/queries';
 import { useHasPassed } from '@/lib/use-has-passed';
 
@@ -69,7 +69,7 @@ export function useCastVote(id: string) {
     },
     async onError(error) {
       if (hasErrorStatus(error, 404)) {
-        void queryClient.invalidateQueries({ queryKey: feedKeys.all });
+        removeFeedItem(queryClient, id);
         await reloadPoll(queryClient, id);
       } else if (hasErrorStatus(error, 409) || hasErrorCode(error, 'unknown_option')) {
         // An earlier vote whose response was lost has changed the balance too.

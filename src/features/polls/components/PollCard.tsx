@@ -10,6 +10,7 @@ import { useReloadAtClosingTime } from '../queries';
 import { PollBallot } from './PollBallot';
 import { PollResults } from './PollResults';
 
+/** It holds the member's selection, so a list that recycles cells must key it by the poll's id. */
 export function PollCard({ poll }: { poll: Poll }) {
   const { t } = useTranslation();
   useReloadAtClosingTime(poll);
@@ -26,8 +27,7 @@ export function PollCard({ poll }: { poll: Poll }) {
         {poll.question}
       </Text>
       {poll.voteCount === undefined ? (
-        // A recycled list cell must not keep the previous poll's selection.
-        <PollBallot key={poll.id} poll={poll} />
+        <PollBallot poll={poll} />
       ) : (
         <>
           <PollResults options={poll.options} votedOptionId={poll.votedOptionId} />
