@@ -1,6 +1,7 @@
 import { queryOptions, skipToken, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { hasErrorCode, hasErrorStatus } from '@/api/api-error';
+import { patchQueryData } from '@/api/patch-query-data';
 import {
   castVote,
   closePoll,
@@ -64,7 +65,7 @@ export function useCastVote(id: string) {
   return useApiMutation({
     mutationFn: (optionId: string) => castVote(id, optionId),
     onSuccess({ pointsDelta, pointBalance, ...poll }) {
-      queryClient.setQueryData(pollKeys.detail(id), poll);
+      patchQueryData(queryClient, pollKeys.detail(id), () => poll);
       replaceFeedItem(queryClient, poll);
     },
     async onError(error) {

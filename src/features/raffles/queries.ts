@@ -1,6 +1,7 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { hasErrorStatus } from '@/api/api-error';
+import { patchQueryData } from '@/api/patch-query-data';
 import {
   cancelRaffle,
   createRaffle,
@@ -62,9 +63,9 @@ export function useEnterRaffle(id: string) {
   return useApiMutation({
     mutationFn: () => enterRaffle(id),
     onSuccess({ pointsDelta, pointBalance, ...raffle }) {
-      queryClient.setQueryData(raffleKeys.detail(id), raffle);
+      patchQueryData(queryClient, raffleKeys.detail(id), () => raffle);
       // This entry may have reached the daily cap, which changes what the other raffles offer.
-      queryClient.setQueryData<PagedData<Raffle>>(raffleKeys.list('open'), (data) =>
+      patchQueryData<PagedData<Raffle>>(queryClient, raffleKeys.list('open'), (data) =>
         mapPagedItems(data, (item) =>
           item.id === id ? raffle : { ...item, entryPoints: raffle.entryPoints },
         ),
