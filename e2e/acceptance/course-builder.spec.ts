@@ -138,6 +138,34 @@ test('a lesson that is added and left blank does not stay', async ({ page }) => 
   await expect(getText(page, /Saved by Lia/)).toBeVisible();
 });
 
+test('typing replaces the sample that a formatting button inserts', async ({ page }) => {
+  const { admin, course } = await createDraftCourse();
+  await openBuilder(page, admin, course.title);
+  await selectSegment(page, 'Content');
+  await addLesson(page, 'Reading', 'Signals');
+  await getTextbox(page, 'Lesson text').pressSequentially('Always ');
+
+  await getButton(page, 'Bold').click();
+  await page.keyboard.type('wait');
+
+  await expect(getTextbox(page, 'Lesson text')).toHaveValue('Always **wait**');
+});
+
+test('"Add another" keeps the question and starts the next one', async ({ page }) => {
+  const { admin, course } = await createDraftCourse();
+  await openBuilder(page, admin, course.title);
+  await selectSegment(page, 'Content');
+  await getText(page, 'Module 1 quiz').click();
+  await getButton(page, 'Add question').click();
+  await getTextbox(page, 'Question').fill('Who gives the signal?');
+
+  await getButton(page, 'Add another').click();
+  await expect(getText(page, 'Question 3')).toBeVisible();
+  await getButton(page, 'Done').click();
+
+  await expect(getText(page, '2 questions')).toBeVisible();
+});
+
 test('reordered lessons keep their ids', async ({ page }) => {
   const { admin, course } = await createDraftCourse();
   const [firstLesson, secondLesson] = course.modules.flatMap(({ lessons }) => lessons);
@@ -203,6 +231,17 @@ test('an admin archives a course', async ({ page }) => {
 
   await expect(getText(page, 'Course archived')).toBeVisible();
   expect((await getCourse(admin, course.id)).status).toBe('archived');
+});
+
+test('an admin deletes a course', async ({ page }) => {
+  const { admin, course } = await createDraftCourse();
+  await openCourseList(page, admin);
+
+  await chooseCourseAction(page, course.title, 'Delete');
+  await getButton(page.getByRole('dialog', { name: `Delete “${course.title}”?` }), 'Delete').click();
+
+  await expect(getText(page, 'Course deleted')).toBeVisible();
+  await expect(getCourse(admin, course.id)).rejects.toThrow('returned 404');
 });
 
 test('the report narrows its members to a tag', async ({ page }) => {

@@ -183,6 +183,7 @@ export const courseAdmin = {
   },
   report: {
     title: 'Course report',
+    hint: 'Who has finished, and their scores',
     states: {
       not_started: 'Not started',
       in_progress: 'In progress',

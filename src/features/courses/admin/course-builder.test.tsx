@@ -16,9 +16,11 @@ const DRAFT_PATH = 'course-drafts/safety/draft.json';
 
 async function editDescription(text: string) {
   mockApi('get', '/admin/courses/{id}', buildAdminCourse());
+  mockApi('get', '/admin/audience/size', { memberCount: 3, partnerCount: 0 });
   const services = await renderApp({ user: buildUser({ role: 'admin' }) });
   await navigateTo('CourseBuilder', { courseId: 'safety' });
-  await userEvent.paste(await screen.findByLabelText('Description (optional)'), text);
+  await screen.findByText('3 people, no partners');
+  await userEvent.paste(screen.getByLabelText('Description (optional)'), text);
   return services;
 }
 
@@ -88,6 +90,16 @@ describe('course builder', () => {
 
     const [firstRequest, secondRequest] = getRequests('put', '/admin/courses/{id}');
     expect(secondRequest?.idempotencyKey).toBe(firstRequest?.idempotencyKey ?? 'missing');
+  });
+
+  it('reports a conflict even when the newer version cannot be loaded', async () => {
+    await editDescription('Written second');
+    mockApiError('put', '/admin/courses/{id}', 409, 'course_version_conflict');
+    mockApiTimeout('get', '/admin/courses/{id}');
+
+    await pressButton('Save draft');
+
+    expect(await screen.findByText('mocked course_version_conflict')).toBeOnTheScreen();
   });
 
   it('saves the draft of a deleted course as a new course', async () => {

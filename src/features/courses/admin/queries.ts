@@ -14,12 +14,19 @@ import {
   type CourseStatus,
   type ReportFilter,
 } from '@/api/admin-courses.api';
-import { useApiMutation } from '@/api/use-api-mutation';
+import { hasErrorCode, hasErrorStatus } from '@/api/api-error';
+import { showErrorToast, useApiMutation } from '@/api/use-api-mutation';
 import { usePagedQuery } from '@/api/use-paged-query';
 import { tagKeys } from '@/features/tags/queries';
 import { useServices } from '@/services/services';
 import { courseKeys } from '../queries';
-import { buildCourseInput, createDraft, isSameContent, type CourseDraft } from './draft/draft';
+import {
+  buildCourseInput,
+  createDraft,
+  hasUnsavedChanges,
+  isSameContent,
+  type CourseDraft,
+} from './draft/draft';
 import { findOpenDraft, setDraft } from './draft/open-drafts';
 import { deleteStoredDraft, readStoredDraft } from './draft/stored-drafts';
 
@@ -93,6 +100,19 @@ export interface SaveRequest extends Pick<CourseInput, 'status' | 'shouldNotify'
   draft: CourseDraft;
 }
 
+/** True when a save failed because another admin saved or deleted the course first. */
+export function isConflictError(error: unknown): boolean {
+  return hasErrorCode(error, 'course_version_conflict') || hasErrorStatus(error, 404);
+}
+
+/** Resolves to false when the server's version, or its absence, is still unknown. */
+function reloadCourse(queryClient: QueryClient, id: string): Promise<boolean> {
+  return queryClient.fetchQuery({ ...buildCourseQuery(id), staleTime: 0 }).then(
+    () => true,
+    (error: unknown) => hasErrorStatus(error, 404),
+  );
+}
+
 export function useSaveCourse(builderId: string) {
   const queryClient = useQueryClient();
   const { fileStore } = useServices();
@@ -110,8 +130,18 @@ export function useSaveCourse(builderId: string) {
         setDraft(builderId, createDraft(course));
         void deleteStoredDraft(fileStore, draft.id);
       }
+      invalidateCourses(queryClient);
     },
-    onSettled: () => invalidateCourses(queryClient),
+    isErrorShownInline: isConflictError,
+    async onError(error, { draft }) {
+      if (isConflictError(error)) {
+        // The builder's conflict sheet needs both the server's version and local edits. Otherwise a toast explains.
+        const isReloaded = await reloadCourse(queryClient, draft.id);
+        if (!isReloaded || !hasUnsavedChanges(draft)) {
+          showErrorToast(error);
+        }
+      }
+    },
   });
 }
 

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { hasErrorCode, hasErrorStatus } from '@/api/api-error';
 import { LIMITS } from '@/api/limits';
 import { confirmAudience } from '@/features/content/audience';
 import { countCharacters } from '@/lib/text';
@@ -11,7 +10,7 @@ import { confirmDiscard } from './confirmations';
 import { buildCourseFields, createDraft, type CourseDraft } from './draft/draft';
 import { findOpenDraft, resetDraft, updateFields } from './draft/open-drafts';
 import { findCourseProblems, type CourseProblem, type ProblemTarget } from './draft/problems';
-import { useSaveCourse, type SaveRequest } from './queries';
+import { isConflictError, useSaveCourse, type SaveRequest } from './queries';
 import { useCourseConflict } from './use-course-conflict';
 import { useDraftUpload } from './use-draft-upload';
 
@@ -55,7 +54,7 @@ export function useCourseBuilder(builderId: string, draft: CourseDraft) {
       {
         onSuccess,
         onError(error) {
-          if (hasErrorCode(error, 'course_version_conflict') || hasErrorStatus(error, 404)) {
+          if (isConflictError(error)) {
             setOpenSheet('conflict');
           }
         },

@@ -65,7 +65,8 @@ export function CourseBuilder({ builderId, draft }: CourseBuilderProps) {
 
   return (
     <Screen header={header} footer={footer}>
-      <ScrollContent>
+      {/* The key makes each tab start at its top. */}
+      <ScrollContent key={builder.tab}>
         <SegmentedControl
           options={TABS.map((value) => ({ value, label: t(`courseAdmin.builder.tabs.${value}`) }))}
           value={builder.tab}
@@ -84,6 +85,11 @@ export function CourseBuilder({ builderId, draft }: CourseBuilderProps) {
               coverUploads={builder.coverUploads}
               isChecked={isChecked}
               onOpenContent={() => builder.setTab('content')}
+              onOpenReport={
+                course?.publishedAt
+                  ? () => navigation.navigate('CourseReport', { courseId: course.id })
+                  : undefined
+              }
             />
           ) : (
             <ModuleList builderId={builderId} modules={fields.modules} isChecked={isChecked} />

@@ -21,6 +21,7 @@ export interface CourseDetailsFormProps {
   /** True after a save that the draft's problems prevented. Until then an empty field shows no error. */
   isChecked: boolean;
   onOpenContent: () => void;
+  onOpenReport?: () => void;
 }
 
 export function CourseDetailsForm({
@@ -29,6 +30,7 @@ export function CourseDetailsForm({
   coverUploads,
   isChecked,
   onOpenContent,
+  onOpenReport,
 }: CourseDetailsFormProps) {
   const { t } = useTranslation();
   const problems = findDetailProblems(fields);
@@ -68,6 +70,14 @@ export function CourseDetailsForm({
             }
             onPress={onOpenContent}
           />
+          {onOpenReport && (
+            <ListRow
+              icon="stats-chart"
+              title={t('courseAdmin.report.title')}
+              subtitle={t('courseAdmin.report.hint')}
+              onPress={onOpenReport}
+            />
+          )}
         </RowGroup>
         <AudienceField
           value={fields.audience}

@@ -62,7 +62,6 @@ export interface MarkdownFieldProps extends TextFieldProps {
 /** A text field with formatting buttons, and a preview drawn by the member's own renderer. */
 export function MarkdownField({ value, onChangeText, ...fieldProps }: MarkdownFieldProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [view, setView] = useState<(typeof VIEWS)[number]>('write');
   const inputRef = useRef<TextInput>(null);
   const lastSelection = useRef<TextSelection>(null);
@@ -103,7 +102,6 @@ export function MarkdownField({ value, onChangeText, ...fieldProps }: MarkdownFi
               lastSelection.current = nativeEvent.selection;
               setForcedSelection(undefined);
             }}
-            style={styles.input}
           />
         </>
       ) : (
@@ -129,5 +127,4 @@ const useStyles = createThemedStyles((colors) => ({
   },
   tool: { flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: sizes.touchTarget },
   slantedLetter: { fontFamily: undefined, fontStyle: 'italic' },
-  input: { minHeight: 240 },
 }));

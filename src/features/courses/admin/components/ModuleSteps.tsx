@@ -73,7 +73,7 @@ export function ModuleSteps({
       {questions.length > 0 && (
         <ListRow
           icon={hasQuizProblem ? 'alert' : 'help'}
-          tone={hasQuizProblem ? 'warning' : 'success'}
+          tone={hasQuizProblem ? 'warning' : 'accent'}
           title={t('courses.outline.quiz', { number: moduleNumber })}
           subtitle={joinCaption([
             t('courses.questionCount', { count: questions.length }),

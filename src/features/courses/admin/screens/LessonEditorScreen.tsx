@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { LIMITS } from '@/api/limits';
 import { FieldFrame } from '@/components/forms/FieldFrame';
 import { TextField } from '@/components/forms/TextField';
@@ -89,6 +90,7 @@ function LessonForm({ address, lesson, isNew, onRemove }: LessonFormProps) {
           onChangeText={(content) => updateLesson({ content })}
           characterLimit={LIMITS.lessonTextLength}
           error={findFieldError(problems, 'content', !isNew)}
+          style={kind === 'text' ? styles.lessonText : styles.notes}
         />
       </ScrollContent>
     </Screen>
@@ -111,3 +113,5 @@ export function LessonEditorScreen({ route: { params } }: ScreenProps<'LessonEdi
 
   return lesson && <LessonForm address={params} lesson={lesson} isNew={isNew} onRemove={removeLesson} />;
 }
+
+const styles = StyleSheet.create({ lessonText: { minHeight: 260 }, notes: { minHeight: 130 } });
