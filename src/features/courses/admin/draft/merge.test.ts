@@ -1,9 +1,10 @@
 import type { AdminCourse } from '@/api/admin-courses.api';
-import { buildAdminCourse, buildTextLesson } from '../../../../../test/fixtures/admin-courses';
+import { buildAdminCourse } from '../../../../../test/fixtures/admin-courses';
+import { buildLesson } from '../../../../../test/fixtures/courses';
 import { buildCourseFields } from './draft';
 import { mergeDraft } from './merge';
 
-const [A, B, C, D] = [buildTextLesson('a'), buildTextLesson('b'), buildTextLesson('c'), buildTextLesson('d')];
+const [A, B, C, D] = [buildLesson('a'), buildLesson('b'), buildLesson('c'), buildLesson('d')];
 
 /** Each argument is the lessons of one module. */
 function buildCourse(...lessonLists: (typeof A)[][]): AdminCourse {
