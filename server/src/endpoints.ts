@@ -22,6 +22,7 @@ import { commentEndpoints } from './modules/posts/comments.routes.ts';
 import { postEndpoints } from './modules/posts/posts.routes.ts';
 import { adminRaffleEndpoints } from './modules/raffles/admin-raffles.routes.ts';
 import { raffleEndpoints } from './modules/raffles/raffles.routes.ts';
+import { reachEndpoints } from './modules/reach/reach.routes.ts';
 import { adminRewardEndpoints } from './modules/rewards/admin-rewards.routes.ts';
 import { rewardEndpoints } from './modules/rewards/rewards.routes.ts';
 import { summaryEndpoints } from './modules/summary/summary.routes.ts';
@@ -40,6 +41,7 @@ export const endpoints: Endpoint[] = [
   ...postEndpoints,
   ...commentEndpoints,
   ...adminPostEndpoints,
+  ...reachEndpoints,
   ...pollEndpoints,
   ...adminPollEndpoints,
   ...raffleEndpoints,

@@ -10,6 +10,7 @@ import { getInbox, getPushes, queueEvent } from './factories/notifications.ts';
 import { createPoll, sendVote } from './factories/polls.ts';
 import { createPost } from './factories/posts.ts';
 import { createRaffle } from './factories/raffles.ts';
+import { createMustRead } from './factories/reach.ts';
 
 /** Returns whether one path shows the item to the member, or lets them act on it. */
 type PathCheck = (member: TestMember) => Promise<boolean>;
@@ -18,7 +19,9 @@ interface ContentType {
   name: string;
   kind: ContentKind;
   /** Publishes the test's only item and returns every path to it. The paths are tried in order. */
-  publish: (audience: Audience) => Promise<{ id: string; paths: Record<string, PathCheck> }>;
+  publish: (
+    audience: Audience & { scheduledAt?: string },
+  ) => Promise<{ id: string; paths: Record<string, PathCheck> }>;
 }
 
 /** Hidden content must give the 404 of missing content, so any other refusal fails the test. */
@@ -96,6 +99,21 @@ export const CONTENT_TYPES: ContentType[] = [
         comment: checkAccess(({ client }) => client.post(`/posts/${id}/comments`, { text: 'Hello' })),
         'file link': checkRead(`/files/${fileId}/link`),
         ...NOTIFICATION_PATHS,
+      };
+      return { id, paths };
+    },
+  },
+  {
+    name: 'pinned must-read post',
+    kind: 'post',
+    async publish(audience) {
+      const { id } = await createMustRead({ pinnedUntil: '2027-03-20T12:00:00Z', ...audience });
+      const paths = {
+        'pinned row': checkListing('/me/summary', id),
+        'must-read count': checkSummaryCount('mustReadCount'),
+        'must-read list': checkListing('/me/must-reads', id),
+        ...NOTIFICATION_PATHS,
+        confirmation: checkAccess(({ client }) => client.post(`/posts/${id}/confirm`, {})),
       };
       return { id, paths };
     },

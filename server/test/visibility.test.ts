@@ -4,7 +4,7 @@ import { requireSuccess } from './client.ts';
 import { createAdmin, createMember, createTag, type TestMember } from './factories/members.ts';
 import { changeContent, createMemberWithPushToken } from './factories/notifications.ts';
 import { createStoreItem, redeemItem } from './factories/rewards.ts';
-import { runDueJobs } from './test-server.ts';
+import { clock, runDueJobs } from './test-server.ts';
 import { checkAccess, checkListing, checkRead, CONTENT_TYPES, getOpenPaths } from './visibility-paths.ts';
 
 /** The member is an employee in South and the item is for South, unless a scenario says otherwise. */
@@ -88,6 +88,35 @@ describe.each(CONTENT_TYPES)('$name', ({ kind, publish }) => {
     expect(await getOpenPaths(member, paths)).toEqual('file link' in paths ? ['file link'] : []);
   });
 });
+
+describe.each(CONTENT_TYPES.filter(({ kind }) => kind === 'post' || kind === 'poll'))(
+  'scheduled $name',
+  ({ publish }) => {
+    async function arrangeScheduledItem(time: string) {
+      const member = await createMemberWithPushToken();
+      const { paths } = await publish({
+        tagIds: [],
+        isEmployeesOnly: false,
+        scheduledAt: '2027-03-10T15:00:00Z',
+      });
+      clock.setTime(time);
+      await runDueJobs();
+      return { member, paths };
+    }
+
+    it('is closed on every path until it is due', async () => {
+      const { member, paths } = await arrangeScheduledItem('2027-03-10T14:59:59Z');
+
+      expect(await getOpenPaths(member, paths)).toEqual([]);
+    });
+
+    it('is open on every path once it is due', async () => {
+      const { member, paths } = await arrangeScheduledItem('2027-03-10T15:00:00Z');
+
+      expect(await getOpenPaths(member, paths)).toEqual(Object.keys(paths));
+    });
+  },
+);
 
 describe('a store item that leaves out partners', () => {
   it.each([

@@ -6,6 +6,7 @@ import { memberJobHandlers } from '../modules/members/members.jobs.ts';
 import { notificationJobHandlers } from '../modules/notifications/notifications.jobs.ts';
 import { postJobHandlers } from '../modules/posts/posts.jobs.ts';
 import { raffleJobHandlers } from '../modules/raffles/raffles.jobs.ts';
+import { reachJobHandlers } from '../modules/reach/reach.jobs.ts';
 import type { JobHandler } from './job.ts';
 
 export const jobHandlers: JobHandler[] = [
@@ -17,4 +18,5 @@ export const jobHandlers: JobHandler[] = [
   ...notificationJobHandlers,
   ...postJobHandlers,
   ...raffleJobHandlers,
+  ...reachJobHandlers,
 ];

@@ -9,6 +9,7 @@ export const APPEARANCES: Record<NotificationKind | PushTopic, { icon: IconName;
   raffle: { icon: 'ticket', tone: 'like' },
   raffle_win: { icon: 'trophy', tone: 'points' },
   course: { icon: 'school', tone: 'success' },
+  must_read: { icon: 'alert-circle', tone: 'warning' },
   course_due: { icon: 'alarm', tone: 'warning' },
   event: { icon: 'calendar', tone: 'accent' },
   event_moved: { icon: 'calendar', tone: 'warning' },

@@ -1,8 +1,8 @@
 import type { Actor, Context } from '../../context.ts';
 import { presentMedia } from '../media/media.presenter.ts';
 import type { Media } from '../media/media.schemas.ts';
-import type { ContentFileRows, ContentRow } from './content.repository.ts';
-import type { Audience } from './content.schemas.ts';
+import type { ContentFileRows, ContentRow, ScheduleRow } from './content.repository.ts';
+import type { Audience, Schedule } from './content.schemas.ts';
 
 type AudienceRow = Pick<ContentRow, 'tagIds' | 'isEmployeesOnly'>;
 
@@ -14,6 +14,10 @@ export function presentAdminAudience(row: AudienceRow): Audience {
 export function presentMemberAudience(actor: Actor, row: AudienceRow): Audience {
   const { tagIds, isEmployeesOnly } = presentAdminAudience(row);
   return { tagIds: tagIds.filter((tagId) => actor.tagIds.includes(tagId)), isEmployeesOnly };
+}
+
+export function presentSchedule({ scheduledAt, shouldNotify }: ScheduleRow): Schedule | null {
+  return scheduledAt && { publishAt: scheduledAt, shouldNotify: Boolean(shouldNotify) };
 }
 
 export function presentContentFiles(context: Context, rows: ContentFileRows): Media[] {

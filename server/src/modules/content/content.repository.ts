@@ -1,4 +1,5 @@
 import {
+  escapeValue,
   executeStatement,
   insertRow,
   insertRows,
@@ -8,7 +9,7 @@ import {
   type SqlBoolean,
 } from '../../database/sql.ts';
 import { MEDIA_FIELDS, type MediaRow } from '../media/media.repository.ts';
-import type { ContentKind, ContentStatus } from './content.schemas.ts';
+import type { ContentKind, ContentStatus, FeedStatusFilter } from './content.schemas.ts';
 
 export const EVERYONE_AUDIENCE_KEY = 'everyone';
 
@@ -28,6 +29,25 @@ export const CONTENT_COLUMNS = `content_items.id, content_items.title, content_i
   content_items.created_at AS createdAt,
   (SELECT JSON_ARRAYAGG(tag_id) FROM content_tags WHERE content_id = content_items.id) AS tagIds`;
 
+export interface ScheduleRow {
+  scheduledAt: Date | null;
+  shouldNotify: SqlBoolean;
+}
+
+/** Selects a `ScheduleRow` from `content_items`. */
+export const SCHEDULE_COLUMNS =
+  'content_items.scheduled_at AS scheduledAt, content_items.should_notify AS shouldNotify';
+
+/** Returns the condition of an admin list's filter, in which scheduled items are not drafts. */
+export function buildStatusCondition(filter: FeedStatusFilter | undefined): string {
+  if (filter === 'scheduled') {
+    return 'content_items.scheduled_at IS NOT NULL';
+  }
+  return filter
+    ? `content_items.status = ${escapeValue(filter)} AND content_items.scheduled_at IS NULL`
+    : 'TRUE';
+}
+
 /** JSON_ARRAYAGG has no defined order, so each element carries its `sortIndex`. */
 export type ContentFileRows = (MediaRow & { sortIndex: number })[] | null;
 
@@ -44,6 +64,8 @@ interface ContentChanges {
   isTargeted?: boolean;
   isEmployeesOnly?: boolean;
   publishedAt?: Date;
+  scheduledAt: Date | null;
+  shouldNotify?: boolean;
   updatedAt: Date;
 }
 
@@ -67,11 +89,17 @@ export function insertDraftContent(
 }
 
 export function lockContentRow(database: Database, kind: ContentKind, id: string) {
-  return selectRow<Pick<ContentRow, 'status' | 'publishedAt'>>(
+  return selectRow<Pick<ContentRow, 'status' | 'publishedAt'> & ScheduleRow>(
     database,
-    'SELECT status, published_at AS publishedAt FROM content_items WHERE id = ? AND kind = ? FOR UPDATE',
+    `SELECT status, published_at AS publishedAt, ${SCHEDULE_COLUMNS}
+     FROM content_items WHERE id = ? AND kind = ? FOR UPDATE`,
     [id, kind],
   );
+}
+
+/** Keeps edits of the item out until the transaction ends, without blocking other members. */
+export async function lockContentRowForShare(database: Database, id: string): Promise<void> {
+  await selectRow(database, 'SELECT id FROM content_items WHERE id = ? FOR SHARE', [id]);
 }
 
 export function updateContentRow(database: Database, id: string, changes: ContentChanges): Promise<void> {
@@ -81,6 +109,8 @@ export function updateContentRow(database: Database, id: string, changes: Conten
     is_targeted: changes.isTargeted,
     is_employees_only: changes.isEmployeesOnly,
     published_at: changes.publishedAt,
+    scheduled_at: changes.scheduledAt,
+    should_notify: changes.shouldNotify,
     updated_at: changes.updatedAt,
   });
 }

@@ -1,12 +1,27 @@
 import { z } from 'zod';
 import { namePageQuerySchema } from '../../http/pagination.ts';
-import { idSchema, tagIdsSchema, userKindSchema } from '../../lib/schemas.ts';
+import { idSchema, instantSchema, tagIdsSchema, userKindSchema } from '../../lib/schemas.ts';
 import { personSchema } from '../members/person.ts';
 
 export type ContentKind = 'post' | 'poll' | 'raffle' | 'course' | 'event' | 'file_item';
 
 export const contentStatusSchema = z.enum(['draft', 'published', 'archived']).meta({ id: 'ContentStatus' });
 export type ContentStatus = z.output<typeof contentStatusSchema>;
+
+export const feedStatusFilterSchema = z.enum([...contentStatusSchema.options, 'scheduled']);
+export type FeedStatusFilter = z.output<typeof feedStatusFilterSchema>;
+
+export const scheduleSchema = z
+  .object({ publishAt: z.date(), shouldNotify: z.boolean() })
+  .meta({ id: 'Schedule' });
+export type Schedule = z.output<typeof scheduleSchema>;
+
+export const scheduleFields = {
+  scheduledAt: instantSchema
+    .nullable()
+    .optional()
+    .meta({ description: 'Keeps the item a draft until this time, then publishes it. null cancels that.' }),
+};
 
 /** The audience in a response. For a member, `tagIds` holds only the tags that they have themselves. */
 export const audienceFields = { tagIds: z.array(idSchema), isEmployeesOnly: z.boolean() };

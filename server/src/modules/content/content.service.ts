@@ -1,5 +1,6 @@
 import type { ActorContext, Context } from '../../context.ts';
 import { requireFound } from '../../http/errors.ts';
+import { enqueueJob } from '../../jobs/job.ts';
 import { createId } from '../../lib/ids.ts';
 import { queueNotification } from '../notifications/notification-events.ts';
 import { assertTagsExist } from '../tags/tags.service.ts';
@@ -13,6 +14,7 @@ import {
   updateContentRow,
 } from './content.repository.ts';
 import type { ContentKind, ContentStatus } from './content.schemas.ts';
+import { publishScheduledJobType, resolveScheduledAt } from './schedule.ts';
 import { findVisibleContent } from './visibility.repository.ts';
 
 /** The fields that all targeted content shares. A field that is undefined keeps its value. */
@@ -24,6 +26,10 @@ export interface ContentInput {
   /** Every file that the item uses, in display order. The caller checks them with `requireAttachableFiles`. */
   fileIds?: string[];
   shouldNotify?: boolean;
+  /** For a post or a poll. The item stays a draft until then, even when `status` is published. */
+  scheduledAt?: Date | null;
+  /** Chooses the kind of a post's first notification. */
+  isMustRead?: boolean;
 }
 
 /** The access check of a member's request: hidden and missing content give the same 404. */
@@ -47,10 +53,13 @@ export async function updateContent(
   input: ContentInput,
 ): Promise<void> {
   const { database, now } = context;
-  const { title, status, tagIds, isEmployeesOnly, fileIds, shouldNotify = true } = input;
-  const { publishedAt } = await lockContent(context, kind, id);
+  const { title, tagIds, isEmployeesOnly, fileIds } = input;
+  const item = await lockContent(context, kind, id);
+  const scheduledAt = resolveScheduledAt(item, input, now);
+  const status = scheduledAt ? 'draft' : input.status;
+  const shouldNotify = input.shouldNotify ?? (item.scheduledAt === null || Boolean(item.shouldNotify));
   // An item that returns from the archive keeps its date and notifies nobody again.
-  const isFirstPublication = status === 'published' && publishedAt === null;
+  const isFirstPublication = status === 'published' && item.publishedAt === null;
 
   if (tagIds) {
     await assertTagsExist(context, tagIds);
@@ -65,12 +74,17 @@ export async function updateContent(
     isEmployeesOnly,
     isTargeted: tagIds && tagIds.length > 0,
     publishedAt: isFirstPublication ? now : undefined,
+    scheduledAt,
+    shouldNotify,
     updatedAt: now,
   });
   await rebuildFeedEntries(database, id);
 
+  if (input.scheduledAt && (kind === 'post' || kind === 'poll')) {
+    await enqueueJob(context, publishScheduledJobType, { kind, contentId: id }, input.scheduledAt);
+  }
   if (isFirstPublication && shouldNotify && kind !== 'event' && kind !== 'file_item') {
-    await queueNotification(context, { kind, contentId: id });
+    await queueNotification(context, { kind: input.isMustRead ? 'must_read' : kind, contentId: id });
   }
 }
 

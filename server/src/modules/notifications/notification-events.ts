@@ -9,6 +9,7 @@ const notificationEventSchema = z.discriminatedUnion('kind', [
     kind: z.enum(['post', 'poll', 'raffle', 'course', 'event_moved', 'event_cancelled']),
     contentId: idSchema,
   }),
+  z.object({ kind: z.literal('must_read'), contentId: idSchema, isReminder: z.boolean().optional() }),
   z.object({ kind: z.literal('comment'), contentId: idSchema, commentId: idSchema }),
   z.object({ kind: z.enum(['raffle_win', 'course_due']), contentId: idSchema, userId: idSchema }),
   z.object({

@@ -9,6 +9,7 @@ interface KindDefinition {
 
 export const NOTIFICATION_KINDS: Record<NotificationKind, KindDefinition> = {
   post: { topic: 'post', pushTitle: 'New post', path: 'posts/:id' },
+  must_read: { topic: 'must_read', pushTitle: 'Please read', path: 'posts/:id' },
   comment: { topic: 'comment', pushTitle: 'New comment', path: 'posts/:id' },
   poll: { topic: 'poll', pushTitle: 'New poll', path: 'polls/:id' },
   raffle: { topic: 'raffle', pushTitle: 'New raffle', path: 'raffles/:id' },

@@ -5,6 +5,7 @@ import { personSchema } from '../members/person.ts';
 const notificationKindSchema = z
   .enum([
     'post',
+    'must_read',
     'poll',
     'raffle',
     'course',
@@ -37,7 +38,18 @@ export const notificationSchema = z
 export type Notification = z.output<typeof notificationSchema>;
 
 export const pushTopicSchema = z
-  .enum(['post', 'comment', 'poll', 'raffle', 'raffle_win', 'course', 'course_due', 'event', 'redemption'])
+  .enum([
+    'post',
+    'must_read',
+    'comment',
+    'poll',
+    'raffle',
+    'raffle_win',
+    'course',
+    'course_due',
+    'event',
+    'redemption',
+  ])
   .meta({ id: 'PushTopic' });
 export type PushTopic = z.output<typeof pushTopicSchema>;
 

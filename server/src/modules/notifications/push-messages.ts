@@ -4,7 +4,10 @@ import type { PendingPushRow } from './pushes.repository.ts';
 
 const DIGEST_LINE_COUNT = 3;
 
-function getPushTitle({ kind, commentCount }: PendingPushRow): string {
+function getPushTitle({ kind, commentCount, isUrgent }: PendingPushRow): string {
+  if (isUrgent) {
+    return 'Urgent: please read';
+  }
   return commentCount > 1 ? `${commentCount} new comments` : NOTIFICATION_KINDS[kind].pushTitle;
 }
 

@@ -30,6 +30,7 @@ export interface PendingPushRow {
   title: string | null;
   commentCount: number;
   isUnreadAndVisible: SqlBoolean;
+  isUrgent: SqlBoolean;
 }
 
 /** Locks the tokens of up to `limit` due pushes, so that one worker at a time leases the pushes of a phone. */
@@ -74,7 +75,8 @@ export function selectDuePushes(database: Database, pushTokenIds: string[], now:
     `SELECT pending_pushes.push_token_id AS pushTokenId, notifications.id AS notificationId,
        pending_pushes.attempt_count AS attemptCount, notifications.kind, notifications.subject_id AS subjectId,
        COALESCE(notifications.item_name, content_items.title) AS title, ${COMMENT_COUNT} AS commentCount,
-       NOT notifications.is_read AND ${IS_NOTIFICATION_VISIBLE} AS isUnreadAndVisible
+       NOT notifications.is_read AND ${IS_NOTIFICATION_VISIBLE} AS isUnreadAndVisible,
+       notifications.kind = 'must_read' AND (SELECT is_urgent FROM posts WHERE id = notifications.content_id) AS isUrgent
      FROM ${NOTIFICATION_TABLES} JOIN pending_pushes ON pending_pushes.notification_id = notifications.id
      WHERE pending_pushes.push_token_id IN (?) AND pending_pushes.due_at <= ?
      ORDER BY notifications.last_event_at DESC, notifications.id DESC`,

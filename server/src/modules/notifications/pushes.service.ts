@@ -47,7 +47,7 @@ function isPushAllowed(device: DeviceRow, push: PendingPushRow, now: Date): bool
   );
 }
 
-/** Drops the due pushes that may no longer be sent, postpones those in quiet hours and leases the rest. */
+/** Drops the due pushes that may no longer be sent, postpones all but urgent ones in quiet hours and leases the rest. */
 async function leaseDeliveries(context: Context): Promise<Delivery[]> {
   const { database, config, now } = context;
   const pushTokenIds = await lockDuePushTokens(database, now, PUSH_BATCH_SIZE);
@@ -68,10 +68,16 @@ async function leaseDeliveries(context: Context): Promise<Delivery[]> {
 
     const timeZone = device.timeZone ?? config.COMPANY_TIME_ZONE;
     const quietPeriodEnd = device.quietHours && getQuietPeriodEnd(now, timeZone, device.quietHours);
+    const immediatePushes = quietPeriodEnd ? pushes.filter((push) => push.isUrgent) : pushes;
     if (quietPeriodEnd) {
-      await postponePushes(database, pushes, quietPeriodEnd);
-    } else if (pushes.length > 0) {
-      deliveries.push({ device, pushes });
+      await postponePushes(
+        database,
+        pushes.filter((push) => !push.isUrgent),
+        quietPeriodEnd,
+      );
+    }
+    if (immediatePushes.length > 0) {
+      deliveries.push({ device, pushes: immediatePushes });
     }
   }
 

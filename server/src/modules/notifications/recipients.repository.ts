@@ -1,6 +1,7 @@
 import { escapeValue, executeStatement, selectRows, type Database } from '../../database/sql.ts';
 import type { JobIdentity } from '../../jobs/job.ts';
 import { createId } from '../../lib/ids.ts';
+import { IS_CONFIRMED } from '../reach/confirmations.repository.ts';
 import { buildNotifiableCondition } from './inbox.repository.ts';
 import type { NotificationEvent } from './notification-events.ts';
 
@@ -25,6 +26,10 @@ function buildCommentRecipientsJoin(commentId: string): string {
 function buildViewerCondition(event: NotificationEvent): string {
   if ('userId' in event) {
     return `viewer.id = ${escapeValue(event.userId)}`;
+  }
+  if (event.kind === 'must_read') {
+    return `(SELECT is_must_read FROM posts WHERE posts.id = content_items.id) AND NOT ${IS_CONFIRMED}
+      AND ${event.isReminder ? 'TRUE' : 'viewer.id <> content_items.author_id'}`;
   }
   const isPublication = ['post', 'poll', 'raffle', 'course'].includes(event.kind);
   return isPublication ? 'viewer.id <> content_items.author_id' : 'TRUE';
@@ -97,6 +102,11 @@ export async function insertPendingPushes(
   userIds: string[],
   { dueAt, groupedCommentDueAt }: { dueAt: Date; groupedCommentDueAt: Date },
 ): Promise<boolean> {
+  // A must-read push that waits for the end of quiet hours is decided again, since the post may now be urgent.
+  const renewedDueAt =
+    event.kind === 'must_read'
+      ? `IF(attempt_count = 0, ${escapeValue(dueAt, true, 'Z')}, due_at)`
+      : 'pending_pushes.due_at';
   const { affectedRows } = await executeStatement(
     database,
     `INSERT INTO pending_pushes (push_token_id, notification_id, due_at)
@@ -105,7 +115,7 @@ export async function insertPendingPushes(
      JOIN sessions ON sessions.user_id = notifications.user_id
      JOIN push_tokens ON push_tokens.session_token_hash = sessions.token_hash
      WHERE subject_id = ? AND kind = ? AND notifications.user_id IN (?) AND event_id = ?
-     ON DUPLICATE KEY UPDATE due_at = pending_pushes.due_at`,
+     ON DUPLICATE KEY UPDATE due_at = ${renewedDueAt}`,
     [groupedCommentDueAt, dueAt, getSubjectId(event), event.kind, userIds, event.id],
   );
   return affectedRows > 0;

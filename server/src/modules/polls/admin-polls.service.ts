@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { ActorContext, Context } from '../../context.ts';
-import { ConflictError, requireFound } from '../../http/errors.ts';
+import { ConflictError, InvalidInputError, requireFound } from '../../http/errors.ts';
 import { assertFutureInstant } from '../../http/future-instant.ts';
 import { buildPage, mapPage, type Page } from '../../http/pagination.ts';
 import { createContent, lockContent, updateContent } from '../content/content.service.ts';
@@ -33,8 +33,17 @@ async function lockPoll(context: Context, id: string): Promise<AdminPoll> {
   return getAdminPoll(context, id);
 }
 
+function assertClosesAfterSchedule(closesAt: Date, scheduledAt: Date | null | undefined): void {
+  if (scheduledAt && closesAt <= scheduledAt) {
+    throw new InvalidInputError({
+      closesAt: `${closesAt.toISOString()} is not after scheduledAt ${scheduledAt.toISOString()}`,
+    });
+  }
+}
+
 export async function createPoll(context: ActorContext, input: CreatePollInput): Promise<AdminPoll> {
   assertFutureInstant('closesAt', input.closesAt, context.now);
+  assertClosesAfterSchedule(input.closesAt, input.scheduledAt);
 
   const id = await createContent(context, 'poll', { ...input, title: input.question });
   await insertPoll(context.database, id, input.closesAt);
@@ -82,6 +91,8 @@ export async function updatePoll(context: Context, id: string, input: UpdatePoll
     await changeClosingTime(context, poll, input.closesAt);
   }
   await updateContent(context, 'poll', id, { ...input, title: input.question });
+  const { closesAt, schedule } = await getAdminPoll(context, id);
+  assertClosesAfterSchedule(closesAt, schedule?.publishAt);
   return getAdminPoll(context, id);
 }
 

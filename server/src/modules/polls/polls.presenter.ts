@@ -1,5 +1,9 @@
 import type { ActorContext, Context } from '../../context.ts';
-import { presentAdminAudience, presentMemberAudience } from '../content/content.presenter.ts';
+import {
+  presentAdminAudience,
+  presentMemberAudience,
+  presentSchedule,
+} from '../content/content.presenter.ts';
 import { calculatePercentages } from './percentages.ts';
 import type { MemberPollRow, PollRow } from './polls.repository.ts';
 import type { AdminPoll, Poll } from './polls.schemas.ts';
@@ -12,6 +16,7 @@ export function presentAdminPoll({ now }: Context, row: PollRow): AdminPoll {
     ...presentAdminAudience(row),
     kind: 'poll',
     question: row.title,
+    schedule: presentSchedule(row),
     options: options.map((option, index) => ({ ...option, percent: percentages[index] })),
     voteCount: options.reduce((sum, option) => sum + option.votes, 0),
     // A draft does not close: it gets a new closing time when it is published.

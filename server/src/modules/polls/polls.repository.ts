@@ -2,7 +2,6 @@ import type { Actor } from '../../context.ts';
 import {
   buildCursorCondition,
   buildValueList,
-  escapeValue,
   executeStatement,
   insertRow,
   insertRows,
@@ -12,12 +11,18 @@ import {
   type Database,
 } from '../../database/sql.ts';
 import { createId } from '../../lib/ids.ts';
-import { CONTENT_COLUMNS, type ContentRow } from '../content/content.repository.ts';
+import {
+  buildStatusCondition,
+  CONTENT_COLUMNS,
+  SCHEDULE_COLUMNS,
+  type ContentRow,
+  type ScheduleRow,
+} from '../content/content.repository.ts';
 import { buildVisibilityJoin } from '../content/visibility.repository.ts';
 import { buildNextAwardColumn } from '../points/next-award.repository.ts';
 import type { AdminPollsQuery } from './polls.schemas.ts';
 
-export interface PollRow extends ContentRow {
+export interface PollRow extends ContentRow, ScheduleRow {
   title: string;
   closesAt: Date;
   /** JSON_ARRAYAGG has no defined order, so each element carries its `sortIndex`. */
@@ -29,7 +34,7 @@ export interface MemberPollRow extends PollRow {
   votePoints: number;
 }
 
-const POLL_COLUMNS = `${CONTENT_COLUMNS}, polls.closes_at AS closesAt,
+const POLL_COLUMNS = `${CONTENT_COLUMNS}, ${SCHEDULE_COLUMNS}, polls.closes_at AS closesAt,
   (SELECT JSON_ARRAYAGG(JSON_OBJECT('id', id, 'sortIndex', sort_index, 'label', label, 'votes', vote_count))
    FROM poll_options WHERE poll_id = polls.id) AS options`;
 
@@ -61,7 +66,7 @@ export function selectAdminPolls(
   return selectRows<PollRow>(
     database,
     `SELECT ${POLL_COLUMNS} FROM ${POLL_TABLES}
-     WHERE content_items.kind = 'poll' AND ${status ? `content_items.status = ${escapeValue(status)}` : 'TRUE'}
+     WHERE content_items.kind = 'poll' AND ${buildStatusCondition(status)}
        AND ${buildCursorCondition(['content_items.created_at', 'content_items.id'], 'DESC', cursor)}
      ORDER BY content_items.created_at DESC, content_items.id DESC LIMIT ${limit + 1}`,
   );

@@ -6,7 +6,10 @@ import {
   audienceFields,
   contentStatusSchema,
   createAudienceFields,
+  feedStatusFilterSchema,
   notificationFields,
+  scheduleFields,
+  scheduleSchema,
   updateAudienceFields,
 } from '../content/content.schemas.ts';
 import { pointsChangeFields } from '../points/ledger.schemas.ts';
@@ -44,7 +47,9 @@ export const pollSchema = z
   .meta({ id: 'Poll' });
 export type Poll = z.output<typeof pollSchema>;
 
-export const adminPollSchema = z.object({ ...pollFields, voteCount: z.int() }).meta({ id: 'AdminPoll' });
+export const adminPollSchema = z
+  .object({ ...pollFields, voteCount: z.int(), schedule: scheduleSchema.nullable() })
+  .meta({ id: 'AdminPoll' });
 export type AdminPoll = z.output<typeof adminPollSchema>;
 
 export const voteSchema = z.strictObject({ optionId: idSchema });
@@ -69,6 +74,7 @@ export const createPollSchema = z.strictObject({
   closesAt: instantSchema,
   status: contentStatusSchema.default('published'),
   ...createAudienceFields,
+  ...scheduleFields,
   ...notificationFields,
 });
 export type CreatePollInput = z.output<typeof createPollSchema>;
@@ -79,11 +85,12 @@ export const updatePollSchema = z.strictObject({
   closesAt: instantSchema.optional(),
   status: contentStatusSchema.optional(),
   ...updateAudienceFields,
+  ...scheduleFields,
   ...notificationFields,
 });
 export type UpdatePollInput = z.output<typeof updatePollSchema>;
 
 export const adminPollsQuerySchema = instantPageQuerySchema.extend({
-  status: contentStatusSchema.optional(),
+  status: feedStatusFilterSchema.optional(),
 });
 export type AdminPollsQuery = z.output<typeof adminPollsQuerySchema>;

@@ -7,6 +7,7 @@ import { presentAdminAudience } from '../content/content.presenter.ts';
 import { createContent, lockContent, updateContent } from '../content/content.service.ts';
 import type { FileKind } from '../media/media.schemas.ts';
 import { requireAttachableFiles } from '../media/media.service.ts';
+import { saveHighlights } from '../reach/highlights.service.ts';
 import { linkCardJobType } from './link-cards.service.ts';
 import { findAdminPost, insertPost, selectAdminPosts, updatePostRow } from './posts.repository.ts';
 import type { AdminPostsQuery, CreatePostInput, Post, PostType, UpdatePostInput } from './posts.schemas.ts';
@@ -67,6 +68,7 @@ export async function createPost(context: ActorContext, input: CreatePostInput):
 
   const id = await createContent(context, 'post', post);
   await insertPost(context.database, id, post);
+  await saveHighlights(context, await getAdminPost(context, id), input);
   await queueMissingLinkCard(context, id, input);
   return getAdminPost(context, id);
 }
@@ -80,8 +82,9 @@ export async function updatePost(context: ActorContext, id: string, input: Updat
     ...input,
   });
 
-  await updateContent(context, 'post', id, input);
+  await updateContent(context, 'post', id, { isMustRead: post.mustRead !== null, ...input });
   await updatePostRow(context.database, id, input);
+  await saveHighlights(context, await getAdminPost(context, id), input, post);
   if (input.linkUrl !== post.linkUrl) {
     await queueMissingLinkCard(context, id, input);
   }

@@ -13,9 +13,12 @@ import {
 import { LIMITS } from '../../limits.ts';
 import {
   buildContentFilesColumn,
+  buildStatusCondition,
   CONTENT_COLUMNS,
+  SCHEDULE_COLUMNS,
   type ContentFileRows,
   type ContentRow,
+  type ScheduleRow,
 } from '../content/content.repository.ts';
 import { buildVisibilityJoin } from '../content/visibility.repository.ts';
 import { buildPersonColumn, type PersonRow } from '../members/person.ts';
@@ -28,17 +31,26 @@ interface PostFields {
   linkTitle: string | null;
 }
 
-export interface PostRow extends ContentRow, PostFields {
+export interface PostRow extends ContentRow, ScheduleRow, PostFields {
   author: PersonRow;
   files: ContentFileRows;
   likeCount: number;
   commentCount: number;
   isLiked: SqlBoolean;
+  isMustRead: SqlBoolean;
+  isUrgent: SqlBoolean;
+  isConfirmed: SqlBoolean;
+  revision: number;
+  pinnedUntil: Date | null;
 }
 
 function buildPostSelect(userId: string): string {
   return `SELECT ${CONTENT_COLUMNS}, ${buildContentFilesColumn()} AS files, ${buildPersonColumn('author')} AS author,
       posts.type, posts.body, posts.link_url AS linkUrl, posts.link_title AS linkTitle,
+      ${SCHEDULE_COLUMNS}, posts.pinned_until AS pinnedUntil,
+      posts.is_must_read AS isMustRead, posts.is_urgent AS isUrgent, posts.must_read_revision AS revision,
+      IF(posts.is_must_read, EXISTS (SELECT 1 FROM must_read_confirmations
+        WHERE post_id = posts.id AND user_id = ${escapeValue(userId)}), FALSE) AS isConfirmed,
       posts.like_count AS likeCount, posts.comment_count AS commentCount,
       EXISTS (SELECT 1 FROM likes WHERE post_id = posts.id AND user_id = ${escapeValue(userId)}) AS isLiked
     FROM content_items
@@ -66,7 +78,7 @@ export function selectAdminPosts(
     database,
     `${buildPostSelect(userId)}
      WHERE content_items.kind = 'post'
-       AND ${query.status ? `content_items.status = ${escapeValue(query.status)}` : 'TRUE'}
+       AND ${buildStatusCondition(query.status)}
        AND ${buildCursorCondition(['content_items.created_at', 'content_items.id'], 'DESC', query.cursor)}
      ORDER BY content_items.created_at DESC, content_items.id DESC LIMIT ${query.limit + 1}`,
   );

@@ -1,12 +1,22 @@
 import { z } from 'zod';
 import { instantPageQuerySchema } from '../../http/pagination.ts';
-import { defineIdList, defineNullableText, defineText, httpUrlSchema, idSchema } from '../../lib/schemas.ts';
+import {
+  defineIdList,
+  defineNullableText,
+  defineText,
+  httpUrlSchema,
+  idSchema,
+  instantSchema,
+} from '../../lib/schemas.ts';
 import { LIMITS } from '../../limits.ts';
 import {
   audienceFields,
   contentStatusSchema,
   createAudienceFields,
+  feedStatusFilterSchema,
   notificationFields,
+  scheduleFields,
+  scheduleSchema,
   updateAudienceFields,
 } from '../content/content.schemas.ts';
 import { mediaSchema } from '../media/media.schemas.ts';
@@ -15,6 +25,10 @@ import { pointsChangeFields } from '../points/ledger.schemas.ts';
 
 const postTypeSchema = z.enum(['text', 'photo', 'video', 'carousel', 'link']).meta({ id: 'PostType' });
 export type PostType = z.output<typeof postTypeSchema>;
+
+const mustReadSchema = z
+  .object({ isUrgent: z.boolean(), isConfirmed: z.boolean(), revision: z.int() })
+  .meta({ id: 'MustRead' });
 
 export const postSchema = z
   .object({
@@ -33,6 +47,9 @@ export const postSchema = z
     likeCount: z.int(),
     commentCount: z.int(),
     isLiked: z.boolean(),
+    mustRead: mustReadSchema.nullable(),
+    pinnedUntil: z.date().nullable().meta({ description: 'Null once the pin has ended.' }),
+    schedule: scheduleSchema.nullable(),
     publishedAt: z.date().nullable(),
     createdAt: z.date(),
   })
@@ -51,6 +68,10 @@ const optionalPostFields = z
     linkTitle: defineNullableText(LIMITS.titleLength).meta({
       description: 'When a new link comes without this field, a job fetches its card.',
     }),
+    isMustRead: z.boolean(),
+    isUrgent: z.boolean().meta({ description: 'The push of an urgent must-read post ignores quiet hours.' }),
+    pinnedUntil: instantSchema.nullable(),
+    ...scheduleFields,
     ...notificationFields,
   })
   .partial().shape;
@@ -68,6 +89,10 @@ export const updatePostSchema = z.strictObject({
   ...updateAudienceFields,
   type: postTypeSchema.optional(),
   status: contentStatusSchema.optional(),
+  shouldAskAgain: z
+    .boolean()
+    .optional()
+    .meta({ description: "true discards a must-read post's confirmations." }),
 });
 export type UpdatePostInput = z.output<typeof updatePostSchema>;
 
@@ -79,6 +104,6 @@ export const linkCardSchema = z
 export type LinkCard = z.output<typeof linkCardSchema>;
 
 export const adminPostsQuerySchema = instantPageQuerySchema.extend({
-  status: contentStatusSchema.optional(),
+  status: feedStatusFilterSchema.optional(),
 });
 export type AdminPostsQuery = z.output<typeof adminPostsQuerySchema>;

@@ -1,6 +1,6 @@
 import type { ActorContext } from '../../context.ts';
 import { requireFound } from '../../http/errors.ts';
-import { presentContentFiles, presentMemberAudience } from '../content/content.presenter.ts';
+import { presentContentFiles, presentMemberAudience, presentSchedule } from '../content/content.presenter.ts';
 import type { Audience } from '../content/content.schemas.ts';
 import { presentPerson } from '../members/person.ts';
 import { selectVisiblePosts, type PostRow } from './posts.repository.ts';
@@ -15,6 +15,11 @@ export function presentPost(context: ActorContext, row: PostRow, audience: Audie
     author: presentPerson(context, row.author),
     media: presentContentFiles(context, row.files),
     isLiked: Boolean(row.isLiked),
+    mustRead: row.isMustRead
+      ? { isUrgent: Boolean(row.isUrgent), isConfirmed: Boolean(row.isConfirmed), revision: row.revision }
+      : null,
+    pinnedUntil: row.pinnedUntil && row.pinnedUntil > context.now ? row.pinnedUntil : null,
+    schedule: presentSchedule(row),
   };
 }
 

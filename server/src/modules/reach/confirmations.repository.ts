@@ -57,3 +57,16 @@ export async function insertConfirmation(
 export async function deleteConfirmations(database: Database, postId: string): Promise<void> {
   await executeStatement(database, 'DELETE FROM must_read_confirmations WHERE post_id = ?', [postId]);
 }
+
+/** Also drops its push, if that is still waiting for the end of quiet hours. */
+export async function markMustReadNotificationRead(
+  database: Database,
+  postId: string,
+  userId: string,
+): Promise<void> {
+  await executeStatement(
+    database,
+    "UPDATE notifications SET is_read = TRUE WHERE subject_id = ? AND kind = 'must_read' AND user_id = ?",
+    [postId, userId],
+  );
+}

@@ -3,6 +3,7 @@ import { hasRole } from '../../http/authentication.ts';
 import { countUnreadNotifications } from '../notifications/inbox.repository.ts';
 import { getAccount } from '../points/ledger.service.ts';
 import { countOpenRaffles } from '../raffles/raffles.repository.ts';
+import { getFeedHighlights } from '../reach/highlights.repository.ts';
 import { countPendingRedemptions } from '../rewards/redemptions.repository.ts';
 import type { Summary } from './summary.schemas.ts';
 
@@ -11,6 +12,7 @@ export async function getSummary(context: ActorContext): Promise<Summary> {
   return {
     pointBalance: (await getAccount(context, actor.id)).pointBalance,
     openRaffleCount: await countOpenRaffles(database, actor.id, now),
+    ...(await getFeedHighlights(database, actor.id, now)),
     unreadNotificationCount: await countUnreadNotifications(database, actor.id),
     pendingRedemptionCount: hasRole(actor, 'admin') ? await countPendingRedemptions(database) : 0,
   };

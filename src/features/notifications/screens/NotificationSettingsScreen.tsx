@@ -17,7 +17,7 @@ import { QuietHoursCard } from '../components/QuietHoursCard';
 import { useNotificationSettings, useUpdateNotificationSettings } from '../queries';
 
 const TOPIC_GROUPS = [
-  { name: 'news', topics: ['post', 'comment', 'poll'] },
+  { name: 'news', topics: ['must_read', 'post', 'comment', 'poll'] },
   { name: 'learning', topics: ['course', 'course_due', 'event'] },
   { name: 'rewards', topics: ['raffle', 'raffle_win', 'redemption'] },
 ] as const satisfies { name: string; topics: PushTopic[] }[];
