@@ -1,4 +1,5 @@
 import type { Endpoint } from './http/endpoint.ts';
+import { auditEndpoints } from './modules/audit/audit.routes.ts';
 import { authEndpoints } from './modules/auth/auth.routes.ts';
 import { adminEventEndpoints } from './modules/calendar/admin-events.routes.ts';
 import { calendarEndpoints } from './modules/calendar/calendar.routes.ts';
@@ -12,6 +13,7 @@ import { healthEndpoints } from './modules/health/health.routes.ts';
 import { mediaEndpoints } from './modules/media/media.routes.ts';
 import { adminMemberEndpoints } from './modules/members/admin-members.routes.ts';
 import { memberEndpoints } from './modules/members/members.routes.ts';
+import { moderationEndpoints } from './modules/moderation/moderation.routes.ts';
 import { notificationEndpoints } from './modules/notifications/notifications.routes.ts';
 import { adminPointEndpoints } from './modules/points/admin-points.routes.ts';
 import { pointEndpoints } from './modules/points/points.routes.ts';
@@ -35,11 +37,13 @@ export const endpoints: Endpoint[] = [
   ...adminMemberEndpoints,
   ...summaryEndpoints,
   ...tagEndpoints,
+  ...auditEndpoints,
   ...audienceEndpoints,
   ...mediaEndpoints,
   ...feedEndpoints,
   ...postEndpoints,
   ...commentEndpoints,
+  ...moderationEndpoints,
   ...adminPostEndpoints,
   ...reachEndpoints,
   ...pollEndpoints,

@@ -5,6 +5,7 @@ import { assertDatabaseMigrated } from '../database/migrations.ts';
 import { createPool } from '../database/pool.ts';
 import { createId } from '../lib/ids.ts';
 import { titleSchema } from '../lib/schemas.ts';
+import { recordAuditEvent } from '../modules/audit/audit.service.ts';
 import { upsertSuperadmin } from '../modules/members/admin-members.repository.ts';
 import { emailSchema } from '../modules/members/members.schemas.ts';
 import { runCommand } from './run-command.ts';
@@ -27,7 +28,16 @@ await runCommand(async () => {
   await assertDatabaseMigrated(DATABASE_URL);
 
   const pool = createPool(DATABASE_URL);
-  await upsertSuperadmin(pool, { id: createId(), email, name, createdAt: new Date() });
-  await pool.end();
+  const database = await pool.getConnection();
+  try {
+    const now = new Date();
+    await database.beginTransaction();
+    const { id } = await upsertSuperadmin(database, { id: createId(), email, name, createdAt: now });
+    await recordAuditEvent({ database, now }, { action: 'superadmin_appointed', memberId: id });
+    await database.commit();
+  } finally {
+    database.release();
+    await pool.end();
+  }
   console.log(`${email} is a super admin and can sign in to the app.`);
 });

@@ -19,6 +19,7 @@ const memberCountFields = { memberCount: z.int() };
 export const auditDetailsSchema = z
   .discriminatedUnion('action', [
     defineAction('role_changed', { previousRole: roleSchema, role: roleSchema }),
+    defineAction('superadmin_appointed', {}),
 
     defineAction('member_invited', { role: roleSchema }),
     defineAction('invitation_resent', {}),
@@ -69,9 +70,12 @@ export const auditDetailsSchema = z
     defineAction('content_edited', contentFields),
     defineAction('content_archived', contentFields),
     defineAction('content_deleted', contentFields),
+    defineAction('poll_closed', { title: z.string() }),
+    defineAction('directory_renamed', { previousTitle: z.string(), title: z.string() }),
     defineAction('must_read_reminded', { title: z.string().nullable(), ...memberCountFields }),
 
-    defineAction('raffle_drawn', { title: z.string(), entryCount: z.int() }),
+    defineAction('raffle_drawn', { title: z.string().nullable(), entryCount: z.int() }),
+    defineAction('raffle_cancelled', { title: z.string() }),
 
     defineAction('comment_removed', { title: z.string().nullable() }),
     defineAction('reports_dismissed', { title: z.string().nullable() }),
@@ -105,6 +109,7 @@ export type AuditCategory = z.output<typeof auditCategorySchema>;
 
 export const CATEGORY_BY_ACTION: Record<AuditDetails['action'], AuditCategory> = {
   role_changed: 'roles',
+  superadmin_appointed: 'roles',
   member_invited: 'accounts',
   invitation_resent: 'accounts',
   member_deactivated: 'accounts',
@@ -137,8 +142,11 @@ export const CATEGORY_BY_ACTION: Record<AuditDetails['action'], AuditCategory> =
   content_edited: 'content',
   content_archived: 'content',
   content_deleted: 'content',
+  poll_closed: 'content',
+  directory_renamed: 'content',
   must_read_reminded: 'content',
   raffle_drawn: 'raffles',
+  raffle_cancelled: 'raffles',
   comment_removed: 'moderation',
   reports_dismissed: 'moderation',
   members_exported: 'exports',

@@ -1,7 +1,13 @@
 import type { Context } from '../../context.ts';
+import { buildPage, mapPage, type Page } from '../../http/pagination.ts';
 import { createId } from '../../lib/ids.ts';
+import { presentPerson } from '../members/person.ts';
 import { auditDetailsSchema, CATEGORY_BY_ACTION, type AuditDetails } from './audit-actions.ts';
-import { insertAuditEvent } from './audit.repository.ts';
+import { insertAuditEvent, selectAuditEvents } from './audit.repository.ts';
+import type { AuditEvent, AuditEventsQuery } from './audit.schemas.ts';
+
+/** The context of a request, or that of a job or a command, which has no actor. */
+export type AuditContext = Pick<Context, 'database' | 'now'> & { actor?: { id: string } };
 
 type AuditEventInput = AuditDetails & {
   /** The member whom the change concerns. */
@@ -12,7 +18,7 @@ type AuditEventInput = AuditDetails & {
 
 /** Writes an entry of the audit log. Call it in the transaction of the change. It locks no other row. */
 export function recordAuditEvent(
-  { database, now, actor }: Context & { actor?: { id: string } },
+  { database, now, actor }: AuditContext,
   event: AuditEventInput,
 ): Promise<void> {
   return insertAuditEvent(database, {
@@ -24,4 +30,14 @@ export function recordAuditEvent(
     details: auditDetailsSchema.parse(event),
     createdAt: now,
   });
+}
+
+export async function listAuditEvents(context: Context, query: AuditEventsQuery): Promise<Page<AuditEvent>> {
+  const rows = await selectAuditEvents(context.database, query);
+  const page = buildPage(rows, query.limit, (row) => [row.createdAt, row.id]);
+  return mapPage(page, (row) => ({
+    ...row,
+    actor: row.actor && presentPerson(context, row.actor),
+    member: row.member && presentPerson(context, row.member),
+  }));
 }

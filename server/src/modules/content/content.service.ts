@@ -2,6 +2,7 @@ import type { ActorContext, Context } from '../../context.ts';
 import { requireFound } from '../../http/errors.ts';
 import { enqueueJob } from '../../jobs/job.ts';
 import { createId } from '../../lib/ids.ts';
+import { recordContentEvent, type ContentAction } from '../audit/content-events.service.ts';
 import { queueNotification } from '../notifications/notification-events.ts';
 import { assertTagsExist } from '../tags/tags.service.ts';
 import {
@@ -17,6 +18,12 @@ import type { ContentKind, ContentStatus } from './content.schemas.ts';
 import { publishScheduledJobType, resolveScheduledAt } from './schedule.ts';
 import { findVisibleContent } from './visibility.repository.ts';
 
+const ACTION_BY_STATUS: Record<ContentStatus, ContentAction> = {
+  draft: 'content_drafted',
+  published: 'content_published',
+  archived: 'content_archived',
+};
+
 /** The fields that all targeted content shares. A field that is undefined keeps its value. */
 export interface ContentInput {
   title?: string | null;
@@ -30,6 +37,8 @@ export interface ContentInput {
   scheduledAt?: Date | null;
   /** Chooses the kind of a post's first notification. */
   isMustRead?: boolean;
+  /** A post's text. It is not stored here: it names a post without a title in the audit log. */
+  body?: string;
 }
 
 /** The access check of a member's request: hidden and missing content give the same 404. */
@@ -46,12 +55,13 @@ export async function lockContent({ database }: Context, kind: ContentKind, id: 
   return requireFound(await lockContentRow(database, kind, id), kind, id);
 }
 
-export async function updateContent(
+/** Returns the change of status or schedule that the write made, if any. */
+async function writeContent(
   context: Context,
   kind: ContentKind,
   id: string,
   input: ContentInput,
-): Promise<void> {
+): Promise<ContentAction | undefined> {
   const { database, now } = context;
   const { title, tagIds, isEmployeesOnly, fileIds } = input;
   const item = await lockContent(context, kind, id);
@@ -86,6 +96,21 @@ export async function updateContent(
   if (isFirstPublication && shouldNotify && kind !== 'event' && kind !== 'file_item') {
     await queueNotification(context, { kind: input.isMustRead ? 'must_read' : kind, contentId: id });
   }
+
+  if (scheduledAt && scheduledAt.getTime() !== item.scheduledAt?.getTime()) {
+    return 'content_scheduled';
+  }
+  return status && status !== item.status ? ACTION_BY_STATUS[status] : undefined;
+}
+
+export async function updateContent(
+  context: Context,
+  kind: ContentKind,
+  id: string,
+  input: ContentInput,
+): Promise<void> {
+  const action = await writeContent(context, kind, id, input);
+  await recordContentEvent(context, action ?? 'content_edited', { kind, id, body: input.body });
 }
 
 /** Creates the shared part of an item and returns its id. The caller then inserts the row of its own table. */
@@ -96,11 +121,13 @@ export async function createContent(
 ): Promise<string> {
   const id = createId();
   await insertDraftContent(context.database, id, kind, context.actor.id, context.now);
-  await updateContent(context, kind, id, input);
+  const action = await writeContent(context, kind, id, input);
+  await recordContentEvent(context, action ?? 'content_drafted', { kind, id, body: input.body });
   return id;
 }
 
 export async function deleteContent(context: Context, kind: ContentKind, id: string): Promise<void> {
   await lockContent(context, kind, id);
+  await recordContentEvent(context, 'content_deleted', { kind, id });
   await deleteContentRow(context.database, id);
 }

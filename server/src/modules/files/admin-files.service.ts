@@ -1,6 +1,7 @@
 import type { ActorContext, Context } from '../../context.ts';
 import { InvalidInputError, requireFound } from '../../http/errors.ts';
 import { LIMITS } from '../../limits.ts';
+import { recordAuditEvent } from '../audit/audit.service.ts';
 import { createContent, lockContent, updateContent } from '../content/content.service.ts';
 import type { FileKind } from '../media/media.schemas.ts';
 import { requireAttachableFiles } from '../media/media.service.ts';
@@ -79,9 +80,11 @@ export async function updateFileItem(
 }
 
 export async function renameFileDirectory(
-  { database }: Context,
+  context: Context,
   { name, newName }: RenameFileDirectoryInput,
 ): Promise<void> {
+  const { database } = context;
   requireFound(await findDirectoryName(database, name), 'directory', name);
   await updateDirectoryName(database, name, newName);
+  await recordAuditEvent(context, { action: 'directory_renamed', previousTitle: name, title: newName });
 }

@@ -58,11 +58,12 @@ export async function selectActiveSuperadminIds(database: Database): Promise<str
 export async function upsertSuperadmin(
   database: Database,
   user: { id: string; email: string; name: string; createdAt: Date },
-): Promise<void> {
+): Promise<{ id: string }> {
   await executeStatement(
     database,
     `INSERT INTO users (id, email, name, role, kind, created_at) VALUES (?, ?, ?, 'superadmin', 'employee', ?)
      ON DUPLICATE KEY UPDATE role = 'superadmin', is_active = TRUE`,
     [user.id, user.email, user.name, user.createdAt],
   );
+  return selectRequiredRow<{ id: string }>(database, 'SELECT id FROM users WHERE email = ?', [user.email]);
 }

@@ -3,6 +3,8 @@ import { isMysqlError } from '../../database/errors.ts';
 import { ConflictError, ForbiddenError } from '../../http/errors.ts';
 import { buildPage, mapPage, type Page } from '../../http/pagination.ts';
 import { createId } from '../../lib/ids.ts';
+import { recordAuditEvent } from '../audit/audit.service.ts';
+import { recordUserChanges } from '../audit/changes.service.ts';
 import { deleteUserSessions } from '../auth/sessions.repository.ts';
 import { assertTagsExist } from '../tags/tags.service.ts';
 import { selectActiveSuperadminIds, selectUsers } from './admin-members.repository.ts';
@@ -43,6 +45,7 @@ export async function inviteUser(context: Context, { tagIds, ...account }: Invit
   );
   await assignTags(context, id, tagIds);
   await queueInvitation(context, id);
+  await recordAuditEvent(context, { action: 'member_invited', memberId: id, role: account.role });
   return getUser(context, id);
 }
 
@@ -102,5 +105,7 @@ export async function updateUser(
   if (tagIds) {
     await assignTags(context, id, tagIds);
   }
-  return getUser(context, id);
+  const updatedUser = await getUser(context, id);
+  await recordUserChanges(context, user, updatedUser);
+  return updatedUser;
 }

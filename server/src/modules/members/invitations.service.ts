@@ -3,6 +3,7 @@ import type { Context } from '../../context.ts';
 import { ConflictError } from '../../http/errors.ts';
 import { defineJobType, enqueueJob } from '../../jobs/job.ts';
 import { idSchema } from '../../lib/schemas.ts';
+import { recordAuditEvent } from '../audit/audit.service.ts';
 import { createInvitationMail } from './invitation-mail.ts';
 import { findUser, lockUsers, updateUserRow } from './members.repository.ts';
 import type { User } from './members.schemas.ts';
@@ -34,6 +35,7 @@ export async function resendInvitation(context: Context, userId: string): Promis
   }
 
   await queueInvitation(context, userId);
+  await recordAuditEvent(context, { action: 'invitation_resent', memberId: userId });
   return getUser(context, userId);
 }
 

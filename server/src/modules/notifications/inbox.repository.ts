@@ -11,6 +11,7 @@ import {
 import type { InstantPageQuery } from '../../http/pagination.ts';
 import { IS_IN_AUDIENCE, IS_VISIBLE } from '../content/visibility.repository.ts';
 import { buildPersonColumn, type PersonRow } from '../members/person.ts';
+import { buildNotBlockedCondition } from '../moderation/blocks.repository.ts';
 import type { NotificationKind } from './notifications.schemas.ts';
 
 // The app shows "99+" above 99, so counting further would only cost time.
@@ -35,7 +36,8 @@ export function buildNotifiableCondition(kind: string): string {
 
 const GROUPED_COMMENTS = `comments WHERE comments.post_id = notifications.content_id AND comments.is_deleted = FALSE
   AND comments.created_at BETWEEN notifications.first_event_at AND notifications.last_event_at
-  AND comments.user_id <> notifications.user_id`;
+  AND comments.user_id <> notifications.user_id
+  AND ${buildNotBlockedCondition('notifications.user_id', 'comments.user_id')}`;
 
 export const COMMENT_COUNT = `IF(notifications.kind = 'comment', (SELECT COUNT(*) FROM ${GROUPED_COMMENTS}), 0)`;
 

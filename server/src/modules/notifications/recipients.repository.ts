@@ -1,6 +1,7 @@
 import { escapeValue, executeStatement, selectRows, type Database } from '../../database/sql.ts';
 import type { JobIdentity } from '../../jobs/job.ts';
 import { createId } from '../../lib/ids.ts';
+import { buildNotBlockedCondition } from '../moderation/blocks.repository.ts';
 import { IS_CONFIRMED } from '../reach/confirmations.repository.ts';
 import { buildNotifiableCondition } from './inbox.repository.ts';
 import type { NotificationEvent } from './notification-events.ts';
@@ -12,10 +13,13 @@ export function getSubjectId(event: NotificationEvent): string {
   return 'contentId' in event ? event.contentId : event.redemptionId;
 }
 
-/** The post's author and earlier commenters, without the commenter. A deleted comment has no recipients. */
+/**
+ * The post's author and earlier commenters, without the commenter and those who have blocked them. A deleted comment
+ * has no recipients.
+ */
 function buildCommentRecipientsJoin(commentId: string): string {
   return `JOIN comments AS new_comment ON new_comment.id = ${escapeValue(commentId)} AND NOT new_comment.is_deleted
-      AND new_comment.user_id <> viewer.id
+      AND new_comment.user_id <> viewer.id AND ${buildNotBlockedCondition('viewer.id', 'new_comment.user_id')}
     JOIN LATERAL (
       SELECT content_items.author_id AS user_id
       UNION SELECT user_id FROM comments

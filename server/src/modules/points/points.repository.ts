@@ -51,6 +51,14 @@ export function selectPointRulesWithUsage(database: Database, userId: string, lo
   );
 }
 
+export function lockPointRule(database: Database, reason: PointRule['reason']): Promise<PointRule> {
+  return selectRequiredRow<PointRule>(
+    database,
+    `SELECT ${POINT_RULE_COLUMNS} FROM point_rules WHERE reason = ? FOR UPDATE`,
+    [reason],
+  );
+}
+
 export async function updatePointRuleRow(
   database: Database,
   { reason, amount, dailyCap }: PointRule,

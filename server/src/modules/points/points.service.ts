@@ -3,10 +3,12 @@ import { requireFound } from '../../http/errors.ts';
 import { buildPage, mapPage, type InstantPageQuery, type Page } from '../../http/pagination.ts';
 import { createId } from '../../lib/ids.ts';
 import { getLocalDate } from '../../lib/time.ts';
+import { recordAuditEvent } from '../audit/audit.service.ts';
 import { findUser, lockUsers } from '../members/members.repository.ts';
 import { addPointEntry, getActorPointsChange } from './ledger.service.ts';
 import {
   getPointEntry,
+  lockPointRule,
   selectPointEntries,
   selectPointRules,
   selectPointRulesWithUsage,
@@ -64,8 +66,17 @@ export async function listPointRules({ database }: Context): Promise<Page<PointR
   return { items: await selectPointRules(database), nextCursor: null };
 }
 
-export async function updatePointRule({ database }: Context, rule: PointRule): Promise<PointRule> {
-  await updatePointRuleRow(database, rule);
+export async function updatePointRule(context: Context, rule: PointRule): Promise<PointRule> {
+  const { amount, dailyCap } = await lockPointRule(context.database, rule.reason);
+  if (rule.amount !== amount || rule.dailyCap !== dailyCap) {
+    await updatePointRuleRow(context.database, rule);
+    await recordAuditEvent(context, {
+      action: 'point_rule_changed',
+      ...rule,
+      previousAmount: amount,
+      previousDailyCap: dailyCap,
+    });
+  }
   return rule;
 }
 
@@ -88,6 +99,7 @@ export async function adjustPoints(
     amount,
     description: note,
   });
+  await recordAuditEvent(context, { action: 'balance_adjusted', memberId: userId, amount });
   return {
     ...presentPointEntry(await getPointEntry(database, id)),
     ...(await getActorPointsChange(context, { userId, amount })),

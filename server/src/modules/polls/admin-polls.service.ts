@@ -3,6 +3,7 @@ import type { ActorContext, Context } from '../../context.ts';
 import { ConflictError, InvalidInputError, requireFound } from '../../http/errors.ts';
 import { assertFutureInstant } from '../../http/future-instant.ts';
 import { buildPage, mapPage, type Page } from '../../http/pagination.ts';
+import { recordAuditEvent } from '../audit/audit.service.ts';
 import { createContent, lockContent, updateContent } from '../content/content.service.ts';
 import { presentAdminPoll } from './polls.presenter.ts';
 import {
@@ -110,5 +111,6 @@ export async function closePoll(context: Context, id: string): Promise<AdminPoll
   }
 
   await updateClosingTime(context.database, id, context.now);
+  await recordAuditEvent(context, { action: 'poll_closed', title: poll.question });
   return getAdminPoll(context, id);
 }

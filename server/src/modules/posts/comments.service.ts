@@ -1,10 +1,11 @@
 import type { ActorContext, Context } from '../../context.ts';
-import { ForbiddenError, requireFound } from '../../http/errors.ts';
+import { ConflictError, ForbiddenError, requireFound } from '../../http/errors.ts';
 import { buildPage, mapPage, type InstantPageQuery, type Page } from '../../http/pagination.ts';
 import { createId } from '../../lib/ids.ts';
 import { requireVisibleContent } from '../content/content.service.ts';
 import { lockUsers } from '../members/members.repository.ts';
 import { presentPerson } from '../members/person.ts';
+import { deleteReports } from '../moderation/reports.repository.ts';
 import { queueNotification } from '../notifications/notification-events.ts';
 import { awardPoints, reversePoints } from '../points/ledger.service.ts';
 import {
@@ -17,11 +18,16 @@ import {
 import type { Comment, CommentResult } from './comments.schemas.ts';
 import { changePostCounter, findVisibleReactionTarget } from './posts.repository.ts';
 
-function presentComment(context: Context, row: CommentRow): Comment {
+export function presentComment(context: Context, row: CommentRow): Comment {
   return { ...row, userId: row.author.id, author: presentPerson(context, row.author), deleted: false };
 }
 
-async function getComment(context: ActorContext, id: string): Promise<Comment> {
+export function presentCommentPage(context: Context, rows: CommentRow[], limit: number): Page<Comment> {
+  const page = buildPage(rows, limit, (row) => [row.createdAt, row.id]);
+  return mapPage(page, (row) => presentComment(context, row));
+}
+
+export async function getVisibleComment(context: ActorContext, id: string): Promise<Comment> {
   const row = await findVisibleComment(context.database, context.actor.id, id);
   return presentComment(context, requireFound(row, 'comment', id));
 }
@@ -32,9 +38,8 @@ export async function listComments(
   query: InstantPageQuery,
 ): Promise<Page<Comment>> {
   await requireVisibleContent(context, 'post', postId);
-  const rows = await selectComments(context.database, postId, query);
-  const page = buildPage(rows, query.limit, (row) => [row.createdAt, row.id]);
-  return mapPage(page, (row) => presentComment(context, row));
+  const rows = await selectComments(context.database, { postId, viewerId: context.actor.id }, query);
+  return presentCommentPage(context, rows, query.limit);
 }
 
 export async function createComment(
@@ -45,6 +50,13 @@ export async function createComment(
   const { database, actor, now } = context;
   await lockUsers(database, [actor.id]);
   const post = requireFound(await findVisibleReactionTarget(database, actor.id, postId), 'post', postId);
+  if (!post.areCommentsEnabled) {
+    throw new ConflictError({
+      code: 'comments_disabled',
+      userMessage: 'Comments are off for this post',
+      logMessage: `post ${postId} has comments disabled`,
+    });
+  }
 
   const id = createId();
   const pointsChange = await awardPoints(context, {
@@ -60,24 +72,30 @@ export async function createComment(
     postId,
   );
   await insertComment(database, { id, postId, userId: actor.id, text, createdAt: now });
-  return { ...(await getComment(context, id)), commentCount, ...pointsChange };
+  return { ...(await getVisibleComment(context, id)), commentCount, ...pointsChange };
 }
 
-export async function deleteComment(context: ActorContext, id: string): Promise<CommentResult> {
-  const { database, actor } = context;
-  await lockUsers(database, [actor.id]);
-  const comment = await getComment(context, id);
-  if (comment.userId !== actor.id) {
-    throw new ForbiddenError(`user ${actor.id} is not the author of comment ${id}`);
-  }
-
-  const { postId } = comment;
-  const pointsChange = await reversePoints(context, { userId: actor.id, reason: 'comment', refId: id });
+/** Call it with the author locked. The result holds the author's points. */
+export async function eraseComment(context: Context, comment: Comment): Promise<CommentResult> {
+  const { database } = context;
+  const { id, postId, userId } = comment;
+  const pointsChange = await reversePoints(context, { userId, reason: 'comment', refId: id });
   const commentCount = requireFound(
     await changePostCounter(database, postId, 'comment_count', -1),
     'post',
     postId,
   );
   await markCommentDeleted(database, id);
+  await deleteReports(database, id);
   return { ...comment, text: '', deleted: true, commentCount, ...pointsChange };
+}
+
+export async function deleteComment(context: ActorContext, id: string): Promise<CommentResult> {
+  const { database, actor } = context;
+  await lockUsers(database, [actor.id]);
+  const comment = await getVisibleComment(context, id);
+  if (comment.userId !== actor.id) {
+    throw new ForbiddenError(`user ${actor.id} is not the author of comment ${id}`);
+  }
+  return eraseComment(context, comment);
 }

@@ -31,11 +31,17 @@ interface PostFields {
   linkTitle: string | null;
 }
 
+type PostChanges = Partial<PostFields & { areCommentsEnabled: boolean }>;
+
+/** Selects the title of `posts`, or the start of its text. It needs `content_items` too. */
+export const POST_LABEL = `COALESCE(content_items.title, posts.link_title, LEFT(posts.body, ${LIMITS.titleLength}))`;
+
 export interface PostRow extends ContentRow, ScheduleRow, PostFields {
   author: PersonRow;
   files: ContentFileRows;
   likeCount: number;
   commentCount: number;
+  areCommentsEnabled: SqlBoolean;
   isLiked: SqlBoolean;
   isMustRead: SqlBoolean;
   isUrgent: SqlBoolean;
@@ -52,6 +58,7 @@ function buildPostSelect(userId: string): string {
       IF(posts.is_must_read, EXISTS (SELECT 1 FROM must_read_confirmations
         WHERE post_id = posts.id AND user_id = ${escapeValue(userId)}), FALSE) AS isConfirmed,
       posts.like_count AS likeCount, posts.comment_count AS commentCount,
+      posts.are_comments_enabled AS areCommentsEnabled,
       EXISTS (SELECT 1 FROM likes WHERE post_id = posts.id AND user_id = ${escapeValue(userId)}) AS isLiked
     FROM content_items
     JOIN posts ON posts.id = content_items.id
@@ -84,15 +91,15 @@ export function selectAdminPosts(
   );
 }
 
-function getColumnValues({ type, body, linkUrl, linkTitle }: Partial<PostFields>) {
-  return { type, body, link_url: linkUrl, link_title: linkTitle };
+function getColumnValues({ type, body, linkUrl, linkTitle, areCommentsEnabled }: PostChanges) {
+  return { type, body, link_url: linkUrl, link_title: linkTitle, are_comments_enabled: areCommentsEnabled };
 }
 
-export function insertPost(database: Database, id: string, fields: PostFields): Promise<void> {
+export function insertPost(database: Database, id: string, fields: PostFields & PostChanges): Promise<void> {
   return insertRow(database, 'posts', { id, ...getColumnValues(fields) });
 }
 
-export function updatePostRow(database: Database, id: string, changes: Partial<PostFields>): Promise<void> {
+export function updatePostRow(database: Database, id: string, changes: PostChanges): Promise<void> {
   return updateRow(database, 'posts', id, getColumnValues(changes));
 }
 
@@ -108,6 +115,7 @@ export function findPostWithoutLinkTitle(database: Database, id: string, linkUrl
 interface ReactionTargetRow {
   /** The post's title, or the start of its text. */
   label: string;
+  areCommentsEnabled: SqlBoolean;
   isLiked: SqlBoolean;
 }
 
@@ -119,7 +127,7 @@ export function findVisibleReactionTarget(
 ): Promise<ReactionTargetRow | undefined> {
   return selectRow<ReactionTargetRow>(
     database,
-    `SELECT COALESCE(content_items.title, posts.link_title, LEFT(posts.body, ${LIMITS.titleLength})) AS label,
+    `SELECT ${POST_LABEL} AS label, posts.are_comments_enabled AS areCommentsEnabled,
        EXISTS (SELECT 1 FROM likes WHERE post_id = posts.id AND user_id = viewer.id) AS isLiked
      FROM content_items JOIN posts ON posts.id = content_items.id ${buildVisibilityJoin(userId)}
      WHERE content_items.id = ?`,

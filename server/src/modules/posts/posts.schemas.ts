@@ -46,6 +46,7 @@ export const postSchema = z
     ...audienceFields,
     likeCount: z.int(),
     commentCount: z.int(),
+    areCommentsEnabled: z.boolean(),
     isLiked: z.boolean(),
     mustRead: mustReadSchema.nullable(),
     pinnedUntil: z.date().nullable().meta({ description: 'Null once the pin has ended.' }),
@@ -64,6 +65,7 @@ const optionalPostFields = z
     title: defineNullableText(LIMITS.titleLength),
     body: defineText(LIMITS.postBodyLength, 0),
     fileIds: defineIdList(LIMITS.carouselImageCount),
+    areCommentsEnabled: z.boolean(),
     linkUrl: httpUrlSchema.nullable(),
     linkTitle: defineNullableText(LIMITS.titleLength).meta({
       description: 'When a new link comes without this field, a job fetches its card.',

@@ -14,6 +14,7 @@ export function presentPost(context: ActorContext, row: PostRow, audience: Audie
     authorId: row.author.id,
     author: presentPerson(context, row.author),
     media: presentContentFiles(context, row.files),
+    areCommentsEnabled: Boolean(row.areCommentsEnabled),
     isLiked: Boolean(row.isLiked),
     mustRead: row.isMustRead
       ? { isUrgent: Boolean(row.isUrgent), isConfirmed: Boolean(row.isConfirmed), revision: row.revision }

@@ -3,6 +3,7 @@ import { requireFound } from '../../http/errors.ts';
 import { assertFutureInstant } from '../../http/future-instant.ts';
 import { buildPage, mapPage, type Page } from '../../http/pagination.ts';
 import { enqueueJob } from '../../jobs/job.ts';
+import { recordAuditEvent } from '../audit/audit.service.ts';
 import { createContent, lockContent, updateContent } from '../content/content.service.ts';
 import { requireAttachableFiles } from '../media/media.service.ts';
 import { drawRaffleJobType, drawWinner } from './draw.service.ts';
@@ -90,5 +91,7 @@ export async function drawRaffle(context: Context, id: string): Promise<AdminRaf
 export async function cancelRaffle(context: Context, id: string): Promise<AdminRaffle> {
   await lockOpenRaffle(context, id);
   await markRaffleCancelled(context.database, id, 'admin', context.now);
-  return getAdminRaffle(context, id);
+  const raffle = await getAdminRaffle(context, id);
+  await recordAuditEvent(context, { action: 'raffle_cancelled', title: raffle.title });
+  return raffle;
 }

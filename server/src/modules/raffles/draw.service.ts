@@ -3,6 +3,8 @@ import { z } from 'zod';
 import type { Context } from '../../context.ts';
 import { defineJobType } from '../../jobs/job.ts';
 import { idSchema } from '../../lib/schemas.ts';
+import { recordAuditEvent } from '../audit/audit.service.ts';
+import { getContentLabel } from '../audit/content-events.service.ts';
 import { queueNotification } from '../notifications/notification-events.ts';
 import {
   lockRaffleRow,
@@ -18,6 +20,12 @@ export async function drawWinner(context: Context, raffleId: string): Promise<vo
   const { database, now } = context;
   const entrantIds = await selectActiveEntrantIds(database, raffleId);
   const winnerId = entrantIds.length > 0 ? entrantIds[randomInt(entrantIds.length)] : undefined;
+  await recordAuditEvent(context, {
+    action: 'raffle_drawn',
+    memberId: winnerId,
+    title: await getContentLabel(context, raffleId),
+    entryCount: entrantIds.length,
+  });
   if (winnerId === undefined) {
     await markRaffleCancelled(database, raffleId, 'no_entries', now);
     return;

@@ -1,6 +1,7 @@
 import type { ActorContext, Context } from '../../context.ts';
 import { ConflictError, requireFound } from '../../http/errors.ts';
 import { buildPage, mapPage, type Page } from '../../http/pagination.ts';
+import { recordAuditEvent } from '../audit/audit.service.ts';
 import { lockUsers } from '../members/members.repository.ts';
 import { queueNotification } from '../notifications/notification-events.ts';
 import { addPointEntry, getActorPointsChange } from '../points/ledger.service.ts';
@@ -82,5 +83,11 @@ export async function rejectRedemption(
   const refund = { userId: redemption.userId, amount: redemption.cost };
   await addPointEntry(context, { ...refund, reason: 'refund', refId: id, description: redemption.itemName });
   await changeStock(context.database, redemption.itemId, 1);
+  await recordAuditEvent(context, {
+    action: 'redemption_rejected',
+    memberId: redemption.userId,
+    title: redemption.itemName,
+    refundAmount: redemption.cost,
+  });
   return { ...redemption, ...(await getActorPointsChange(context, refund)) };
 }

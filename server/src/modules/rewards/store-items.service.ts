@@ -2,6 +2,8 @@ import type { ActorContext, Context } from '../../context.ts';
 import { ConflictError, requireFound } from '../../http/errors.ts';
 import { buildPage, mapPage, type NamePageQuery, type Page } from '../../http/pagination.ts';
 import { createId } from '../../lib/ids.ts';
+import { recordAuditEvent } from '../audit/audit.service.ts';
+import { recordStoreItemChanges } from '../audit/changes.service.ts';
 import { presentMedia } from '../media/media.presenter.ts';
 import { requireAttachableFiles } from '../media/media.service.ts';
 import {
@@ -88,6 +90,8 @@ export async function createStoreItem(
   await requireAttachableImage(context, input.imageFileId);
   const id = createId();
   await insertStoreItem(context.database, id, input, context.now);
+  const { name: title, cost, stock } = input;
+  await recordAuditEvent(context, { action: 'store_item_created', title, cost, stock });
   return getAdminStoreItem(context, id);
 }
 
@@ -97,7 +101,8 @@ export async function updateStoreItem(
   input: UpdateStoreItemInput,
 ): Promise<AdminStoreItem> {
   await lockStoreItem(context.database, id);
-  const { stock } = await getAdminStoreItem(context, id);
+  const previousItem = await getAdminStoreItem(context, id);
+  const { stock } = previousItem;
   if (input.expectedStock !== undefined && input.expectedStock !== stock) {
     throw new ConflictError({
       code: 'stock_changed',
@@ -108,12 +113,14 @@ export async function updateStoreItem(
 
   await requireAttachableImage(context, input.imageFileId);
   await updateStoreItemRow(context.database, id, input);
-  return getAdminStoreItem(context, id);
+  const item = await getAdminStoreItem(context, id);
+  await recordStoreItemChanges(context, previousItem, item);
+  return item;
 }
 
 export async function deleteStoreItem(context: Context, id: string): Promise<void> {
   await lockStoreItem(context.database, id);
-  const { hasRedemptions } = await getAdminStoreItem(context, id);
+  const { name, hasRedemptions } = await getAdminStoreItem(context, id);
   if (hasRedemptions) {
     throw new ConflictError({
       code: 'store_item_in_use',
@@ -122,4 +129,5 @@ export async function deleteStoreItem(context: Context, id: string): Promise<voi
     });
   }
   await deleteStoreItemRow(context.database, id);
+  await recordAuditEvent(context, { action: 'store_item_deleted', title: name });
 }

@@ -9,6 +9,7 @@ export const summarySchema = z
     pinnedPosts: z.array(pinnedPostSchema),
     unreadNotificationCount: z.int(),
     pendingRedemptionCount: z.int().meta({ description: "The admins' queue. 0 for a member." }),
+    reportedCommentCount: z.int().meta({ description: 'The moderation queue. 0 for a member.' }),
   })
   .meta({ id: 'Summary' });
 export type Summary = z.output<typeof summarySchema>;

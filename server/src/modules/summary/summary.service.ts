@@ -4,7 +4,7 @@ import { countUnreadNotifications } from '../notifications/inbox.repository.ts';
 import { getAccount } from '../points/ledger.service.ts';
 import { countOpenRaffles } from '../raffles/raffles.repository.ts';
 import { getFeedHighlights } from '../reach/highlights.repository.ts';
-import { countPendingRedemptions } from '../rewards/redemptions.repository.ts';
+import { getAdminQueueCounts } from './summary.repository.ts';
 import type { Summary } from './summary.schemas.ts';
 
 export async function getSummary(context: ActorContext): Promise<Summary> {
@@ -14,6 +14,8 @@ export async function getSummary(context: ActorContext): Promise<Summary> {
     openRaffleCount: await countOpenRaffles(database, actor.id, now),
     ...(await getFeedHighlights(database, actor.id, now)),
     unreadNotificationCount: await countUnreadNotifications(database, actor.id),
-    pendingRedemptionCount: hasRole(actor, 'admin') ? await countPendingRedemptions(database) : 0,
+    ...(hasRole(actor, 'admin')
+      ? await getAdminQueueCounts(database)
+      : { pendingRedemptionCount: 0, reportedCommentCount: 0 }),
   };
 }

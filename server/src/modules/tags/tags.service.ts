@@ -3,6 +3,7 @@ import { isMysqlError } from '../../database/errors.ts';
 import { ConflictError, InvalidInputError, requireFound } from '../../http/errors.ts';
 import { buildPage, mapPage, type NamePageQuery, type Page } from '../../http/pagination.ts';
 import { createId } from '../../lib/ids.ts';
+import { recordAuditEvent } from '../audit/audit.service.ts';
 import {
   deleteTagRow,
   findAdminTag,
@@ -52,17 +53,22 @@ export async function getTag({ database }: Context, id: string): Promise<AdminTa
 export async function createTag(context: Context, input: CreateTagInput): Promise<AdminTag> {
   const id = createId();
   await insertTag(context.database, { id, ...input }).catch((error) => convertConstraintError(error, id));
+  await recordAuditEvent(context, { action: 'tag_created', tagName: input.name });
   return getTag(context, id);
 }
 
 export async function updateTag(context: Context, id: string, input: UpdateTagInput): Promise<AdminTag> {
+  const { name: previousTagName } = await getTag(context, id);
   await updateTagRow(context.database, id, input).catch((error) => convertConstraintError(error, id));
-  return getTag(context, id);
+  const tag = await getTag(context, id);
+  await recordAuditEvent(context, { action: 'tag_updated', previousTagName, tagName: tag.name });
+  return tag;
 }
 
 export async function deleteTag(context: Context, id: string): Promise<void> {
-  await getTag(context, id);
+  const { name } = await getTag(context, id);
   await deleteTagRow(context.database, id).catch((error) => convertConstraintError(error, id));
+  await recordAuditEvent(context, { action: 'tag_deleted', tagName: name });
 }
 
 export async function assertTagsExist({ database }: Context, tagIds: string[]): Promise<void> {
