@@ -1,4 +1,5 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context.ts';
 import { ForbiddenError } from '../../http/errors.ts';
 import { MINUTE_MS, SECOND_MS } from '../../lib/time.ts';
@@ -26,8 +27,21 @@ export function signPath(context: Context, path: string): string {
   return `${path}?expires=${expires}&signature=${computeSignature(context, path, expires)}`;
 }
 
+// A feed page holds about 40 links, and after an announcement everyone asks for the same ones.
+const recentLinksByFileId = new LRUCache<string, { url: string; expiryMs: number; secret: string }>({
+  max: 5_000,
+});
+
 export function signMediaUrl(context: Context, fileId: string): string {
-  return signPath(context, `/media/${fileId}`);
+  const expiryMs = getLinkExpiry(context.now).getTime();
+  const secret = context.config.SIGNING_SECRET;
+  const recentLink = recentLinksByFileId.get(fileId);
+  if (recentLink?.expiryMs === expiryMs && recentLink.secret === secret) {
+    return recentLink.url;
+  }
+  const url = signPath(context, `/media/${fileId}`);
+  recentLinksByFileId.set(fileId, { url, expiryMs, secret });
+  return url;
 }
 
 export function signUploadUrl(context: Context, fileId: string): string {

@@ -7,10 +7,22 @@ import { selectVisiblePosts, type PostRow } from './posts.repository.ts';
 import type { Post } from './posts.schemas.ts';
 
 export function presentPost(context: ActorContext, row: PostRow, audience: Audience): Post {
+  // The feed calls this for every post, and spreading the row is much slower than naming its fields.
   return {
-    ...row,
-    ...audience,
     kind: 'post',
+    id: row.id,
+    type: row.type,
+    status: row.status,
+    title: row.title,
+    body: row.body,
+    linkUrl: row.linkUrl,
+    linkTitle: row.linkTitle,
+    likeCount: row.likeCount,
+    commentCount: row.commentCount,
+    publishedAt: row.publishedAt,
+    createdAt: row.createdAt,
+    tagIds: audience.tagIds,
+    isEmployeesOnly: audience.isEmployeesOnly,
     authorId: row.author.id,
     author: presentPerson(context, row.author),
     media: presentContentFiles(context, row.files),
