@@ -25,6 +25,7 @@ export function Screen({ header, footer, children }: ScreenProps) {
   const tabBarHeight = use(TabBarHeightContext);
   const [footerHeight, setFooterHeight] = useState(0);
 
+  const bottomFadeColors = [applyOpacity(colors.backgroundBottom, 0), colors.backgroundBottom] as const;
   const headerTop = safeArea.top + spacing.sm;
   const insets = {
     top: header ? headerTop + sizes.header + spacing.md : headerTop,
@@ -48,12 +49,20 @@ export function Screen({ header, footer, children }: ScreenProps) {
       <ScreenInsetsContext value={insets}>
         <View style={styles.screen}>{children}</View>
       </ScreenInsetsContext>
+      {tabBarHeight > 0 && (
+        <LinearGradient
+          colors={bottomFadeColors}
+          locations={[0, 0.7]}
+          style={[styles.tabBarFade, { height: safeArea.bottom + tabBarHeight }]}
+        />
+      )}
       {footer ? (
         <KeyboardStickyView offset={{ opened: safeArea.bottom }}>
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.footer, { paddingBottom: safeArea.bottom + spacing.sm }]}
           >
+            <LinearGradient colors={bottomFadeColors} style={styles.footerFade} />
             {footer}
           </View>
         </KeyboardStickyView>
@@ -74,6 +83,15 @@ const useStyles = createThemedStyles((colors) => ({
     pointerEvents: 'box-none',
   },
   headerFade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  tabBarFade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
+  footerFade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    top: -spacing.lg,
+    height: spacing.lg,
+    pointerEvents: 'none',
+  },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
