@@ -1,9 +1,9 @@
 import express, { type Router } from 'express';
 import { z } from 'zod';
 import { createContext, type Dependencies } from '../src/context.ts';
-import { createSession } from '../src/modules/auth/sessions.service.ts';
-import { findUserByEmail } from '../src/modules/members/members.repository.ts';
-import { presentUser } from '../src/modules/members/members.service.ts';
+import { runTransaction } from '../src/database/transaction.ts';
+import { startSession } from '../src/modules/auth/auth.service.ts';
+import { findUserIdByEmail } from '../src/modules/members/members.repository.ts';
 import type { RecordingMailer } from './recording-mailer.ts';
 
 const emailQuerySchema = z.object({ email: z.string() });
@@ -15,11 +15,13 @@ export function createDevRouter(dependencies: Dependencies, mailer: RecordingMai
   router.post('/sessions', async (request, response) => {
     const { email } = emailQuerySchema.parse(request.query);
     const context = createContext(dependencies);
-    const user = await findUserByEmail(context.database, email);
-    if (!user) {
+    const userId = await findUserIdByEmail(context.database, email);
+    if (!userId) {
       throw new Error(`no user has email ${email}`);
     }
-    response.json({ token: await createSession(context, user.id), user: presentUser(context, user) });
+    response.json(
+      await runTransaction(context, (transactionContext) => startSession(transactionContext, userId)),
+    );
   });
 
   router.get('/mails', (request, response) => {

@@ -22,6 +22,7 @@ import { pollEndpoints } from './modules/polls/polls.routes.ts';
 import { adminPostEndpoints } from './modules/posts/admin-posts.routes.ts';
 import { commentEndpoints } from './modules/posts/comments.routes.ts';
 import { postEndpoints } from './modules/posts/posts.routes.ts';
+import { privacyEndpoints } from './modules/privacy/privacy.routes.ts';
 import { adminRaffleEndpoints } from './modules/raffles/admin-raffles.routes.ts';
 import { raffleEndpoints } from './modules/raffles/raffles.routes.ts';
 import { reachEndpoints } from './modules/reach/reach.routes.ts';
@@ -35,6 +36,7 @@ export const endpoints: Endpoint[] = [
   ...authEndpoints,
   ...memberEndpoints,
   ...adminMemberEndpoints,
+  ...privacyEndpoints,
   ...summaryEndpoints,
   ...tagEndpoints,
   ...auditEndpoints,

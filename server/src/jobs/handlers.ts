@@ -5,6 +5,7 @@ import { mediaJobHandlers } from '../modules/media/media.jobs.ts';
 import { memberJobHandlers } from '../modules/members/members.jobs.ts';
 import { notificationJobHandlers } from '../modules/notifications/notifications.jobs.ts';
 import { postJobHandlers } from '../modules/posts/posts.jobs.ts';
+import { privacyJobHandlers } from '../modules/privacy/privacy.jobs.ts';
 import { raffleJobHandlers } from '../modules/raffles/raffles.jobs.ts';
 import { reachJobHandlers } from '../modules/reach/reach.jobs.ts';
 import type { JobHandler } from './job.ts';
@@ -17,6 +18,7 @@ export const jobHandlers: JobHandler[] = [
   ...memberJobHandlers,
   ...notificationJobHandlers,
   ...postJobHandlers,
+  ...privacyJobHandlers,
   ...raffleJobHandlers,
   ...reachJobHandlers,
 ];

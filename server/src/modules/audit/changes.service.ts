@@ -27,6 +27,9 @@ export async function recordUserChanges(context: AuditContext, previous: User, u
   if (user.email !== previous.email) {
     await recordChange({ action: 'email_corrected' });
   }
+  if (user.endDate !== previous.endDate) {
+    await recordChange({ action: 'end_date_changed', endDate: user.endDate });
+  }
 
   const addedTagNames = getExclusiveTagNames(user, previous);
   const removedTagNames = getExclusiveTagNames(previous, user);

@@ -2,7 +2,7 @@ import { defineEndpoint, definePublicEndpoint } from '../../http/endpoint.ts';
 import { requestCodeSchema, sessionSchema, verifyCodeSchema } from './auth.schemas.ts';
 import { issueSignInCode, sendSignInCode, verifySignInCode } from './auth.service.ts';
 import { consumeRateLimit } from './rate-limits.service.ts';
-import { deleteSession } from './sessions.repository.ts';
+import { deleteSession, deleteUserSessions } from './sessions.repository.ts';
 
 export const authEndpoints = [
   definePublicEndpoint({
@@ -41,5 +41,13 @@ export const authEndpoints = [
     summary: "End the request's session",
     role: 'member',
     handle: ({ database, actor }) => deleteSession(database, actor.sessionTokenHash),
+  }),
+  defineEndpoint({
+    method: 'post',
+    path: '/auth/sign-out-everywhere',
+    operationId: 'signOutEverywhere',
+    summary: "End all of the member's sessions, including the request's",
+    role: 'member',
+    handle: ({ database, actor }) => deleteUserSessions(database, actor.id),
   }),
 ];

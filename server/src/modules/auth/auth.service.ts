@@ -52,11 +52,12 @@ async function redeemCode(context: Context, { email, code }: VerifyCodeInput): P
   return isRedeemed;
 }
 
-async function startSession(context: Context, userId: string): Promise<Session> {
+/** Call it in a transaction, once the user has proved their identity. */
+export async function startSession(context: Context, userId: string): Promise<Session> {
   const { database, now } = context;
   // The lock keeps a concurrent deactivation from missing the new session.
   await lockUsers(database, [userId]);
-  const user = await getUser(context, userId);
+  const user = await getUser({ ...context, actor: { id: userId } }, userId);
   if (!user.active) {
     throw new ForbiddenError(`user ${userId} is deactivated`, 'account_deactivated');
   }

@@ -97,17 +97,22 @@ export async function sendMedia(
   });
 }
 
+/** Deletes the file and its stored objects, unless content, a store item or a profile uses it. */
+export async function deleteFileIfUnused(context: Context, fileId: string): Promise<void> {
+  // The row goes last, so a failure in between leaves it for the next run.
+  if (await runTransaction(context, ({ database }) => markUnusedFileDeleting(database, fileId))) {
+    await Promise.all(
+      mediaVariantSchema.options.map((variant) =>
+        context.storage.deleteObject(getObjectKey(fileId, variant)),
+      ),
+    );
+    await deleteFileRow(context.database, fileId);
+  }
+}
+
 export async function deleteUnusedFiles(context: Context): Promise<void> {
   const createdBefore = addMilliseconds(context.now, -UNUSED_FILE_RETENTION_MS);
   for (const fileId of await selectUnusedFileIds(context.database, createdBefore, CLEAN_UP_BATCH_SIZE)) {
-    // The row goes last, so a failure in between leaves it for the next run.
-    if (await runTransaction(context, ({ database }) => markUnusedFileDeleting(database, fileId))) {
-      await Promise.all(
-        mediaVariantSchema.options.map((variant) =>
-          context.storage.deleteObject(getObjectKey(fileId, variant)),
-        ),
-      );
-      await deleteFileRow(context.database, fileId);
-    }
+    await deleteFileIfUnused(context, fileId);
   }
 }

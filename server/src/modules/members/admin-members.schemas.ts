@@ -12,8 +12,7 @@ import {
 import { LIMITS } from '../../limits.ts';
 import { emailSchema } from './members.schemas.ts';
 
-export const usersQuerySchema = z.object({
-  ...namePageQuerySchema.shape,
+export const userFiltersSchema = z.object({
   search: defineText(LIMITS.emailLength, 0).optional().meta({ description: 'Part of a name or an address.' }),
   role: roleSchema.optional(),
   kind: userKindSchema.optional(),
@@ -21,6 +20,9 @@ export const usersQuerySchema = z.object({
   active: booleanQuerySchema.optional(),
   hasSignedIn: booleanQuerySchema.optional(),
 });
+export type UserFilters = z.output<typeof userFiltersSchema>;
+
+export const usersQuerySchema = z.object({ ...namePageQuerySchema.shape, ...userFiltersSchema.shape });
 export type UsersQuery = z.output<typeof usersQuerySchema>;
 
 export const userCountsSchema = z
@@ -32,12 +34,15 @@ export const userCountsSchema = z
   .meta({ id: 'UserCounts' });
 export type UserCounts = z.output<typeof userCountsSchema>;
 
+const endDateSchema = z.iso.date().nullable();
+
 export const inviteUserSchema = z.strictObject({
   email: emailSchema,
   name: titleSchema,
   kind: userKindSchema.default('employee'),
   role: roleSchema.default('member'),
   tagIds: tagIdsSchema.default([]),
+  endDate: endDateSchema.optional(),
 });
 export type InviteUserInput = z.output<typeof inviteUserSchema>;
 
@@ -48,7 +53,8 @@ export const updateUserSchema = z
     name: titleSchema,
     kind: userKindSchema,
     role: roleSchema,
-    active: z.boolean(),
+    active: z.boolean().meta({ description: 'Reactivating clears an end date that has passed.' }),
+    endDate: endDateSchema,
   })
   .partial();
 export type UpdateUserInput = z.output<typeof updateUserSchema>;

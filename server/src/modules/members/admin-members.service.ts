@@ -1,18 +1,20 @@
 import type { ActorContext, Context } from '../../context.ts';
 import { isMysqlError } from '../../database/errors.ts';
-import { ConflictError, ForbiddenError } from '../../http/errors.ts';
+import { ConflictError } from '../../http/errors.ts';
 import { buildPage, mapPage, type Page } from '../../http/pagination.ts';
 import { createId } from '../../lib/ids.ts';
 import { recordAuditEvent } from '../audit/audit.service.ts';
 import { recordUserChanges } from '../audit/changes.service.ts';
 import { deleteUserSessions } from '../auth/sessions.repository.ts';
 import { assertTagsExist } from '../tags/tags.service.ts';
-import { selectActiveSuperadminIds, selectUsers } from './admin-members.repository.ts';
+import { selectUsers } from './admin-members.repository.ts';
 import type { InviteUserInput, UpdateUserInput, UsersQuery } from './admin-members.schemas.ts';
+import { assertEndDateNotPassed, hasEndDatePassed } from './end-dates.service.ts';
 import { queueInvitation } from './invitations.service.ts';
-import { insertUser, lockUsers, replaceUserTags, updateUserRow } from './members.repository.ts';
+import { insertUser, replaceUserTags, updateUserRow } from './members.repository.ts';
 import type { User } from './members.schemas.ts';
 import { getUser, presentUser } from './members.service.ts';
+import { assertNotLastSuperadmin, assertSuperadmin, lockUsersAndSuperadmins } from './superadmins.service.ts';
 
 type AccountChanges = Omit<UpdateUserInput, 'tagIds'>;
 
@@ -38,43 +40,42 @@ export async function listUsers(context: Context, query: UsersQuery): Promise<Pa
   return mapPage(page, (row) => presentUser(context, row));
 }
 
-export async function inviteUser(context: Context, { tagIds, ...account }: InviteUserInput): Promise<User> {
+export async function inviteUser(
+  context: Context,
+  { tagIds, endDate, ...account }: InviteUserInput,
+): Promise<User> {
+  assertEndDateNotPassed(context, endDate);
   const id = createId();
   await insertUser(context.database, { id, ...account, createdAt: context.now }).catch((error) =>
     convertDuplicateEmailError(error, id),
   );
+  await updateUserRow(context.database, id, { endDate });
   await assignTags(context, id, tagIds);
   await queueInvitation(context, id);
   await recordAuditEvent(context, { action: 'member_invited', memberId: id, role: account.role });
   return getUser(context, id);
 }
 
-/** Call it with all super admins locked. It reads the actor's role again, which a concurrent request may have removed. */
-async function assertAccountChangesAllowed(
-  { database, actor }: ActorContext,
+function assertAccountChangesAllowed(
+  context: ActorContext,
+  superadminIds: string[],
   userId: string,
   changes: AccountChanges,
-): Promise<void> {
-  const superadminIds = await selectActiveSuperadminIds(database);
-  if (!superadminIds.includes(actor.id)) {
-    throw new ForbiddenError(`changing ${Object.keys(changes).join(', ')} requires role superadmin`);
-  }
-
+): void {
+  assertSuperadmin(superadminIds, context.actor.id, `changing ${Object.keys(changes).join(', ')}`);
   const { role = 'superadmin', active = true } = changes;
-  if ((role !== 'superadmin' || !active) && superadminIds.every((id) => id === userId)) {
-    throw new ConflictError({
-      code: 'last_superadmin',
-      userMessage: 'Make someone else a super admin first',
-      logMessage: `user ${userId} is the last active superadmin`,
-    });
+  if (role !== 'superadmin' || !active) {
+    assertNotLastSuperadmin(superadminIds, userId);
   }
+  assertEndDateNotPassed(context, changes.endDate);
 }
 
 async function updateAccount(context: ActorContext, user: User, changes: AccountChanges): Promise<void> {
   const { database } = context;
-  await assertAccountChangesAllowed(context, user.id, changes);
   const { active: isActive = user.active, ...otherChanges } = changes;
-  await updateUserRow(database, user.id, { ...otherChanges, isActive }).catch((error) =>
+  // An end date that has passed would deactivate a reactivated account again.
+  const endDateReset = changes.active && hasEndDatePassed(context, user.endDate) ? { endDate: null } : {};
+  await updateUserRow(database, user.id, { ...endDateReset, ...otherChanges, isActive }).catch((error) =>
     convertDuplicateEmailError(error, user.id),
   );
 
@@ -93,13 +94,11 @@ export async function updateUser(
   id: string,
   { tagIds, ...accountChanges }: UpdateUserInput,
 ): Promise<User> {
-  const { database, actor } = context;
-  const hasAccountChanges = Object.keys(accountChanges).length > 0;
-  const superadminIds = hasAccountChanges ? await selectActiveSuperadminIds(database) : [];
-  await lockUsers(database, [actor.id, id, ...superadminIds]);
+  const superadminIds = await lockUsersAndSuperadmins(context, [context.actor.id, id]);
   const user = await getUser(context, id);
 
-  if (hasAccountChanges) {
+  if (Object.keys(accountChanges).length > 0) {
+    assertAccountChangesAllowed(context, superadminIds, id, accountChanges);
     await updateAccount(context, user, accountChanges);
   }
   if (tagIds) {

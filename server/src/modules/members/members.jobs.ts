@@ -1,6 +1,9 @@
-import { defineJobHandler } from '../../jobs/job.ts';
+import { defineJobHandler, defineRecurringJob } from '../../jobs/job.ts';
+import { MINUTE_MS } from '../../lib/time.ts';
+import { deactivateEndedAccounts } from './end-dates.service.ts';
 import { invitationJobType, sendInvitation } from './invitations.service.ts';
 
 export const memberJobHandlers = [
   defineJobHandler(invitationJobType, (context, { userId }) => sendInvitation(context, userId)),
+  defineRecurringJob('deactivate_ended_accounts', MINUTE_MS, deactivateEndedAccounts),
 ];

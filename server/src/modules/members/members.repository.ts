@@ -30,6 +30,8 @@ export interface UserRow {
   isProfileComplete: SqlBoolean;
   invitedAt: Date | null;
   lastSignedInAt: Date | null;
+  endDate: string | null;
+  termsAcceptedAt: Date | null;
   createdAt: Date;
   tags: Tag[] | null;
 }
@@ -41,15 +43,17 @@ export const USER_COLUMNS = `users.id, users.email, users.name, users.phone, use
   users.time_zone_changed_at AS timeZoneChangedAt, users.locale,
   users.is_profile_complete AS isProfileComplete, users.invited_at AS invitedAt,
   users.last_signed_in_at AS lastSignedInAt, users.created_at AS createdAt,
+  users.end_date AS endDate, users.terms_accepted_at AS termsAcceptedAt,
   (SELECT JSON_ARRAYAGG(JSON_OBJECT('id', tags.id, 'name', tags.name, 'dimension', tags.dimension))
    FROM user_tags JOIN tags ON tags.id = user_tags.tag_id WHERE user_tags.user_id = users.id) AS tags`;
 
+/** A deleted account is not found. */
 export function findUser(database: Database, id: string): Promise<UserRow | undefined> {
-  return selectRow<UserRow>(database, `SELECT ${USER_COLUMNS} FROM users WHERE id = ?`, [id]);
-}
-
-export function findUserByEmail(database: Database, email: string): Promise<UserRow | undefined> {
-  return selectRow<UserRow>(database, `SELECT ${USER_COLUMNS} FROM users WHERE email = ?`, [email]);
+  return selectRow<UserRow>(
+    database,
+    `SELECT ${USER_COLUMNS} FROM users WHERE id = ? AND deleted_at IS NULL`,
+    [id],
+  );
 }
 
 export async function findUserIdByEmail(database: Database, email: string): Promise<string | undefined> {
@@ -88,6 +92,8 @@ export function updateUserRow(database: Database, id: string, changes: UserChang
     is_profile_complete: changes.isProfileComplete,
     invited_at: changes.invitedAt,
     last_signed_in_at: changes.lastSignedInAt,
+    end_date: changes.endDate,
+    terms_accepted_at: changes.termsAcceptedAt,
   });
 }
 

@@ -38,7 +38,10 @@ export const userSchema = z
     ...personSchema.shape,
     email: z.string(),
     phone: z.string().nullable(),
-    birthdayDay: z.int().nullable(),
+    birthdayDay: z
+      .int()
+      .nullable()
+      .meta({ description: 'A hidden birthday is null for everyone but its owner.' }),
     birthdayMonth: z.int().nullable(),
     isBirthdayHidden: z.boolean(),
     role: roleSchema,
@@ -52,6 +55,11 @@ export const userSchema = z
     isProfileComplete: z.boolean(),
     invitedAt: z.date().nullable(),
     lastSignedInAt: z.date().nullable(),
+    endDate: z.iso
+      .date()
+      .nullable()
+      .meta({ description: "The last day of access, in the company's time zone." }),
+    termsAcceptedAt: z.date().nullable(),
     createdAt: z.date(),
   })
   .meta({ id: 'User' });
@@ -67,6 +75,7 @@ export const updateProfileSchema = z
     photoFileId: idSchema.nullable(),
     timeZone: timeZoneSchema.meta({ description: 'Ignored within 24 hours of the previous change.' }),
     locale: localeSchema,
+    isTermsAccepted: z.literal(true),
   })
   .partial();
 export type UpdateProfileInput = z.output<typeof updateProfileSchema>;

@@ -4,11 +4,16 @@ import { findUser, type UserRow } from './members.repository.ts';
 import type { User } from './members.schemas.ts';
 import { presentPerson } from './person.ts';
 
-export function presentUser(context: Context, row: UserRow): User {
+type ViewerContext = Context & { actor?: { id: string } };
+
+export function presentUser(context: ViewerContext, row: UserRow): User {
   const tags = (row.tags ?? []).toSorted((first, second) => first.name.localeCompare(second.name));
+  const isBirthdayShown = !row.isBirthdayHidden || context.actor?.id === row.id;
   return {
     ...row,
     ...presentPerson(context, row),
+    birthdayDay: isBirthdayShown ? row.birthdayDay : null,
+    birthdayMonth: isBirthdayShown ? row.birthdayMonth : null,
     tags,
     tagIds: tags.map((tag) => tag.id),
     active: Boolean(row.isActive),
@@ -17,6 +22,6 @@ export function presentUser(context: Context, row: UserRow): User {
   };
 }
 
-export async function getUser(context: Context, id: string): Promise<User> {
+export async function getUser(context: ViewerContext, id: string): Promise<User> {
   return presentUser(context, requireFound(await findUser(context.database, id), 'user', id));
 }

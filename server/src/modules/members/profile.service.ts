@@ -49,7 +49,7 @@ function getTimeZoneChanges(user: UserRow, timeZone: string | undefined, now: Da
 
 export async function updateProfile(
   context: ActorContext,
-  { timeZone, ...changes }: UpdateProfileInput,
+  { timeZone, isTermsAccepted, ...changes }: UpdateProfileInput,
 ): Promise<User> {
   const { database, actor, now } = context;
   await lockUsers(database, [actor.id]);
@@ -65,6 +65,7 @@ export async function updateProfile(
     ...changes,
     ...getTimeZoneChanges(user, timeZone, now),
     isProfileComplete: changes.name === undefined ? undefined : true,
+    termsAcceptedAt: user.termsAcceptedAt ?? (isTermsAccepted ? now : null),
   });
   return getUser(context, actor.id);
 }

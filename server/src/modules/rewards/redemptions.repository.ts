@@ -29,7 +29,7 @@ export interface RedemptionRow {
   /** In no defined order. `createdAt` is an ISO 8601 instant. */
   events: { status: RedemptionStatus; actorName: string; note: string | null; createdAt: string }[];
   member: PersonRow;
-  memberEmail: string;
+  memberEmail: string | null;
   memberPhone: string | null;
   isMemberActive: SqlBoolean;
 }

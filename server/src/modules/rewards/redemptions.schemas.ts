@@ -49,7 +49,7 @@ export const adminRedemptionSchema = z
     ...redemptionSchema.shape,
     member: z.object({
       ...personSchema.shape,
-      email: z.string(),
+      email: z.string().nullable().meta({ description: 'Null once the account is deleted.' }),
       phone: z.string().nullable(),
       active: z.boolean(),
     }),

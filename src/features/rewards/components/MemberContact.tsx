@@ -34,6 +34,9 @@ function ContactLink({ icon, text, label, url }: ContactLinkProps) {
 
 export function MemberContact({ member: { email, phone } }: Pick<AdminRedemption, 'member'>) {
   const { t } = useTranslation();
+  if (!email) {
+    return null;
+  }
   return (
     <View style={styles.links}>
       <ContactLink
