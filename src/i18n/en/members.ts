@@ -54,6 +54,7 @@ export const members = {
     filters: 'Filters',
     clearFilters: 'Clear filters',
     any: 'Any',
+    until: 'Until {{date}}',
     deletedTag: 'Deleted tag',
     statusWithCount: '{{name}} {{count, number}}',
     statuses: { all: 'All', neverSignedIn: 'Never signed in', deactivated: 'Deactivated' },
@@ -101,6 +102,9 @@ export const members = {
       employee: 'Sees everything shared with their tags.',
       partner: 'From outside the company. Can be left out of any content.',
     },
+    endDate: 'End date',
+    endDateHint: 'Their last day of access. The account is deactivated when it ends.',
+    removeEndDate: 'Remove end date',
     role: 'Role',
     roleHints: {
       member: 'Reads, reacts, learns and redeems.',
@@ -113,6 +117,7 @@ export const members = {
   },
 
   errors: {
+    end_date_passed: 'Choose an end date that has not passed',
     email_exists: 'Someone already has this e-mail address',
     last_superadmin: 'Make someone else a super admin first',
     user_deactivated: 'Reactivate this account first',

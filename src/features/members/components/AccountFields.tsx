@@ -6,6 +6,7 @@ import { EMAIL_FIELD_PROPS } from '../contact-fields';
 import { KINDS, ROLES } from '../member-filters';
 import type { AccountValues } from '../use-account-form';
 import { ChoiceField } from './ChoiceField';
+import { EndDateField } from './EndDateField';
 
 export interface AccountFieldsProps {
   control: Control<AccountValues>;
@@ -16,6 +17,7 @@ export function AccountFields({ control, emailHint }: AccountFieldsProps) {
   const { t } = useTranslation();
   const { field: kind } = useController({ control, name: 'kind' });
   const { field: role } = useController({ control, name: 'role' });
+  const { field: endDate } = useController({ control, name: 'endDate' });
   return (
     <>
       <FormTextField
@@ -42,6 +44,9 @@ export function AccountFields({ control, emailHint }: AccountFieldsProps) {
         value={kind.value}
         onChange={kind.onChange}
       />
+      {(kind.value === 'partner' || endDate.value !== null) && (
+        <EndDateField value={endDate.value} onChange={endDate.onChange} />
+      )}
       <ChoiceField
         label={t('members.account.role')}
         hint={t(`members.account.roleHints.${role.value}`)}

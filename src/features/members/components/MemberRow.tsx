@@ -7,17 +7,21 @@ import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { formatDate } from '@/lib/format';
 import type { User } from '@/stores/session-store';
 import { spacing } from '@/theme/tokens';
 
 /** Only what differs from an active employee with the member role gets a chip. */
-function renderChips({ role, kind, active, lastSignedInAt }: User) {
+function renderChips({ role, kind, active, lastSignedInAt, endDate }: User) {
   return [
     role !== 'member' && <Chip key="role" tone="accent" label={t(`common.roles.${role}`)} />,
     kind === 'partner' && <Chip key="kind" label={t('common.kinds.partner')} />,
     !active && <Chip key="state" tone="danger" label={t('members.list.statuses.deactivated')} />,
     active && !lastSignedInAt && (
       <Chip key="state" tone="warning" label={t('members.list.statuses.neverSignedIn')} />
+    ),
+    active && endDate && (
+      <Chip key="endDate" label={t('members.list.until', { date: formatDate(endDate) })} />
     ),
   ].filter(Boolean);
 }

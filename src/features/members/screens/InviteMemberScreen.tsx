@@ -10,7 +10,14 @@ import { MemberTagsCard } from '../components/MemberTagsCard';
 import { useInviteMember } from '../queries';
 import { useAccountForm, type AccountValues } from '../use-account-form';
 
-const DEFAULT_VALUES: AccountValues = { name: '', email: '', kind: 'employee', role: 'member', tagIds: [] };
+const DEFAULT_VALUES: AccountValues = {
+  name: '',
+  email: '',
+  kind: 'employee',
+  role: 'member',
+  tagIds: [],
+  endDate: null,
+};
 
 export function InviteMemberScreen() {
   const { t } = useTranslation();

@@ -67,6 +67,13 @@ function MemberDetails({ member, isSuperadmin }: { member: User; isSuperadmin: b
             value={formatDateTime(member.lastSignedInAt)}
           />
         ) : null}
+        {member.endDate ? (
+          <DetailRow
+            icon="hourglass-outline"
+            label={t('members.account.endDate')}
+            value={formatDate(member.endDate)}
+          />
+        ) : null}
       </ContactCard>
       {isSuperadmin && <MemberActions member={member} />}
     </>

@@ -12,11 +12,11 @@ import { useAccountForm, type AccountValues } from '../use-account-form';
 
 export function MemberEditorScreen({ route }: ScreenProps<'MemberEditor'>) {
   const { t } = useTranslation();
-  const { id, name, email, kind, role, tagIds } = route.params.member;
+  const { id, name, email, kind, role, tagIds, endDate } = route.params.member;
   const isOwnAccount = useCurrentUser().id === id;
   const updateMember = useUpdateMember(id);
   const { control, handleSubmit, dirtyFields, submitCallbacks } = useAccountForm(
-    { name, email, kind, role, tagIds },
+    { name, email, kind, role, tagIds, endDate },
     () => t('common.saved'),
   );
 
@@ -39,6 +39,7 @@ export function MemberEditorScreen({ route }: ScreenProps<'MemberEditor'>) {
       email: dirtyFields.email ? values.email : undefined,
       kind: dirtyFields.kind ? values.kind : undefined,
       role: dirtyFields.role ? values.role : undefined,
+      endDate: dirtyFields.endDate ? values.endDate : undefined,
     };
     updateMember.submit(changes, submitCallbacks);
   }
