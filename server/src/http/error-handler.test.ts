@@ -21,8 +21,10 @@ describe('error responses', () => {
     ]);
   });
 
-  it('answer a malformed id with 404', async () => {
-    expect((await (await createAdmin()).client.get('/admin/tags/1')).status).toBe(404);
+  it.each(['1', '%E0'])('answer the malformed id %s with 404', async (id) => {
+    const { client } = await createAdmin();
+
+    expect((await client.get(`/admin/tags/${id}`)).status).toBe(404);
   });
 
   it('name the field and its limit', async () => {

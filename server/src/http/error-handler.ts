@@ -11,6 +11,10 @@ function convertToHttpError(error: unknown): HttpError {
   if (error instanceof HttpError) {
     return error;
   }
+  // The router raises it for a path parameter with a malformed percent-encoding.
+  if (error instanceof URIError && 'status' in error) {
+    return new HttpError(404, 'not_found', error.message);
+  }
   const { data: frameworkError } = frameworkErrorSchema.safeParse(error);
   if (!frameworkError) {
     return new HttpError(500, 'internal_error', 'internal server error');

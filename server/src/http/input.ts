@@ -6,8 +6,15 @@ import { InvalidInputError, NotFoundError } from './errors.ts';
 
 const MAX_FIELD_ERROR_COUNT = 20;
 
+/** MySQL's JSON columns refuse an unpaired surrogate, which remains when a client cuts a text inside an emoji. */
+function replaceUnpairedSurrogates(_key: string, value: unknown): unknown {
+  return typeof value === 'string' ? value.replace(/\p{Surrogate}/gu, '\uFFFD') : value;
+}
+
 /** Reads the body into `request.body`. Endpoints call it after authentication, so a stranger's body is never parsed. */
-export const readJsonBody = promisify(express.json({ limit: LIMITS.jsonBodyBytes }));
+export const readJsonBody = promisify(
+  express.json({ limit: LIMITS.jsonBodyBytes, reviver: replaceUnpairedSurrogates }),
+);
 
 function createValidationError(error: z.ZodError, rootName: string): InvalidInputError {
   const entries = error.issues
