@@ -9,10 +9,7 @@ interface TestWebsite {
 }
 
 /** Starts a loopback web server that stops with the current test. */
-export async function startWebsite(
-  handlersByPath: Record<string, RequestHandler>,
-  host = '127.0.0.1',
-): Promise<TestWebsite> {
+export async function startWebsite(handlersByPath: Record<string, RequestHandler>): Promise<TestWebsite> {
   const requestedPaths: string[] = [];
   const app = express().use((request, _response, next) => {
     requestedPaths.push(request.path);
@@ -22,12 +19,12 @@ export async function startWebsite(
     app.get(path, handler);
   }
 
-  const server = app.listen(0, host);
+  const server = app.listen(0, '127.0.0.1');
   await once(server, 'listening');
   onTestFinished(() => server.close().closeAllConnections());
   // A TCP server's address is an object. Only a pipe's is a string.
   const { port } = server.address() as AddressInfo;
-  return { url: `http://${host}:${port}`, requestedPaths };
+  return { url: `http://127.0.0.1:${port}`, requestedPaths };
 }
 
 export function createContentHandler(content: string | Buffer, contentType = 'text/html'): RequestHandler {

@@ -51,6 +51,13 @@ async function queueMissingLinkCard(
   }
 }
 
+/** A card describes one link, so an edit that changes the link drops the parts of the card that it does not send. */
+function resetStaleLinkCard(post: Post, input: UpdatePostInput): UpdatePostInput {
+  const isLinkChanged =
+    post.linkUrl !== null && input.linkUrl !== undefined && input.linkUrl !== post.linkUrl;
+  return isLinkChanged ? { linkTitle: null, fileIds: [], ...input } : input;
+}
+
 export async function listAdminPosts(context: ActorContext, query: AdminPostsQuery): Promise<Page<Post>> {
   const rows = await selectAdminPosts(context.database, context.actor.id, query);
   const page = buildPage(rows, query.limit, (row) => [row.createdAt, row.id]);
@@ -76,14 +83,15 @@ export async function createPost(context: ActorContext, input: CreatePostInput):
 export async function updatePost(context: ActorContext, id: string, input: UpdatePostInput): Promise<Post> {
   await lockContent(context, 'post', id);
   const post = await getAdminPost(context, id);
+  const changes = resetStaleLinkCard(post, input);
   await assertPostMatchesType(context, {
     ...post,
     fileIds: post.media.map((media) => media.fileId),
-    ...input,
+    ...changes,
   });
 
-  await updateContent(context, 'post', id, { isMustRead: post.mustRead !== null, ...input });
-  await updatePostRow(context.database, id, input);
+  await updateContent(context, 'post', id, { isMustRead: post.mustRead !== null, ...changes });
+  await updatePostRow(context.database, id, changes);
   await saveHighlights(context, await getAdminPost(context, id), input, post);
   if (input.linkUrl !== post.linkUrl) {
     await queueMissingLinkCard(context, id, input);

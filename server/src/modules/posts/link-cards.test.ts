@@ -1,4 +1,5 @@
 import { gzipSync } from 'node:zlib';
+import type { RequestHandler } from 'express';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { requireSuccess } from '../../../test/client.ts';
 import { createJpeg, uploadImage } from '../../../test/factories/media.ts';
@@ -14,8 +15,6 @@ import type { LinkCard, Post } from './posts.schemas.ts';
 
 const EMPTY_CARD = { title: null, image: null };
 const JPEG_BYTES = await createJpeg(120, 60).toBuffer();
-// A second loopback address, which the tests do not allow.
-const REFUSED_HOST = '127.0.0.2';
 
 function createArticleHandler(imageUrl = 'cover.jpg') {
   return createContentHandler(
@@ -23,11 +22,24 @@ function createArticleHandler(imageUrl = 'cover.jpg') {
   );
 }
 
-function startArticleWebsite(host?: string) {
-  return startWebsite(
-    { '/': createArticleHandler(), '/cover.jpg': createContentHandler(JPEG_BYTES, 'image/jpeg') },
-    host,
-  );
+function startArticleWebsite() {
+  return startWebsite({
+    '/': createArticleHandler(),
+    '/cover.jpg': createContentHandler(JPEG_BYTES, 'image/jpeg'),
+  });
+}
+
+/**
+ * Starts a website that stands for a public one. 127.0.0.1 is the only loopback address that every system has, so
+ * the website removes it from the allowed addresses when its request arrives, and later connections are private.
+ */
+function startPublicWebsite(handler: RequestHandler) {
+  return startWebsite({
+    '/': (request, response, next) => {
+      dependencies.allowedPrivateAddresses.splice(0);
+      return handler(request, response, next);
+    },
+  });
 }
 
 async function requestCard(url: string): Promise<LinkCard> {
@@ -148,8 +160,8 @@ describe('the private address guard', () => {
   });
 
   it('does not follow a redirect to a private address', async () => {
-    const privateWebsite = await startArticleWebsite(REFUSED_HOST);
-    const website = await startWebsite({ '/': createRedirectHandler(privateWebsite.url) });
+    const privateWebsite = await startArticleWebsite();
+    const website = await startPublicWebsite(createRedirectHandler(privateWebsite.url));
 
     await requestCard(website.url);
 
@@ -157,8 +169,8 @@ describe('the private address guard', () => {
   });
 
   it('does not fetch an image from a private address', async () => {
-    const privateWebsite = await startArticleWebsite(REFUSED_HOST);
-    const website = await startWebsite({ '/': createArticleHandler(`${privateWebsite.url}/cover.jpg`) });
+    const privateWebsite = await startArticleWebsite();
+    const website = await startPublicWebsite(createArticleHandler(`${privateWebsite.url}/cover.jpg`));
 
     await requestCard(website.url);
 
@@ -194,6 +206,17 @@ describe('the link card job', () => {
     await runDueJobs();
 
     expect((await getPost(post)).linkTitle).toBe('Safe lifting & you');
+  });
+
+  it("replaces the previous link's card when an edit changes the link", async () => {
+    const post = await createPost({ type: 'link', linkUrl: (await startArticleWebsite()).url });
+    await runDueJobs();
+    const website = await startWebsite({ '/': createContentHandler('<title>Shift plan</title>') });
+
+    await editPost(post, { linkUrl: website.url });
+    await runDueJobs();
+
+    expect(await getPost(post)).toMatchObject({ linkTitle: 'Shift plan', media: [] });
   });
 
   it('leaves the post published when the fetch fails', async () => {
