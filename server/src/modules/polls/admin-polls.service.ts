@@ -67,7 +67,7 @@ async function changeOptions({ database }: Context, poll: AdminPoll, labels: str
   await replacePollOptions(database, poll.id, labels);
 }
 
-async function changeClosingTime({ database, now }: Context, poll: AdminPoll, closesAt: Date): Promise<void> {
+async function changeClosingTime({ database }: Context, poll: AdminPoll, closesAt: Date): Promise<void> {
   if (closesAt.getTime() === poll.closesAt.getTime()) {
     return;
   }
@@ -75,7 +75,6 @@ async function changeClosingTime({ database, now }: Context, poll: AdminPoll, cl
   if (poll.isClosed) {
     throw createPollClosedError(poll.id, poll.closesAt);
   }
-  assertFutureInstant('closesAt', closesAt, now);
   await updateClosingTime(database, poll.id, closesAt);
 }
 

@@ -136,6 +136,15 @@ describe('PATCH /admin/polls/:id', () => {
     expect(response.status).toBe(200);
   });
 
+  it('closes a poll whose closing time moves into the past', async () => {
+    const poll = await createPoll();
+    await requireSuccess(admin.client.patch(`/admin/polls/${poll.id}`, { closesAt: '2027-03-10T11:59:00Z' }));
+
+    const response = await sendVote(await createMember(), poll);
+
+    expect(response.body.code).toBe('poll_closed');
+  });
+
   it('does not reopen a closed poll', async () => {
     const poll = await createPoll();
     clock.setTime(POLL_INPUT.closesAt);

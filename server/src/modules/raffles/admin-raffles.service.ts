@@ -39,7 +39,6 @@ async function requireImageFileIds(
 }
 
 function scheduleDraw(context: Context, raffleId: string, drawAt: Date): Promise<void> {
-  assertFutureInstant('drawAt', drawAt, context.now);
   return enqueueJob(context, drawRaffleJobType, { raffleId }, drawAt);
 }
 
@@ -54,6 +53,7 @@ export async function getAdminRaffle(context: Context, id: string): Promise<Admi
 }
 
 export async function createRaffle(context: ActorContext, input: CreateRaffleInput): Promise<AdminRaffle> {
+  assertFutureInstant('drawAt', input.drawAt, context.now);
   const fileIds = await requireImageFileIds(context, input.imageFileId);
 
   const id = await createContent(context, 'raffle', { ...input, fileIds, status: 'published' });

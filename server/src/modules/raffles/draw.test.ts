@@ -156,6 +156,14 @@ describe('the timed draw', () => {
     expect(await getRaffleStatus()).toBe('drawn');
   });
 
+  it('runs at once when drawAt moves into the past', async () => {
+    await requireSuccess(admin.client.patch(rafflePath, { drawAt: '2027-03-10T11:59:00Z' }));
+
+    await runDueJobs();
+
+    expect(await getRaffleStatus()).toBe('drawn');
+  });
+
   it('leaves a cancelled raffle cancelled', async () => {
     await requireSuccess(admin.client.post(`${rafflePath}/cancel`));
     clock.setTime(RAFFLE_INPUT.drawAt);
