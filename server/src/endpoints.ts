@@ -10,6 +10,7 @@ import { feedEndpoints } from './modules/feed/feed.routes.ts';
 import { adminFileEndpoints } from './modules/files/admin-files.routes.ts';
 import { fileEndpoints } from './modules/files/files.routes.ts';
 import { healthEndpoints } from './modules/health/health.routes.ts';
+import { insightEndpoints } from './modules/insights/insights.routes.ts';
 import { mediaEndpoints } from './modules/media/media.routes.ts';
 import { adminMemberEndpoints } from './modules/members/admin-members.routes.ts';
 import { memberEndpoints } from './modules/members/members.routes.ts';
@@ -28,6 +29,7 @@ import { raffleEndpoints } from './modules/raffles/raffles.routes.ts';
 import { reachEndpoints } from './modules/reach/reach.routes.ts';
 import { adminRewardEndpoints } from './modules/rewards/admin-rewards.routes.ts';
 import { rewardEndpoints } from './modules/rewards/rewards.routes.ts';
+import { searchEndpoints } from './modules/search/search.routes.ts';
 import { summaryEndpoints } from './modules/summary/summary.routes.ts';
 import { tagEndpoints } from './modules/tags/tags.routes.ts';
 
@@ -62,5 +64,7 @@ export const endpoints: Endpoint[] = [
   ...adminEventEndpoints,
   ...fileEndpoints,
   ...adminFileEndpoints,
+  ...searchEndpoints,
+  ...insightEndpoints,
   ...notificationEndpoints,
 ];

@@ -1,5 +1,6 @@
 import type { Test } from 'supertest';
 import type { Audience, ContentKind } from '../src/modules/content/content.schemas.ts';
+import type { SearchKind } from '../src/modules/search/search.schemas.ts';
 import { requireSuccess } from './client.ts';
 import { createCommemorativeDate, createEvent } from './factories/calendar.ts';
 import { createQuizCourse, submitQuiz } from './factories/courses.ts';
@@ -47,6 +48,13 @@ function checkLookup(path: string, id: string): PathCheck {
   return async ({ client }) => (await requireSuccess(client.post(path, { ids: [id] }))).items.length > 0;
 }
 
+function buildSearchPaths(kind: SearchKind, text: string, id: string): Record<string, PathCheck> {
+  return {
+    search: checkListing(`/search?text=${text}`, `"kind":"${kind}"`),
+    'search results': checkListing(`/search/results?kind=${kind}&text=${text}`, id),
+  };
+}
+
 function checkSummaryCount(field: string): PathCheck {
   return async ({ client }) => (await requireSuccess(client.get('/me/summary')))[field] > 0;
 }
@@ -66,6 +74,7 @@ function buildCalendarPaths(id: string): Record<string, PathCheck> {
     'calendar month': checkListing('/calendar?month=2027-03', id),
     'direct id': checkRead(`/events/${id}`),
     lookup: checkLookup('/events/lookup', id),
+    ...buildSearchPaths('event', 'picnic', id),
   };
 }
 
@@ -79,6 +88,7 @@ function buildFileItemPaths({
     'recent items': checkListing('/recent-file-items', id),
     'direct id': checkRead(`/file-items/${id}`),
     lookup: checkLookup('/file-items/lookup', id),
+    ...buildSearchPaths('file_item', 'depot', id),
     'file link': checkRead(`/files/${media[0]?.fileId}/link`),
   };
 }
@@ -92,6 +102,7 @@ export const CONTENT_TYPES: ContentType[] = [
       const { id } = await createPost({ type: 'photo', fileIds: [fileId], ...audience });
       const paths = {
         feed: checkListing('/feed', id),
+        ...buildSearchPaths('post', 'hello', id),
         'direct id': checkRead(`/posts/${id}`),
         comments: checkRead(`/posts/${id}/comments`),
         like: checkAccess(({ client }) => client.post(`/posts/${id}/like`)),
@@ -125,6 +136,7 @@ export const CONTENT_TYPES: ContentType[] = [
       const poll = await createPoll(audience);
       const paths = {
         feed: checkListing('/feed', poll.id),
+        ...buildSearchPaths('poll', 'meet', poll.id),
         'direct id': checkRead(`/polls/${poll.id}`),
         vote: checkAccess((member) => sendVote(member, poll)),
         ...NOTIFICATION_PATHS,
@@ -158,6 +170,7 @@ export const CONTENT_TYPES: ContentType[] = [
       const { course, quiz } = await createQuizCourse(1, { coverFileId, ...audience });
       const paths = {
         list: checkListing('/courses', course.id),
+        ...buildSearchPaths('course', 'lesson', course.id),
         'id list': checkListing('/me/course-ids', course.id),
         'direct id': checkRead(`/courses/${course.id}`),
         quiz: checkRead(`/quizzes/${quiz.id}`),
@@ -175,7 +188,7 @@ export const CONTENT_TYPES: ContentType[] = [
     name: 'event',
     kind: 'event',
     async publish(audience) {
-      const { id } = await createEvent(audience);
+      const { id } = await createEvent({ title: 'Picnic', ...audience });
       await queueEvent({ kind: 'event_moved', contentId: id });
       return { id, paths: { ...buildCalendarPaths(id), ...NOTIFICATION_PATHS } };
     },
@@ -184,7 +197,12 @@ export const CONTENT_TYPES: ContentType[] = [
     name: 'commemorative date',
     kind: 'event',
     async publish(audience) {
-      const { id } = await createCommemorativeDate({ date: '2026-03-20', isYearly: true, ...audience });
+      const { id } = await createCommemorativeDate({
+        title: 'Picnic day',
+        date: '2026-03-20',
+        isYearly: true,
+        ...audience,
+      });
       return { id, paths: buildCalendarPaths(id) };
     },
   },
@@ -192,7 +210,7 @@ export const CONTENT_TYPES: ContentType[] = [
     name: 'document',
     kind: 'file_item',
     async publish(audience) {
-      const item = await createDocument({ directoryName: 'Shared', ...audience });
+      const item = await createDocument({ title: 'Depot map', directoryName: 'Shared', ...audience });
       return { id: item.id, paths: buildFileItemPaths(item) };
     },
   },
@@ -200,7 +218,7 @@ export const CONTENT_TYPES: ContentType[] = [
     name: 'gallery',
     kind: 'file_item',
     async publish(audience) {
-      const item = await createGallery(1, { directoryName: 'Shared', ...audience });
+      const item = await createGallery(1, { title: 'Depot tour', directoryName: 'Shared', ...audience });
       return { id: item.id, paths: buildFileItemPaths(item) };
     },
   },

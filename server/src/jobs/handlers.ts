@@ -1,6 +1,7 @@
 import { authJobHandlers } from '../modules/auth/auth.jobs.ts';
 import { calendarJobHandlers } from '../modules/calendar/calendar.jobs.ts';
 import { courseJobHandlers } from '../modules/courses/courses.jobs.ts';
+import { insightJobHandlers } from '../modules/insights/insights.jobs.ts';
 import { mediaJobHandlers } from '../modules/media/media.jobs.ts';
 import { memberJobHandlers } from '../modules/members/members.jobs.ts';
 import { notificationJobHandlers } from '../modules/notifications/notifications.jobs.ts';
@@ -14,6 +15,7 @@ export const jobHandlers: JobHandler[] = [
   ...authJobHandlers,
   ...calendarJobHandlers,
   ...courseJobHandlers,
+  ...insightJobHandlers,
   ...mediaJobHandlers,
   ...memberJobHandlers,
   ...notificationJobHandlers,

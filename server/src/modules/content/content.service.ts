@@ -1,9 +1,11 @@
 import type { ActorContext, Context } from '../../context.ts';
+import { runBeforeCommit } from '../../database/transaction.ts';
 import { requireFound } from '../../http/errors.ts';
 import { enqueueJob } from '../../jobs/job.ts';
 import { createId } from '../../lib/ids.ts';
 import { recordContentEvent, type ContentAction } from '../audit/content-events.service.ts';
 import { queueNotification } from '../notifications/notification-events.ts';
+import { updateSearchEntry } from '../search/search-entries.service.ts';
 import { assertTagsExist } from '../tags/tags.service.ts';
 import {
   deleteContentRow,
@@ -89,6 +91,8 @@ async function writeContent(
     updatedAt: now,
   });
   await rebuildFeedEntries(database, id);
+  // The caller may write the texts of the item's own table after this function returns.
+  runBeforeCommit(context, () => updateSearchEntry(context, id));
 
   if (input.scheduledAt && (kind === 'post' || kind === 'poll')) {
     await enqueueJob(context, publishScheduledJobType, { kind, contentId: id }, input.scheduledAt);

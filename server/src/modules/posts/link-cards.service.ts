@@ -10,6 +10,7 @@ import { updateContent } from '../content/content.service.ts';
 import type { Media } from '../media/media.schemas.ts';
 import type { UploaderContext } from '../media/media.service.ts';
 import { uploadBytes } from '../media/uploads.service.ts';
+import { updateSearchEntry } from '../search/search-entries.service.ts';
 import { fetchImageBytes, fetchPageMetadata } from './link-fetcher.ts';
 import { findPostWithoutLinkTitle, updatePostRow } from './posts.repository.ts';
 import type { LinkCard } from './posts.schemas.ts';
@@ -55,6 +56,7 @@ export async function fillLinkCard(
       return;
     }
     await updatePostRow(scope.database, postId, { linkTitle: card.title });
+    await updateSearchEntry(scope, postId);
     if (card.image && !post.hasImage) {
       await updateContent(scope, 'post', postId, { fileIds: [card.image.fileId] });
     }
