@@ -12,9 +12,9 @@ import { createPool } from '../src/database/pool.ts';
 import { createLogger } from '../src/logger.ts';
 import { startServer } from '../src/server.ts';
 import { createDatabase, dropDatabase, getDatabaseName, getDatabaseUrl } from './database.ts';
-import { TEST_LOGINS } from './demo/people.ts';
 import { seedEmptyDatabase } from './demo/seed.ts';
 import { createDevRouter } from './dev-routes.ts';
+import { printInstructions } from './print-instructions.ts';
 import { createRecordingMailer } from './recording-mailer.ts';
 import { createRecordingPushSender } from './recording-push-sender.ts';
 
@@ -64,8 +64,5 @@ await runCommand(async () => {
   }
   await startServer(dependencies, app.use(createApp(dependencies)));
 
-  console.log(`API: http://localhost:${config.PORT}\nTest logins (each sign-in code is printed here):`);
-  for (const { email, description } of TEST_LOGINS) {
-    console.log(`  ${email.padEnd(22)}${description}`);
-  }
+  printInstructions(config.PORT);
 });
