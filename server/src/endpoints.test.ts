@@ -18,7 +18,9 @@ describe('role checks', () => {
     expect(publicPaths.toSorted()).toEqual([
       '/auth/code',
       '/auth/verify',
+      '/exports/:id',
       '/health',
+      '/import-uploads/:id',
       '/media/:id',
       '/uploads/:id',
     ]);

@@ -6,10 +6,12 @@ import { calendarEndpoints } from './modules/calendar/calendar.routes.ts';
 import { audienceEndpoints } from './modules/content/audience.routes.ts';
 import { adminCourseEndpoints } from './modules/courses/admin-courses.routes.ts';
 import { courseEndpoints } from './modules/courses/courses.routes.ts';
+import { exportEndpoints } from './modules/exports/exports.routes.ts';
 import { feedEndpoints } from './modules/feed/feed.routes.ts';
 import { adminFileEndpoints } from './modules/files/admin-files.routes.ts';
 import { fileEndpoints } from './modules/files/files.routes.ts';
 import { healthEndpoints } from './modules/health/health.routes.ts';
+import { importEndpoints } from './modules/imports/imports.routes.ts';
 import { insightEndpoints } from './modules/insights/insights.routes.ts';
 import { mediaEndpoints } from './modules/media/media.routes.ts';
 import { adminMemberEndpoints } from './modules/members/admin-members.routes.ts';
@@ -38,6 +40,8 @@ export const endpoints: Endpoint[] = [
   ...authEndpoints,
   ...memberEndpoints,
   ...adminMemberEndpoints,
+  ...importEndpoints,
+  ...exportEndpoints,
   ...privacyEndpoints,
   ...summaryEndpoints,
   ...tagEndpoints,

@@ -2,12 +2,11 @@ import type { ActorContext } from '../../context.ts';
 import { InvalidInputError, requireFound } from '../../http/errors.ts';
 import { DAY_MS } from '../../lib/time.ts';
 import { requireAttachableFiles } from '../media/media.service.ts';
+import { isValidBirthday } from './birthday.ts';
 import { findUser, lockUsers, updateUserRow, type UserRow } from './members.repository.ts';
 import type { UpdateProfileInput, User } from './members.schemas.ts';
 import { getUser } from './members.service.ts';
 
-// A birthday has no year, so February has 29 days.
-const DAY_COUNTS_BY_MONTH = [31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 // Daily caps count by the member's local date, so each change of zone could start a new day.
 const MIN_TIME_ZONE_CHANGE_INTERVAL_MS = DAY_MS;
 
@@ -21,7 +20,7 @@ function assertBirthdayValid(day: number | null, month: number | null): void {
       'invalid_birthday',
     );
   }
-  if (day > (DAY_COUNTS_BY_MONTH[month - 1] ?? 0)) {
+  if (!isValidBirthday({ day, month })) {
     throw new InvalidInputError({ birthdayDay: `month ${month} has no day ${day}` }, 'invalid_birthday');
   }
 }
