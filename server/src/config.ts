@@ -5,9 +5,12 @@ export const databaseUrlSchema = z
   .url({ protocol: /^mysql$/, abort: true, error: 'expected mysql://user:password@host:port/database' })
   .refine((url) => new URL(url).pathname.length > 1, 'expected a database name after the host');
 
+const portSchema = z.coerce.number().int().min(0).max(65_535);
+
 const configSchema = z.object({
   DATABASE_URL: databaseUrlSchema,
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(20),
+  DATABASE_TIMEOUT_MS: z.coerce.number().int().min(100).max(60_000).default(3_000),
   SIGNING_SECRET: z.string().min(32),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string().includes('@'),
@@ -17,7 +20,9 @@ const configSchema = z.object({
   IOS_INSTALL_URL: z.url({ protocol: /^https$/ }).optional(),
   ANDROID_INSTALL_URL: z.url({ protocol: /^https$/ }).optional(),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PORT: portSchema.default(3000),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: portSchema.optional(),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   STORAGE_DIRECTORY: z.string().default('storage'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
@@ -41,6 +46,15 @@ export function parseEnvironment<Schema extends z.ZodType>(
     throw new Error(['Invalid environment variables:', ...lines].join('\n'));
   }
   return result.data;
+}
+
+/** Returns undefined when none of the schema's variables is set. An incomplete set is an error. */
+export function parseOptionalEnvironment<Schema extends z.ZodObject>(
+  schema: Schema,
+  environment: Environment,
+) {
+  const isConfigured = Object.keys(schema.shape).some((name) => environment[name]);
+  return isConfigured ? parseEnvironment(schema, environment) : undefined;
 }
 
 export function loadConfig(environment: Environment): Config {

@@ -12,7 +12,7 @@ const routes = endpoints.map(({ method, path, role }) => ({
 }));
 
 describe('role checks', () => {
-  it('opens only sign-in, the health check and signed links to the public', () => {
+  it('opens only sign-in, the health checks and signed links to the public', () => {
     const publicPaths = routes.filter(({ role }) => role === 'public').map(({ path }) => path);
 
     expect(publicPaths.toSorted()).toEqual([
@@ -22,6 +22,7 @@ describe('role checks', () => {
       '/health',
       '/import-uploads/:id',
       '/media/:id',
+      '/ready',
       '/uploads/:id',
     ]);
   });

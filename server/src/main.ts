@@ -1,4 +1,4 @@
-import { createDiskStorage } from './adapters/disk-storage.ts';
+import { createStorage } from './adapters/create-storage.ts';
 import { createPushSender } from './adapters/push-sender.ts';
 import { createSmtpMailer } from './adapters/smtp-mailer.ts';
 import { createApp } from './app.ts';
@@ -6,7 +6,7 @@ import { runCommand } from './cli/run-command.ts';
 import { loadConfig } from './config.ts';
 import type { Dependencies } from './context.ts';
 import { assertDatabaseMigrated } from './database/migrations.ts';
-import { createPool } from './database/pool.ts';
+import { createMonitoredPool } from './database/monitored-pool.ts';
 import { createLogger } from './logger.ts';
 import { startServer } from './server.ts';
 
@@ -18,9 +18,9 @@ await runCommand(async () => {
   const dependencies: Dependencies = {
     config,
     logger,
-    pool: createPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE),
+    pool: createMonitoredPool(config, logger),
     mailer: createSmtpMailer(config),
-    storage: createDiskStorage(config.STORAGE_DIRECTORY),
+    storage: await createStorage(config, process.env),
     pushSender: createPushSender(process.env, logger),
     clock: { now: () => new Date() },
     allowedPrivateAddresses: [],

@@ -1,13 +1,29 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
+import { createServer, type RequestListener, type Server } from 'node:http';
 import type { Dependencies } from './context.ts';
 import { jobHandlers } from './jobs/handlers.ts';
 import { startJobWorker } from './jobs/worker.ts';
 import { MINUTE_MS, SECOND_MS } from './lib/time.ts';
+import { createMetricsApp } from './modules/health/metrics.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 10 * SECOND_MS;
+const IDLE_CHECK_INTERVAL_MS = 100;
 // Long enough for a 200 MB upload at 0.5 Mbit/s.
 const REQUEST_TIMEOUT_MS = 60 * MINUTE_MS;
+// Longer than the usual 60 seconds of a proxy, which would otherwise reuse a connection as the server closes it.
+const KEEP_ALIVE_TIMEOUT_MS = 65 * SECOND_MS;
+
+async function listen(server: Server, port: number, host: string): Promise<Server> {
+  await once(server.listen(port, host), 'listening');
+  return server;
+}
+
+async function closeServer(server: Server): Promise<void> {
+  // `close` leaves open a keep-alive connection whose request is in progress.
+  const interval = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  await once(server.close(), 'close');
+  clearInterval(interval);
+}
 
 /** Listens, runs jobs, and on SIGINT or SIGTERM finishes the requests and jobs in progress before it exits. */
 export async function startServer(
@@ -15,15 +31,23 @@ export async function startServer(
   requestListener: RequestListener,
 ): Promise<void> {
   const { config, logger, pool } = dependencies;
-  const server = createServer({ requestTimeout: REQUEST_TIMEOUT_MS }, requestListener);
-  await once(server.listen(config.PORT, config.HOST), 'listening');
+  const apiServer = createServer(
+    { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    requestListener,
+  );
+  const servers = [await listen(apiServer, config.PORT, config.HOST)];
+  if (config.METRICS_PORT !== undefined) {
+    const metricsServer = createServer(createMetricsApp(dependencies, apiServer));
+    servers.push(await listen(metricsServer, config.METRICS_PORT, config.METRICS_HOST));
+    logger.info({ address: metricsServer.address() }, 'metrics server listening');
+  }
   const jobWorker = await startJobWorker(dependencies, jobHandlers);
-  logger.info({ address: server.address() }, 'server listening');
+  logger.info({ address: apiServer.address() }, 'server listening');
 
   async function shutDown(signal: string): Promise<void> {
     logger.info({ signal }, 'server shutting down');
     setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
-    await Promise.all([once(server.close(), 'close'), jobWorker.stop()]);
+    await Promise.all([...servers.map(closeServer), jobWorker.stop()]);
     await pool.end();
   }
 

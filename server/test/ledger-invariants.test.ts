@@ -5,42 +5,20 @@ import { DAY_MS, MINUTE_MS } from '../src/lib/time.ts';
 import { selectPointRules } from '../src/modules/points/points.repository.ts';
 import type { PointRule } from '../src/modules/points/points.schemas.ts';
 import { createFixture, roundArbitrary, sendRound, type Fixture, type Round } from './ledger/operations.ts';
+import { findLedgerViolations } from './ledger/violations.ts';
 import { clock, dependencies, resetTestServer } from './test-server.ts';
 
 const { pool } = dependencies;
 
-/** Each statement selects the rows that violate the invariant that names it. */
-const VIOLATION_STATEMENTS = {
-  'a balance equals its ledger sum': `SELECT id FROM users
-    WHERE point_balance <> (SELECT COALESCE(SUM(amount), 0) FROM point_entries WHERE user_id = users.id)`,
-  'a like count equals its rows': `SELECT id FROM posts
-    WHERE like_count <> (SELECT COUNT(*) FROM likes WHERE post_id = posts.id)`,
-  'a comment count equals its rows': `SELECT id FROM posts
-    WHERE comment_count <> (SELECT COUNT(*) FROM comments WHERE post_id = posts.id AND NOT is_deleted)`,
-  'a vote count equals its rows': `SELECT id FROM poll_options
-    WHERE vote_count <> (SELECT COUNT(*) FROM poll_votes WHERE option_id = poll_options.id)`,
-  'an entry count equals its rows': `SELECT id FROM raffles
-    WHERE entry_count <> (SELECT COUNT(*) FROM raffle_entries WHERE raffle_id = raffles.id)`,
-  'stock is not negative': 'SELECT id FROM store_items WHERE stock < 0',
-  'a redemption has cost its price, or nothing once rejected': `SELECT id FROM redemptions
-    WHERE IF(status = 'rejected', 0, -cost)
-      <> (SELECT COALESCE(SUM(amount), 0) FROM point_entries WHERE ref_id = redemptions.id)`,
-  'a redemption does not overdraw the balance': `SELECT id FROM (
-      SELECT id, reason, SUM(amount) OVER (PARTITION BY user_id ORDER BY id) AS balance FROM point_entries
-    ) AS entries WHERE reason = 'redemption' AND balance < 0`,
-  'a removed like or comment has earned nothing': `SELECT ref_id FROM point_entries AS entries
-    WHERE reason IN ('like', 'comment')
-      AND NOT EXISTS (SELECT 1 FROM likes WHERE post_id = entries.ref_id AND user_id = entries.user_id)
-      AND NOT EXISTS (SELECT 1 FROM comments WHERE id = entries.ref_id AND NOT is_deleted)
-    GROUP BY user_id, ref_id HAVING SUM(amount) <> 0`,
-  'a course award comes with a certificate': `SELECT id FROM point_entries AS entries
-    WHERE reason = 'course' AND 1 <> (SELECT COUNT(*) FROM certificates WHERE user_id = entries.user_id)`,
-};
-
-async function expectConsistentRows(): Promise<void> {
-  for (const [invariant, statement] of Object.entries(VIOLATION_STATEMENTS)) {
-    expect(await selectRows(pool, statement), invariant).toEqual([]);
-  }
+/** Not part of `verify-ledger`, because ids give the order of entries only within one process. */
+async function expectNoOverdraft(): Promise<void> {
+  const entries = await selectRows(
+    pool,
+    `SELECT id FROM (
+       SELECT id, reason, SUM(amount) OVER (PARTITION BY user_id ORDER BY id) AS balance FROM point_entries
+     ) AS entries WHERE reason = 'redemption' AND balance < 0`,
+  );
+  expect(entries, 'a redemption does not overdraw the balance').toEqual([]);
 }
 
 async function expectConservedStock({ suppliesByItemId, redemptionIds }: Fixture): Promise<void> {
@@ -84,7 +62,8 @@ async function runRounds(rounds: Round[]): Promise<void> {
 
     const failures = responses.filter(({ ok, status }) => !ok && status !== 404 && status !== 409);
     expect(failures.map(({ request, text }) => `${request.method} ${request.url}: ${text}`)).toEqual([]);
-    await expectConsistentRows();
+    expect(await findLedgerViolations(pool)).toEqual([]);
+    await expectNoOverdraft();
     await expectConservedStock(fixture);
     await expectRespectedCaps([...initialRules, ...round.ruleChanges]);
   }

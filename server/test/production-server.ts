@@ -1,4 +1,4 @@
-import { execFile, spawn } from 'node:child_process';
+import { execFile, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -37,6 +37,24 @@ export async function createProductionEnvironment() {
   return { environment, mails: smtpServer.mails };
 }
 
+/** Reads the server's address from its log. */
+export function waitForServerUrl(serverProcess: ChildProcess): Promise<string> {
+  return new Promise((resolve, reject) => {
+    if (!serverProcess.stdout) {
+      throw new Error('serverProcess has no stdout pipe');
+    }
+    createInterface(serverProcess.stdout).on('line', (line) => {
+      const { msg, address } = JSON.parse(line);
+      if (msg === 'server listening') {
+        resolve(`http://127.0.0.1:${address.port}`);
+      }
+    });
+    serverProcess.once('exit', (code) =>
+      reject(new Error(`server exited with code ${code} before it listened`)),
+    );
+  });
+}
+
 /** Runs the command of `npm start` without npm in between, so that signals and the exit code are the server's own. */
 export async function startProductionServer(environment: Environment) {
   const serverProcess = spawn(process.execPath, ['dist/main.js'], {
@@ -46,15 +64,5 @@ export async function startProductionServer(environment: Environment) {
   });
   onTestFinished(() => void serverProcess.kill('SIGKILL'));
   const exitCode = once(serverProcess, 'exit').then(([code]) => code);
-
-  const port = await new Promise<number>((resolve, reject) => {
-    createInterface(serverProcess.stdout).on('line', (line) => {
-      const { msg, address } = JSON.parse(line);
-      if (msg === 'server listening') {
-        resolve(address.port);
-      }
-    });
-    void exitCode.then((code) => reject(new Error(`server exited with code ${code} before it listened`)));
-  });
-  return { url: `http://127.0.0.1:${port}`, serverProcess, exitCode };
+  return { url: await waitForServerUrl(serverProcess), serverProcess, exitCode };
 }

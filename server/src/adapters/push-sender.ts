@@ -4,7 +4,7 @@ import { ApnsClient, Host } from 'apns2';
 import { JWT } from 'google-auth-library';
 import type { Logger } from 'pino';
 import { z } from 'zod';
-import { parseEnvironment, type Environment } from '../config.ts';
+import { parseOptionalEnvironment, type Environment } from '../config.ts';
 import { createApnsChannel } from './apns-channel.ts';
 import { createFcmChannel } from './fcm-channel.ts';
 import {
@@ -56,12 +56,6 @@ const fcmEnvironmentSchema = z.object({
     serviceAccountSchema.parse(JSON.parse(text)),
   ),
 });
-
-/** Returns undefined when none of the schema's variables is set. An incomplete set is an error. */
-function parseOptionalEnvironment<Schema extends z.ZodObject>(schema: Schema, environment: Environment) {
-  const isConfigured = Object.keys(schema.shape).some((name) => environment[name]);
-  return isConfigured ? parseEnvironment(schema, environment) : undefined;
-}
 
 function configureApns(variables: z.output<typeof apnsEnvironmentSchema>): PushChannel {
   const client = new ApnsClient({

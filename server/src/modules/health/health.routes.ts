@@ -1,5 +1,8 @@
 import { z } from 'zod';
 import { definePublicEndpoint } from '../../http/endpoint.ts';
+import { pingDatabase } from './health.repository.ts';
+
+const statusSchema = z.object({ status: z.literal('ok') });
 
 export const healthEndpoints = [
   definePublicEndpoint({
@@ -7,7 +10,18 @@ export const healthEndpoints = [
     path: '/health',
     operationId: 'getHealth',
     summary: 'Check that the process is up',
-    response: z.object({ status: z.literal('ok') }),
+    response: statusSchema,
     handle: () => Promise.resolve({ status: 'ok' as const }),
+  }),
+  definePublicEndpoint({
+    method: 'get',
+    path: '/ready',
+    operationId: 'getReadiness',
+    summary: 'Check that the instance reaches the database. It answers 503 otherwise',
+    response: statusSchema,
+    async handle({ database }) {
+      await pingDatabase(database);
+      return { status: 'ok' as const };
+    },
   }),
 ];

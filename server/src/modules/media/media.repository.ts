@@ -16,7 +16,7 @@ export type MediaRow = Omit<Media, 'url'>;
 export const MEDIA_FIELDS = `'fileId', files.id, 'kind', files.kind, 'width', files.width, 'height', files.height,
   'blurhash', files.blurhash`;
 
-type FileStatus = 'pending' | 'uploading' | 'ready' | 'deleting';
+type FileStatus = 'pending' | 'ready' | 'deleting';
 
 export interface FileRow extends MediaRow {
   uploaderId: string;
@@ -83,19 +83,8 @@ export async function isFileReadableByMember(
   return row !== undefined;
 }
 
-/** Returns false when the file does not have `expectedStatus`. */
-export async function changeFileStatus(
-  database: Database,
-  id: string,
-  expectedStatus: FileStatus,
-  status: FileStatus,
-): Promise<boolean> {
-  const result = await executeStatement(database, 'UPDATE files SET status = ? WHERE id = ? AND status = ?', [
-    status,
-    id,
-    expectedStatus,
-  ]);
-  return result.affectedRows === 1;
+export function lockFile(database: Database, id: string): Promise<FileRow | undefined> {
+  return selectRow<FileRow>(database, `SELECT ${FILE_COLUMNS} FROM files WHERE id = ? FOR UPDATE`, [id]);
 }
 
 export function markFileReady(
@@ -131,7 +120,7 @@ export async function selectUnusedFileIds(
 /** Marks the file for deletion unless it was attached in the meantime. Call it in a transaction. */
 export async function markUnusedFileDeleting(database: Database, id: string): Promise<boolean> {
   // The lock is a statement of its own, so that the check below sees an attachment committed while it waited.
-  await selectRow(database, 'SELECT id FROM files WHERE id = ? FOR UPDATE', [id]);
+  await lockFile(database, id);
   const result = await executeStatement(
     database,
     `UPDATE files SET status = 'deleting' WHERE id = ? AND ${IS_UNUSED}`,

@@ -4,23 +4,22 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import pLimit from 'p-limit';
 import type { Context } from '../../context.ts';
+import { runTransaction } from '../../database/transaction.ts';
 import { hasRole } from '../../http/authentication.ts';
 import { ConflictError, ForbiddenError, InvalidInputError, requireFound } from '../../http/errors.ts';
 import { createId } from '../../lib/ids.ts';
 import { assertSizeAllowed, detectMimeType, getFileKind } from './file-types.ts';
-import { IMAGE_MIME_TYPE, processImage } from './image-processing.ts';
+import { IMAGE_MIME_TYPE, processImage, type ProcessedImage } from './image-processing.ts';
 import { signUploadUrl } from './media-links.ts';
 import { presentMedia } from './media.presenter.ts';
-import {
-  changeFileStatus,
-  findFile,
-  insertPendingFile,
-  markFileReady,
-  type FileRow,
-} from './media.repository.ts';
+import { findFile, insertPendingFile, lockFile, markFileReady, type FileRow } from './media.repository.ts';
 import { mediaVariantSchema, type CreateUploadInput, type Media } from './media.schemas.ts';
 import { getObjectKey, requireAttachableFiles, type UploaderContext } from './media.service.ts';
+
+// A write to storage holds a database connection, so a slow store must not be able to take them all.
+const limitStorageWrites = pLimit(4);
 
 export async function createUpload(context: UploaderContext, input: CreateUploadInput) {
   const { database, actor, now } = context;
@@ -64,8 +63,8 @@ async function* verifySize(content: Readable, expectedSizeBytes: number): AsyncG
   }
 }
 
-async function storeImage({ storage }: Context, file: FileRow, filePath: string): Promise<FileRow> {
-  const { variants, ...dimensions } = await processImage(filePath);
+async function storeImage({ storage }: Context, file: FileRow, image: ProcessedImage): Promise<FileRow> {
+  const { variants, ...dimensions } = image;
   for (const variant of mediaVariantSchema.options) {
     await storage.writeObject(getObjectKey(file.fileId, variant), Readable.from(variants[variant]));
   }
@@ -90,7 +89,7 @@ async function copyPoster(
   return { ...video, width, height, blurhash };
 }
 
-async function storeFile(context: Context, declaredFile: FileRow, filePath: string): Promise<FileRow> {
+async function identifyFile(declaredFile: FileRow, filePath: string): Promise<FileRow> {
   const mimeType = await detectMimeType(filePath, declaredFile.mimeType);
   const file = { ...declaredFile, mimeType, kind: getFileKind(mimeType) };
   // The role and the size were checked against the declared kind.
@@ -100,36 +99,50 @@ async function storeFile(context: Context, declaredFile: FileRow, filePath: stri
       'wrong_file_kind',
     );
   }
+  return file;
+}
 
-  if (file.kind === 'image') {
-    return storeImage(context, file, filePath);
-  }
+async function storeOriginal(context: Context, file: FileRow, filePath: string): Promise<FileRow> {
   await context.storage.writeObject(getObjectKey(file.fileId, 'original'), createReadStream(filePath));
   return file.kind === 'video' && file.posterFileId ? copyPoster(context, file, file.posterFileId) : file;
 }
 
-/** Stores the bytes of a pending upload and makes the file ready. After a failure the upload can be sent again. */
-export async function receiveUpload(context: Context, fileId: string, content: Readable): Promise<Media> {
-  const { database } = context;
-  const declaredFile = requireFound(await findFile(database, fileId), 'file', fileId);
-  if (!(await changeFileStatus(database, fileId, 'pending', 'uploading'))) {
+function requirePendingFile(fileId: string, row: FileRow | undefined): FileRow {
+  const file = requireFound(row, 'file', fileId);
+  if (file.status !== 'pending') {
     throw new ConflictError({
       code: 'already_uploaded',
       userMessage: 'This file has already been uploaded',
-      logMessage: `file ${fileId} does not have status pending`,
+      logMessage: `file ${fileId} has status ${file.status}, expected pending`,
     });
   }
+  return file;
+}
 
+/** The row lock keeps a concurrent upload from overwriting the objects. Unlike a status, it ends with the process. */
+async function storeFile(context: Context, file: FileRow, filePath: string): Promise<FileRow> {
+  const image = file.kind === 'image' ? await processImage(filePath) : undefined;
+  return limitStorageWrites(() =>
+    runTransaction(context, async (scope) => {
+      requirePendingFile(file.fileId, await lockFile(scope.database, file.fileId));
+      const storedFile = image
+        ? await storeImage(scope, file, image)
+        : await storeOriginal(scope, file, filePath);
+      await markFileReady(scope.database, storedFile);
+      return storedFile;
+    }),
+  );
+}
+
+/** Stores the bytes of a pending upload and makes the file ready. After a failure the upload can be sent again. */
+export async function receiveUpload(context: Context, fileId: string, content: Readable): Promise<Media> {
+  const declaredFile = requirePendingFile(fileId, await findFile(context.database, fileId));
   const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'crewglow-upload-'));
   try {
     const filePath = path.join(temporaryDirectory, fileId);
     await pipeline(verifySize(content, declaredFile.sizeBytes), createWriteStream(filePath));
-    const file = await storeFile(context, declaredFile, filePath);
-    await markFileReady(database, file);
-    return presentMedia(context, file);
-  } catch (error) {
-    await changeFileStatus(database, fileId, 'uploading', 'pending');
-    throw error;
+    const file = await identifyFile(declaredFile, filePath);
+    return presentMedia(context, await storeFile(context, file, filePath));
   } finally {
     await rm(temporaryDirectory, { recursive: true, force: true });
   }

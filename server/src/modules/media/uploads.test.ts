@@ -84,6 +84,14 @@ describe('PUT /uploads/:id', () => {
     expect(response.status).toBe(200);
   });
 
+  it('accepts one of two concurrent uploads to the same link', async () => {
+    const { uploadUrl } = await requestUpload(await createAdmin(), PDF_FILE);
+
+    const responses = await Promise.all([sendBytes(uploadUrl, PDF_BYTES), sendBytes(uploadUrl, PDF_BYTES)]);
+
+    expect(responses.map(({ status }) => status).toSorted()).toEqual([200, 409]);
+  });
+
   it.each(['image/jpeg', 'video/mp4'])('refuses a PDF that was declared as %s', async (mimeType) => {
     const { uploadUrl } = await requestUpload(await createAdmin(), { bytes: PDF_BYTES, mimeType });
 
