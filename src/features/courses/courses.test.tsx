@@ -2,7 +2,13 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import { captureRef } from 'react-native-view-shot';
 import { mockApi, mockApiError } from '../../../test/api-mock';
-import { buildCourse, buildLesson, buildProgress, buildQuiz } from '../../../test/fixtures/courses';
+import {
+  buildCourse,
+  buildLesson,
+  buildModule,
+  buildProgress,
+  buildQuiz,
+} from '../../../test/fixtures/courses';
 import { navigateTo, relaunchApp, renderApp } from '../../../test/render-app';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
@@ -14,11 +20,7 @@ async function pressButton(name: string) {
 
 async function openLesson(content = 'Text') {
   const lessons = [buildLesson('first', { content })];
-  mockApi(
-    'get',
-    '/courses/{id}',
-    buildCourse({ modules: [{ id: 'basics', title: 'Basics', lessons, quiz: null }] }),
-  );
+  mockApi('get', '/courses/{id}', buildCourse({ modules: [buildModule({ lessons })] }));
   const services = await renderApp();
   await navigateTo('Lesson', { courseId: 'safety', lessonId: 'first' });
   return services;

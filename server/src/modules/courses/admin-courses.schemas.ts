@@ -96,8 +96,7 @@ const lessonInputSchema = z
     title: draftTitleSchema,
     kind: lessonKindSchema,
     content: defineText(LIMITS.lessonTextLength, 0).optional().meta({
-      description:
-        'Markdown. In a video lesson with no other source, a lone YouTube link becomes `youtubeUrl`.',
+      description: 'Markdown. In an image or video lesson with no other source: a file id or a YouTube link.',
     }),
     fileId: idSchema.nullish().meta({ description: 'The upload of an image or video lesson.' }),
     youtubeUrl: defineNullableText(LIMITS.urlLength).optional(),

@@ -136,6 +136,14 @@ describe('POST /admin/courses', () => {
     expect(response.body.code).toBe('wrong_file_kind');
   });
 
+  it('takes a lone file id in the content of an image lesson as its source', async () => {
+    const { fileId } = await uploadImage(await createAdmin());
+
+    const response = await postLesson({ kind: 'image', content: fileId });
+
+    expect(response.body.modules[0].lessons[0]).toMatchObject({ content: '', media: { fileId } });
+  });
+
   it('takes a lone YouTube link in the content of a video lesson as its source', async () => {
     const response = await postLesson({ kind: 'video', content: YOUTUBE_URL });
 

@@ -1,11 +1,19 @@
 import type { Context } from '../../context.ts';
 import { presentMedia } from '../media/media.presenter.ts';
-import type { Lesson, Progress } from './courses.schemas.ts';
-import type { LessonRow } from './modules.repository.ts';
+import type { CourseModule, Lesson, Progress } from './courses.schemas.ts';
+import type { LessonRow, MemberModuleRow } from './modules.repository.ts';
 import type { EnrollmentRow } from './progress.repository.ts';
 
 export function presentLesson(context: Context, row: LessonRow): Lesson {
   return { ...row, media: row.media && presentMedia(context, row.media) };
+}
+
+export function presentModule(context: Context, row: MemberModuleRow, order: number): CourseModule {
+  const lessons = row.lessons.map((lessonRow, index) => {
+    const lesson = presentLesson(context, lessonRow);
+    return { ...lesson, moduleId: row.id, order: index, mediaUrl: lesson.media?.url ?? lesson.youtubeUrl };
+  });
+  return { ...row, order, lessons };
 }
 
 /** Rounding never shows 100 while a step is left. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { definePageQuery } from '../../http/pagination.ts';
 import { idSchema } from '../../lib/schemas.ts';
-import { audienceFields } from '../content/content.schemas.ts';
+import { audienceFields, contentStatusSchema } from '../content/content.schemas.ts';
 import { mediaSchema } from '../media/media.schemas.ts';
 import { pointsChangeFields } from '../points/ledger.schemas.ts';
 import { certificateSchema } from './certificates.schemas.ts';
@@ -38,9 +38,26 @@ const moduleSummarySchema = z
   .meta({ id: 'CourseModuleSummary' });
 export type ModuleSummary = z.output<typeof moduleSummarySchema>;
 
+const orderSchema = z.int().meta({ description: 'The index in the list that holds it.' });
+
+const courseLessonSchema = z
+  .object({
+    ...lessonSchema.shape,
+    moduleId: idSchema,
+    order: orderSchema,
+    mediaUrl: z.string().nullable().meta({ description: 'The `url` of `media`, or `youtubeUrl`.' }),
+  })
+  .meta({ id: 'CourseLesson' });
+
 const moduleSchema = z
-  .object({ ...moduleSummarySchema.shape, lessons: z.array(lessonSchema) })
+  .object({
+    ...moduleSummarySchema.shape,
+    courseId: idSchema,
+    order: orderSchema,
+    lessons: z.array(courseLessonSchema),
+  })
   .meta({ id: 'CourseModule' });
+export type CourseModule = z.output<typeof moduleSchema>;
 
 export const quizScoreSchema = z
   .object({
@@ -71,7 +88,9 @@ export const courseSummarySchema = z
     id: idSchema,
     title: z.string(),
     description: z.string(),
+    status: contentStatusSchema,
     cover: mediaSchema.nullable(),
+    coverUrl: z.string().nullable(),
     passScore: z.int(),
     ...audienceFields,
     publishedAt: z.date().nullable(),

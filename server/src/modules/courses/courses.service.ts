@@ -5,7 +5,7 @@ import { presentMemberAudience } from '../content/content.presenter.ts';
 import { presentMedia } from '../media/media.presenter.ts';
 import { selectCourseCertificates } from './certificates.repository.ts';
 import { presentCertificate } from './certificates.service.ts';
-import { presentLesson, presentProgress } from './courses.presenter.ts';
+import { presentModule, presentProgress } from './courses.presenter.ts';
 import { selectCoursePage, selectVisibleCourses } from './courses.repository.ts';
 import type { Course, CoursesQuery, CourseSummary, ModuleSummary } from './courses.schemas.ts';
 import { selectMemberModules, selectModuleSummaries } from './modules.repository.ts';
@@ -23,10 +23,12 @@ async function getVisibleCourses(context: ActorContext, ids: string[]): Promise<
     .toSorted((first, second) => ids.indexOf(first.id) - ids.indexOf(second.id))
     .map((row) => {
       const certificate = certificates.find(({ courseId }) => courseId === row.id);
+      const cover = row.cover && presentMedia(context, row.cover);
       return {
         ...row,
         ...presentMemberAudience(actor, row),
-        cover: row.cover && presentMedia(context, row.cover),
+        cover,
+        coverUrl: cover?.url ?? null,
         progress: presentProgress(row, certificate?.issuedAt ?? null),
         certificate: certificate ? presentCertificate(context, certificate) : null,
       };
@@ -56,9 +58,6 @@ export async function getCourse(context: ActorContext, id: string): Promise<Cour
   const modules = (await selectMemberModules(context.database, id)).filter(hasSteps);
   return {
     ...course,
-    modules: modules.map((module) => ({
-      ...module,
-      lessons: module.lessons.map((lesson) => presentLesson(context, lesson)),
-    })),
+    modules: modules.map((module, index) => presentModule(context, module, index)),
   };
 }

@@ -73,6 +73,34 @@ describe('GET /courses/:id', () => {
     });
   });
 
+  it('gives modules and lessons their parent and order', async () => {
+    const course = await createCourse({ modules: [buildModule(1), buildModule(2)] });
+
+    const { modules } = await getCourse(await createMember(), course);
+
+    const moduleId = course.modules[1]?.id;
+    expect(modules[1]).toMatchObject({
+      courseId: course.id,
+      order: 1,
+      lessons: [
+        { moduleId, order: 0 },
+        { moduleId, order: 1 },
+      ],
+    });
+  });
+
+  it("gives the links of the cover and of a lesson's file", async () => {
+    const { fileId, url } = await uploadImage(await createAdmin());
+    const modules = [{ title: 'Basics', lessons: [{ title: 'Plan', kind: 'image' as const, fileId }] }];
+
+    const course = await getCourse(
+      await createMember(),
+      await createCourse({ coverFileId: fileId, modules }),
+    );
+
+    expect(course).toMatchObject({ coverUrl: url, modules: [{ lessons: [{ mediaUrl: url }] }] });
+  });
+
   it('omits a module without steps', async () => {
     const course = await createCourse({ modules: [{ title: 'Empty', lessons: [] }, buildModule(1)] });
 

@@ -1,5 +1,6 @@
 import { InvalidInputError } from '../../http/errors.ts';
 import { createId } from '../../lib/ids.ts';
+import { idSchema } from '../../lib/schemas.ts';
 import type { LessonInput, ModuleInput } from './admin-courses.schemas.ts';
 import type { StoredLesson, StoredModule } from './modules.repository.ts';
 import { isYoutubeVideoUrl } from './youtube.ts';
@@ -17,11 +18,17 @@ function createIdResolver(recordName: string, records: { id: string }[]) {
   };
 }
 
+/** An image or video lesson may name its source in `content`. */
 function normalizeLesson(id: string, input: LessonInput): StoredLesson {
   const { title, kind, content = '', fileId = null, youtubeUrl = null } = input;
   const lesson = { id, title, kind, content, fileId, youtubeUrl };
-  const isContentVideoSource = kind === 'video' && !fileId && !youtubeUrl && isYoutubeVideoUrl(content);
-  return isContentVideoSource ? { ...lesson, content: '', youtubeUrl: content } : lesson;
+  if (kind === 'text' || fileId || youtubeUrl) {
+    return lesson;
+  }
+  if (kind === 'video' && isYoutubeVideoUrl(content)) {
+    return { ...lesson, content: '', youtubeUrl: content };
+  }
+  return idSchema.safeParse(content).success ? { ...lesson, content: '', fileId: content } : lesson;
 }
 
 /** Gives everything in `inputs` an id: the one that it has in `currentModules`, or a new one. */

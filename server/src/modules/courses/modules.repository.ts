@@ -90,6 +90,7 @@ async function selectModules<Lesson, Quiz>(
 }
 
 type QuizSummary = NonNullable<ModuleSummary['quiz']>;
+export type MemberModuleRow = ModuleRow<LessonRow, QuizSummary>;
 
 export function selectModuleSummaries(database: Database, courseIds: string[]) {
   return selectModules<LessonSummary, QuizSummary>(
@@ -101,8 +102,8 @@ export function selectModuleSummaries(database: Database, courseIds: string[]) {
 }
 
 /** Reads the lessons whole, and no question. */
-export function selectMemberModules(database: Database, courseId: string) {
-  return selectModules<LessonRow, QuizSummary>(database, [courseId], LESSON_FIELDS, QUIZ_SUMMARY_FIELDS);
+export function selectMemberModules(database: Database, courseId: string): Promise<MemberModuleRow[]> {
+  return selectModules(database, [courseId], LESSON_FIELDS, QUIZ_SUMMARY_FIELDS);
 }
 
 export function selectAdminModules(database: Database, courseId: string): Promise<StoredModule<LessonRow>[]> {

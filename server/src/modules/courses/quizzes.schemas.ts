@@ -11,6 +11,7 @@ export const quizSchema = z
   .object({
     id: idSchema,
     courseId: idSchema,
+    moduleId: idSchema,
     moduleTitle: z.string(),
     passScore: z.int(),
     questions: z.array(questionSchema),

@@ -14,6 +14,7 @@ interface LessonStepRow extends StepRow {
 }
 
 export interface QuizStepRow extends StepRow {
+  moduleId: string;
   moduleTitle: string;
   passScore: number;
   questions: AdminQuestion[];
@@ -42,7 +43,8 @@ export function findVisibleLesson(database: Database, userId: string, lessonId: 
 export function findVisibleQuiz(database: Database, userId: string, quizId: string, localDate: string) {
   return selectRow<QuizStepRow>(
     database,
-    `SELECT ${STEP_COLUMNS}, modules.title AS moduleTitle, courses.pass_score AS passScore, quizzes.questions,
+    `SELECT ${STEP_COLUMNS}, modules.id AS moduleId, modules.title AS moduleTitle,
+       courses.pass_score AS passScore, quizzes.questions,
        (SELECT MAX(score) FROM quiz_attempts WHERE user_id = viewer.id AND quiz_id = steps.id) AS bestScore,
        (SELECT COUNT(*) FROM quiz_attempts
         WHERE user_id = viewer.id AND quiz_id = steps.id AND local_date = ?) AS todayAttemptCount

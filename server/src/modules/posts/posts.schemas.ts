@@ -39,6 +39,7 @@ export const postSchema = z
     title: z.string().nullable(),
     body: z.string(),
     media: z.array(mediaSchema).meta({ description: "For a link post: the card's image, if it has one." }),
+    mediaUrls: z.array(z.string()).meta({ description: 'The `url` of each element of `media`.' }),
     linkUrl: z.string().nullable(),
     linkTitle: z.string().nullable(),
     authorId: idSchema,

@@ -7,6 +7,7 @@ import { selectVisiblePosts, type PostRow } from './posts.repository.ts';
 import type { Post } from './posts.schemas.ts';
 
 export function presentPost(context: ActorContext, row: PostRow, audience: Audience): Post {
+  const media = presentContentFiles(context, row.files);
   // The feed calls this for every post, and spreading the row is much slower than naming its fields.
   return {
     kind: 'post',
@@ -25,7 +26,8 @@ export function presentPost(context: ActorContext, row: PostRow, audience: Audie
     isEmployeesOnly: audience.isEmployeesOnly,
     authorId: row.author.id,
     author: presentPerson(context, row.author),
-    media: presentContentFiles(context, row.files),
+    media,
+    mediaUrls: media.map(({ url }) => url),
     areCommentsEnabled: Boolean(row.areCommentsEnabled),
     isLiked: Boolean(row.isLiked),
     mustRead: row.isMustRead

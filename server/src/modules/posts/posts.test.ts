@@ -24,6 +24,7 @@ describe('POST /admin/posts', () => {
         authorId: admin.id,
         body: 'Opening day',
         media: [{ fileId }],
+        mediaUrls: [expect.stringContaining(`/media/${fileId}?`)],
         publishedAt: '2027-03-10T12:00:00.000Z',
       },
     ]);

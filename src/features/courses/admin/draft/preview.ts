@@ -14,11 +14,16 @@ export function buildPreviewCourse({ id, fields }: CourseDraft): Course {
   const dueAt = dayjs().add(dueDayCount, 'day');
   const modules = fields.modules
     .filter(({ lessons, questions }) => lessons.length + questions.length > 0)
-    .map((module) => ({
+    .map((module, moduleIndex) => ({
       id: module.id,
+      courseId: id,
+      order: moduleIndex,
       title: module.title.trim() || t('courseAdmin.untitledModule'),
-      lessons: module.lessons.map((lesson) => ({
+      lessons: module.lessons.map((lesson, lessonIndex) => ({
         ...lesson,
+        moduleId: module.id,
+        order: lessonIndex,
+        mediaUrl: lesson.media?.url ?? (lesson.youtubeUrl || null),
         title: lesson.title.trim() || t('courseAdmin.untitledLesson'),
       })),
       quiz:
@@ -31,7 +36,9 @@ export function buildPreviewCourse({ id, fields }: CourseDraft): Course {
     id,
     title: fields.title.trim() || t('courseAdmin.untitledCourse'),
     description: fields.description.trim(),
+    status: 'published',
     cover: fields.cover,
+    coverUrl: fields.cover?.url ?? null,
     passScore: Number(fields.passScore) || 0,
     ...fields.audience,
     publishedAt: null,
