@@ -48,10 +48,16 @@ export const httpUrlSchema = z
   .url({ protocol: /^https?$/, error: 'expected an http or https URL' })
   .max(LIMITS.urlLength);
 
+/** For ISO 8601 text, which starts with its year. */
+export const yearRangeCheck = z.refine<string>(
+  (text) => text >= '1970' && text < '2200',
+  'expected a year from 1970 to 2199',
+);
+
 /** An instant in a request. A response uses `z.date()`. */
 export const instantSchema = z.iso
   .datetime({ offset: true })
-  .refine((text) => text >= '1970' && text < '2200', 'expected a year from 1970 to 2199')
+  .check(yearRangeCheck)
   .transform((text) => new Date(text));
 
 /** A boolean in a query string. */

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { definePageQuery, instantPageQuerySchema } from '../../http/pagination.ts';
-import { defineNullableText, idSchema, instantSchema, titleSchema } from '../../lib/schemas.ts';
+import {
+  defineNullableText,
+  idSchema,
+  instantSchema,
+  titleSchema,
+  yearRangeCheck,
+} from '../../lib/schemas.ts';
 import { LIMITS } from '../../limits.ts';
 import {
   audienceFields,
@@ -10,14 +16,11 @@ import {
 } from '../content/content.schemas.ts';
 import { personSchema } from '../members/person.ts';
 
-const YEAR_RANGE_MESSAGE = 'expected a year from 1970 to 2199';
-const isInYearRange = (text: string) => text >= '1970' && text < '2200';
-
-const dateSchema = z.iso.date().refine(isInYearRange, YEAR_RANGE_MESSAGE);
+const dateSchema = z.iso.date().check(yearRangeCheck);
 const yearMonthSchema = z
   .string()
   .regex(/^\d{4}-(0[1-9]|1[0-2])$/, 'expected YYYY-MM')
-  .refine(isInYearRange, YEAR_RANGE_MESSAGE);
+  .check(yearRangeCheck);
 
 const eventKindSchema = z.enum(['event', 'commemorative']).meta({ id: 'EventKind' });
 export type EventKind = z.output<typeof eventKindSchema>;

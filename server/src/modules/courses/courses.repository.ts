@@ -1,9 +1,8 @@
 import { buildCursorCondition, buildValueList, selectRows, type Database } from '../../database/sql.ts';
 import { CONTENT_COLUMNS, type ContentRow } from '../content/content.repository.ts';
 import { buildVisibilityJoin } from '../content/visibility.repository.ts';
-import type { MediaRow } from '../media/media.repository.ts';
+import { buildMediaColumn, type MediaRow } from '../media/media.repository.ts';
 import type { CoursesQuery } from './courses.schemas.ts';
-import { buildMediaColumn } from './modules.repository.ts';
 import { ENROLLMENT_COLUMNS, ENROLLMENT_JOIN, type EnrollmentRow } from './progress.repository.ts';
 
 export interface CourseRow extends ContentRow {

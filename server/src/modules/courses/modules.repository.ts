@@ -1,5 +1,5 @@
 import { buildValueList, executeStatement, selectRows, type Database } from '../../database/sql.ts';
-import { MEDIA_FIELDS, type MediaRow } from '../media/media.repository.ts';
+import { buildMediaColumn, type MediaRow } from '../media/media.repository.ts';
 import type { AdminQuestion } from './admin-courses.schemas.ts';
 import type { LessonSummary, ModuleSummary } from './courses.schemas.ts';
 
@@ -18,11 +18,6 @@ export interface StoredModule<Lesson = StoredLesson> {
   title: string;
   lessons: Lesson[];
   quiz: { id: string; questions: AdminQuestion[] } | null;
-}
-
-/** Returns the expression that selects the `MediaRow` of the file in `fileIdColumn`, or NULL. */
-export function buildMediaColumn(fileIdColumn: string): string {
-  return `(SELECT JSON_OBJECT(${MEDIA_FIELDS}) FROM files WHERE files.id = ${fileIdColumn})`;
 }
 
 const LESSON_SUMMARY_FIELDS = "'id', lessons.id, 'title', lessons.title, 'kind', lessons.kind";

@@ -16,6 +16,11 @@ export type MediaRow = Omit<Media, 'url'>;
 export const MEDIA_FIELDS = `'fileId', files.id, 'kind', files.kind, 'width', files.width, 'height', files.height,
   'blurhash', files.blurhash`;
 
+/** Returns the expression that selects the `MediaRow` of the file in `fileIdColumn`, or NULL. */
+export function buildMediaColumn(fileIdColumn: string): string {
+  return `(SELECT JSON_OBJECT(${MEDIA_FIELDS}) FROM files WHERE files.id = ${fileIdColumn})`;
+}
+
 type FileStatus = 'pending' | 'ready' | 'deleting';
 
 export interface FileRow extends MediaRow {

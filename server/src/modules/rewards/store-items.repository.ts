@@ -11,7 +11,7 @@ import {
 } from '../../database/sql.ts';
 import type { NamePageQuery } from '../../http/pagination.ts';
 import { buildAudienceCondition } from '../content/visibility.repository.ts';
-import { MEDIA_FIELDS, type MediaRow } from '../media/media.repository.ts';
+import { buildMediaColumn, type MediaRow } from '../media/media.repository.ts';
 import type { CreateStoreItemInput, StoreItemsQuery, UpdateStoreItemInput } from './store-items.schemas.ts';
 
 export interface StoreItemRow {
@@ -30,8 +30,7 @@ export interface AdminStoreItemRow extends StoreItemRow {
 }
 
 /** Selects the `MediaRow` of the picture of `store_items`, or NULL. */
-export const STORE_ITEM_IMAGE = `(SELECT JSON_OBJECT(${MEDIA_FIELDS}) FROM files
-  WHERE files.id = store_items.image_file_id)`;
+export const STORE_ITEM_IMAGE = buildMediaColumn('store_items.image_file_id');
 
 const STORE_ITEM_COLUMNS = `store_items.id, store_items.name, store_items.description, ${STORE_ITEM_IMAGE} AS image,
   store_items.cost, store_items.stock, store_items.is_active AS isActive,
