@@ -42,6 +42,7 @@ export async function deletePersonalRows(database: Database, { id, email }: User
   }
   await executeStatement(database, 'DELETE FROM user_blocks WHERE blocker_id = ?', [id]);
   await executeStatement(database, 'DELETE FROM sign_in_codes WHERE email = ?', [email]);
+  await executeStatement(database, 'DELETE FROM member_import_rows WHERE email = ?', [email]);
 }
 
 /** Deletes queued mail and notifications, and failed jobs, whose error may quote the address. */
@@ -53,10 +54,12 @@ export async function deleteUserJobs(database: Database, userId: string): Promis
 
 /** Deletes the stored responses to the user's own requests, and those to anyone else that name the user. */
 export async function deleteStoredResponses(database: Database, { id, name }: UserIdentity): Promise<void> {
+  // A name without its user's id is in a field such as actorName. Matched anywhere, the name "id" would be in every row.
   const rows = await selectRows<{ userId: string; idempotencyKey: string }>(
     database,
     `SELECT user_id AS userId, idempotency_key AS idempotencyKey FROM idempotency_keys
-     WHERE user_id = ? OR LOCATE(?, response_body) > 0 OR LOCATE(JSON_QUOTE(?), response_body) > 0`,
+     WHERE user_id = ? OR LOCATE(?, response_body) > 0
+       OR LOCATE(CONCAT('Name": ', JSON_QUOTE(?)), response_body) > 0`,
     [id, id, name],
   );
   if (rows.length > 0) {

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { createClient, requireSuccess } from '../../../test/client.ts';
 import { requestCode } from '../../../test/factories/auth.ts';
 import { completeLessons, createCourse } from '../../../test/factories/courses.ts';
+import { previewCsv } from '../../../test/factories/imports.ts';
 import { createJpeg, uploadFile, uploadImage } from '../../../test/factories/media.ts';
 import {
   createAdmin,
@@ -42,6 +43,7 @@ async function createMemberWithHistory(superadmin: TestMember): Promise<TestMemb
   await createComment(member, await createPost());
   await completeLessons(member, (await createCourse()).lessonIds);
   await requestCode(EMAIL);
+  await previewCsv(superadmin, `Email,Name,Phone\n${EMAIL},${NAME},${PHONE}`);
 
   const adjustment = { amount: 200, note: `Thank you, ${NAME}` };
   await requireSuccess(
@@ -75,6 +77,9 @@ describe('deleting an account', () => {
       'files.file_name',
       'idempotency_keys.response_body',
       'jobs.last_error',
+      'member_import_rows.email',
+      'member_import_rows.parsed_row',
+      'member_import_rows.plan',
       'point_entries.description',
       'redemption_events.note',
       'redemptions.member_note',
@@ -84,6 +89,31 @@ describe('deleting an account', () => {
       'users.phone',
     ]);
     expect(await findColumnsContaining([NAME, EMAIL, PHONE])).toEqual([]);
+  });
+
+  it("removes the name from the stored response to another admin's request", async () => {
+    const { id } = await createPendingRedemption();
+    const [admin, otherAdmin] = [await createAdmin({ name: NAME }), await createAdmin()];
+    await requireSuccess(admin.client.post(`/admin/redemptions/${id}/approve`));
+    await requireSuccess(
+      otherAdmin.client.post(`/admin/redemptions/${id}/deliver`).set('Idempotency-Key', 'delivery'),
+    );
+
+    await deleteOwnAccount(admin);
+
+    expect(await findColumnsContaining([NAME])).toEqual([]);
+  });
+
+  it("keeps another member's Idempotency-Key when the name equals a word of its response", async () => {
+    const [member, item] = [await createMember({ pointBalance: 200 }), await createStoreItem({ stock: 2 })];
+    const sendRedemption = () =>
+      requireSuccess(redeemItem(member, item).set('Idempotency-Key', 'redemption'));
+    await sendRedemption();
+
+    await deleteOwnAccount(await createMember({ name: 'pending' }));
+    await sendRedemption();
+
+    expect(await getStock(item)).toBe(1);
   });
 
   it('ends its sessions', async () => {
