@@ -1,5 +1,5 @@
+import { selectUsersByEmail } from '../../src/modules/imports/accounts.repository.ts';
 import type { ImportRow, MemberImport } from '../../src/modules/imports/imports.schemas.ts';
-import { findUserByEmail } from '../../src/modules/members/members.repository.ts';
 import { createClient, requireSuccess } from '../client.ts';
 import { dependencies, runDueJobs } from '../test-server.ts';
 import type { TestMember } from './members.ts';
@@ -39,8 +39,8 @@ export async function importCsv(superadmin: TestMember, content: string): Promis
   return applyImport(superadmin, (await previewCsv(superadmin, content)).id);
 }
 
-export function findAccount(email: string) {
-  return findUserByEmail(dependencies.pool, email);
+export async function findAccount(email: string) {
+  return (await selectUsersByEmail(dependencies.pool, [email])).get(email);
 }
 
 /** Requests an export and returns the downloaded text. */

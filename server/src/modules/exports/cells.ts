@@ -24,7 +24,9 @@ export function protectDigits(text: string | null): string | null {
   return text && NUMBER_OR_DATE_PATTERN.test(text) ? `'${text}` : text;
 }
 
-/** Returns, for example, "14 Mar". A month's name cannot be mistaken for the day. */
-export function formatBirthday({ birthdayDay, birthdayMonth }: UserRow): string | null {
-  return birthdayDay && birthdayMonth ? `${birthdayDay} ${MONTH_NAMES[birthdayMonth - 1]}` : null;
+/** Returns, for example, "14 Mar". A month's name cannot be mistaken for the day. A hidden birthday is null. */
+export function formatBirthday({ birthdayDay, birthdayMonth, isBirthdayHidden }: UserRow): string | null {
+  return birthdayDay && birthdayMonth && !isBirthdayHidden
+    ? `${birthdayDay} ${MONTH_NAMES[birthdayMonth - 1]}`
+    : null;
 }

@@ -64,6 +64,17 @@ describe('member export', () => {
     expect(preview.rowCounts).toEqual({ create: 0, update: 0, unchanged: 2, invalid: 0 });
   });
 
+  it('leaves out a hidden birthday', async () => {
+    const member = await createMember({ kind: 'partner' });
+    await requireSuccess(
+      member.client.patch('/me', { birthdayDay: 14, birthdayMonth: 3, isBirthdayHidden: true }),
+    );
+
+    const records = await exportRecords({ kind: 'members', filters: { kind: 'partner' } });
+
+    expect(records).toMatchObject([{ Birthday: '' }]);
+  });
+
   it('holds every member of a list longer than one batch once', async () => {
     const lines = Array.from({ length: 1_000 }, (_, index) => `m${index}@example.com,Who?`);
     await importCsv(superadmin, ['Email,Name', ...lines].join('\n'));
@@ -116,6 +127,15 @@ describe('other exports', () => {
     const records = await exportRecords({ kind: 'redemptions', filters: { status: 'pending' } });
 
     expect(records).toMatchObject([{ Item: 'Team mug', Points: '80', Status: 'pending', Name: 'Sam Ito' }]);
+  });
+
+  it('keeps the redemptions of a deleted account', async () => {
+    const { member } = await createPendingRedemption();
+    await requireSuccess(member.client.delete('/me'));
+
+    const records = await exportRecords({ kind: 'redemptions', filters: {} });
+
+    expect(records).toMatchObject([{ Item: 'Team mug', Name: 'Former member', Email: '' }]);
   });
 
   it('offers a template that imports without a problem', async () => {

@@ -57,15 +57,17 @@ function getNameCursor({ name, id }: { name: string; id: string }): [string, str
 }
 
 /** Pairs each row with its member's account, and leaves out the rows of deleted accounts. */
-async function* joinUsers<Row>(
+async function* joinUsers<Row extends { id: string }>(
   { database }: Context,
   batches: AsyncIterable<Row[]>,
-  getUserId: (row: Row) => string,
 ): AsyncGenerator<[Row, UserRow]> {
   for await (const rows of batches) {
-    const usersById = await selectExportableUsers(database, rows.map(getUserId));
+    const usersById = await selectExportableUsers(
+      database,
+      rows.map((row) => row.id),
+    );
     for (const row of rows) {
-      const user = usersById.get(getUserId(row));
+      const user = usersById.get(row.id);
       if (user) {
         yield [row, user];
       }
@@ -127,7 +129,7 @@ async function* generateCourseReport(context: Context, { courseId, filters }: So
       (await listReportMembers(context, courseId, { ...filters, ...page })).items,
     getNameCursor,
   );
-  for await (const [member, user] of joinUsers(context, batches, (row) => row.id)) {
+  for await (const [member, user] of joinUsers(context, batches)) {
     yield [
       user.name,
       user.email,
@@ -155,7 +157,7 @@ async function* generateConfirmations(context: Context, { postId, filters }: Sou
         selectConfirmations(context.database, postId, { ...filters, ...page, isConfirmed }),
       getNameCursor,
     );
-    for await (const [{ confirmedAt }, user] of joinUsers(context, batches, (row) => row.id)) {
+    for await (const [{ confirmedAt }, user] of joinUsers(context, batches)) {
       if (!writtenUserIds.has(user.id)) {
         writtenUserIds.add(user.id);
         yield [
@@ -191,19 +193,19 @@ async function* generateRedemptions(context: Context, { filters }: SourceOfKind<
       id,
     ],
   );
-  for await (const [row, user] of joinUsers(context, batches, ({ userId }) => userId)) {
-    yield [
+  for await (const rows of batches) {
+    yield* rows.map((row) => [
       row.createdAt,
       row.itemName,
       row.cost,
       row.status,
-      user.name,
-      user.email,
-      protectDigits(user.phone),
+      row.member.name,
+      row.memberEmail,
+      protectDigits(row.memberPhone),
       row.memberNote,
       presentRedemption(context, row).note,
       row.closedAt,
-    ];
+    ]);
   }
 }
 

@@ -3,7 +3,7 @@ import type { Context } from '../../context.ts';
 import { createId } from '../../lib/ids.ts';
 import { recordAuditEvent } from '../audit/audit.service.ts';
 import { recordUserChanges } from '../audit/changes.service.ts';
-import { deleteUserSessions } from '../auth/sessions.repository.ts';
+import { deactivateUsers } from '../members/bulk-actions.repository.ts';
 import { findUser, lockUsers, updateUserRow } from '../members/members.repository.ts';
 import { presentUser } from '../members/members.service.ts';
 import { createTag } from '../tags/tags.service.ts';
@@ -114,8 +114,7 @@ export async function deactivateAccounts(context: ApplyContext, userIds: string[
   for (const id of userIds) {
     const user = await findUser(database, id);
     if (user?.isActive && user.role !== 'superadmin') {
-      await updateUserRow(database, id, { isActive: false });
-      await deleteUserSessions(database, id);
+      await deactivateUsers(database, [id]);
       await recordAuditEvent(context, { action: 'member_deactivated', memberId: id });
       deactivatedCount += 1;
     }

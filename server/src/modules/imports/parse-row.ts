@@ -29,7 +29,7 @@ export interface ParsedRow {
 export function normalizeCell(cell: string): string {
   return cell
     .normalize()
-    .replace(/[\u200B\u202A-\u202E\u200E\u200F\u2060\uFEFF]/g, '')
+    .replace(/[\u200B\u202A-\u202E\u200E\u200F\u2060\uFEFF\p{Surrogate}]/gu, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
     .replace(/^'(?=[=+\-@＝＋－＠])/, '');

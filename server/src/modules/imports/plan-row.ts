@@ -75,7 +75,7 @@ function planBirthday({ birthday: date }: ParsedRow, user: UserRow | undefined, 
     user?.birthdayDay && user.birthdayMonth ? { day: user.birthdayDay, month: user.birthdayMonth } : null;
   // An ambiguous date is planned once the admin has chosen the order, which confirmation requires.
   const isKept = otherReading !== undefined || (from?.day === to.day && from.month === to.month);
-  return { birthday: isKept ? undefined : { from, to }, problems: [] };
+  return { birthday: isKept ? undefined : { from: user?.isBirthdayHidden ? null : from, to }, problems: [] };
 }
 
 function planText<Text extends string>(from: Text | null = null, to: Text | undefined) {

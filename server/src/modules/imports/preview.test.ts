@@ -30,6 +30,26 @@ describe('import preview', () => {
     expect(preview.rowCounts).toEqual({ create: 1, update: 1, unchanged: 1, invalid: 1 });
   });
 
+  it('does not show the hidden birthday that a row replaces', async () => {
+    const member = await createMember({ email: 'ben@example.com' });
+    await requireSuccess(
+      member.client.patch('/me', { birthdayDay: 14, birthdayMonth: 3, isBirthdayHidden: true }),
+    );
+
+    const { rows } = await previewCsv(superadmin, 'Email,Birthday\nben@example.com,20 May');
+
+    expect(rows[0]?.changes.birthday).toEqual({ from: null, to: { day: 20, month: 5 } });
+  });
+
+  it('refuses only the row of an overlong cell of emoji', async () => {
+    const { rows } = await previewCsv(
+      superadmin,
+      `Email,Name,Region\nana@example.com,Ana,a${'🙂'.repeat(10_000)}`,
+    );
+
+    expect(rows).toMatchObject([{ problems: [{ code: 'long_tag' }] }]);
+  });
+
   it('creates no account', async () => {
     await previewCsv(superadmin, 'Email,Name\nana@example.com,Ana');
     await runDueJobs();
