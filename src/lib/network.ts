@@ -11,7 +11,13 @@ export function watchDeviceState(): void {
     NetInfo.addEventListener((state) => setOnline(state.isConnected !== false)),
   );
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (status) => setFocused(status === 'active'));
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status === 'active') {
+        // iOS reports no change of connection that happens while the app is in the background.
+        void NetInfo.refresh();
+      }
+      setFocused(status === 'active');
+    });
     return () => subscription.remove();
   });
 }
