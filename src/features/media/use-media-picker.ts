@@ -13,6 +13,8 @@ import { useServices } from '@/services/services';
 
 // The largest size that the server keeps.
 const MAX_EDGE_PIXELS = 2_560;
+// Android's photo picker throws for a limit above MediaStore.getPickImagesMaxLimit().
+const MAX_SELECTION_COUNT = 100;
 
 /** Converts to JPEG, since the picker returns HEIC files as they are, and scales a large photo down. */
 async function convertImage({ uri, width, height }: ImagePickerAsset): Promise<string> {
@@ -67,7 +69,7 @@ export function useMediaPicker() {
       pickFiles({
         mediaTypes: 'images',
         allowsMultipleSelection: maxCount > 1,
-        selectionLimit: maxCount,
+        selectionLimit: Math.min(maxCount, MAX_SELECTION_COUNT),
         orderedSelection: true,
       }),
     pickSquareImage: () => pickFiles({ mediaTypes: 'images', allowsEditing: true, aspect: [1, 1] }),
