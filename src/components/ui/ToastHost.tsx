@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import type { ToastKind } from '@/lib/toast';
@@ -30,12 +31,23 @@ const TOAST_CONFIG: Record<ToastKind, ToastConfig[string]> = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  // Clear of the tab bar, of a screen's main action and of the keyboard.
+  // Clear of the tab bar and of a screen's main action.
   const offset = sizes.tabBar + spacing.xl;
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + offset} />;
+  return (
+    // The library's own `avoidKeyboard` works only on iOS.
+    <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.host}>
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={insets.bottom + offset}
+        avoidKeyboard={false}
+      />
+    </KeyboardStickyView>
+  );
 }
 
 const styles = StyleSheet.create({
+  host: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
