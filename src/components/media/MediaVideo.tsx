@@ -41,7 +41,9 @@ function Player({ uri, getStartSeconds, onProgress, onError }: PlayerProps) {
     }
   });
   useEventListener(player, 'timeUpdate', ({ currentTime }) => hasStarted.current && onProgress(currentTime));
-  useEffect(() => player.play(), [player]);
+  useEffect(() => {
+    player.play();
+  }, [player]);
 
   return <VideoView player={player} contentFit="contain" style={styles.video} />;
 }

@@ -58,6 +58,18 @@ describe('MediaImage', () => {
     expect(await screen.findByLabelText('Depot')).toBeOnTheScreen();
   });
 
+  it('loads a failed picture again when a refresh brings a new link', async () => {
+    render(<MediaImage media={buildMedia()} label="Depot" />);
+    await failImageLoad();
+    await failImageLoad();
+
+    screen.rerender(
+      <MediaImage media={buildMedia({ url: '/media/picture?signature=third' })} label="Depot" />,
+    );
+
+    expect(getImageSource().uri).toBe('https://api/media/picture?signature=third&variant=display');
+  });
+
   it('shows the new file in a recycled cell', () => {
     render(<MediaImage media={buildMedia()} label="Depot" />);
 

@@ -6,9 +6,18 @@ import { getMediaUrl } from '@/api/media.api';
  * a second error sets `hasFailed`. The component that uses it must be keyed by `fileId`.
  */
 export function useMediaLink(fileId: string, initialUrl: string) {
-  // A newer `initialUrl` is ignored: it names the same bytes, and loading it would flicker or restart playback.
   const [link, setLink] = useState({ url: initialUrl, attemptCount: 0, canRenew: true });
   const [hasFailed, setHasFailed] = useState(false);
+  const [previousInitialUrl, setPreviousInitialUrl] = useState(initialUrl);
+
+  if (initialUrl !== previousInitialUrl) {
+    setPreviousInitialUrl(initialUrl);
+    // A working link is kept: the newer one names the same bytes, and loading it would flicker or restart playback.
+    if (hasFailed) {
+      setLink({ url: initialUrl, attemptCount: link.attemptCount + 1, canRenew: true });
+      setHasFailed(false);
+    }
+  }
 
   async function renewLink() {
     setHasFailed(false);
