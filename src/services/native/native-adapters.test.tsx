@@ -1,4 +1,6 @@
+import { runInNewContext } from 'node:vm';
 import SystemPicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { NavigationContainer } from '@react-navigation/native';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { File } from 'expo-file-system';
@@ -79,6 +81,21 @@ describe('YoutubePlayer', () => {
       baseUrlOverride: 'https://com.crewglow.app',
     });
   });
+
+  it("forwards a message from the page's document to its window", () => {
+    const page = { document: new EventTarget(), window: new EventTarget(), MessageEvent };
+    const handleMessage = jest.fn();
+    page.window.addEventListener('message', handleMessage);
+    render(<YoutubePlayer videoId="abcDEF12_-3" width={320} height={180} onError={jest.fn()} />);
+    runInNewContext(
+      jest.mocked(YoutubeIframe).mock.lastCall?.[0].webViewProps?.injectedJavaScript ?? '',
+      page,
+    );
+
+    page.document.dispatchEvent(new MessageEvent('message', { data: 'playVideo' }));
+
+    expect(handleMessage.mock.lastCall?.[0].data).toBe('playVideo');
+  });
 });
 
 describe('DateTimePicker', () => {
@@ -110,6 +127,7 @@ describe('DateTimePicker', () => {
         onConfirm={onConfirm}
         onClose={jest.fn()}
       />,
+      { wrapper: NavigationContainer },
     );
 
     await (Platform.OS === 'android' ? chooseOnAndroid() : chooseOnIos());
