@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { ScreenStackItem } from 'react-native-screens';
 import { getSummary } from '@/api/summary.api';
+import { requestConfirmation } from '@/components/ui/Confirmation';
 import { TOKEN_KEY } from '@/features/shell/session';
 import { clearSession, setCurrentUser } from '@/stores/session-store';
 import { getRequests, mockApi, mockApiError } from '../../test/api-mock';
@@ -68,6 +69,43 @@ describe('stack', () => {
     await act(async () => setCurrentUser(buildUser({ role: 'member' })));
 
     expect(getRouteName()).toBe('Feed');
+  });
+});
+
+describe('sheets', () => {
+  async function openAudiencePicker() {
+    await renderApp({ user: buildUser({ role: 'admin' }) });
+    await navigateTo('PostEditor');
+    await userEvent.press(screen.getByRole('button', { name: 'Edit who sees this' }));
+    await screen.findByText('Leave out partners');
+  }
+
+  it('hides an open sheet while another screen covers its own', async () => {
+    await openAudiencePicker();
+
+    await navigateTo('Inbox');
+
+    expect(screen.queryByText('Leave out partners', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('shows the sheet again when its screen returns', async () => {
+    await openAudiencePicker();
+    await navigateTo('Inbox');
+
+    await act(async () => navigationRef.goBack());
+
+    expect(screen.getByText('Leave out partners')).toBeOnTheScreen();
+  });
+
+  it('cancels a confirmation when the session ends', async () => {
+    await renderApp();
+    const handleAnswer = jest.fn();
+    const request = { title: 'Delete this?', message: 'It cannot be restored.', confirmLabel: 'Delete' };
+    await act(async () => void requestConfirmation(request).then(handleAnswer));
+
+    await act(async () => clearSession());
+
+    expect(handleAnswer).toHaveBeenCalledWith(false);
   });
 });
 

@@ -1,3 +1,5 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { use, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 import { Button } from './Button';
@@ -39,9 +41,28 @@ export function requestConfirmation(request: ConfirmationRequest): Promise<boole
   );
 }
 
+/** Cancels the request with `requestId` when another screen takes the top of the stack, as when the session ends. */
+function useCancelOnScreenChange(requestId: number, isPending: boolean): void {
+  const navigation = use(NavigationContainerRefContext);
+
+  useEffect(() => {
+    if (!isPending) {
+      return;
+    }
+    const getTopRouteKey = () => navigation?.getRootState()?.routes.at(-1)?.key;
+    const requestingRouteKey = getTopRouteKey();
+    return navigation?.addListener('state', () => {
+      if (getTopRouteKey() !== requestingRouteKey) {
+        settleConfirmation(false);
+      }
+    });
+  }, [navigation, requestId, isPending]);
+}
+
 export function ConfirmationHost() {
   const { t } = useTranslation();
   const { requestId, request, resolve } = useConfirmationStore();
+  useCancelOnScreenChange(requestId, resolve !== null);
   if (!request) {
     return null;
   }

@@ -5,6 +5,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
@@ -84,28 +85,30 @@ export function Sheet({ isOpen, onClose, title, children, footer }: SheetProps) 
   const { height } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresented = useRef(false);
+  // A sheet is drawn above every screen, so it is hidden while a link or a notification has covered its own.
+  const isVisible = useIsFocused() && isOpen;
   const handleBackPress = useEffectEvent(() => {
     onClose();
     return true;
   });
 
   useEffect(() => {
-    if (isOpen) {
+    if (isVisible) {
       Keyboard.dismiss();
       modalRef.current?.present();
     } else if (isPresented.current) {
       // Dismissing a modal that is not presented keeps it from being presented again.
       modalRef.current?.dismiss();
     }
-    isPresented.current = isOpen;
-  }, [isOpen]);
+    isPresented.current = isVisible;
+  }, [isVisible]);
 
   useEffect(() => {
-    if (isOpen && Platform.OS === 'android') {
+    if (isVisible && Platform.OS === 'android') {
       const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
       return () => subscription.remove();
     }
-  }, [isOpen]);
+  }, [isVisible]);
 
   function handleDismiss() {
     if (isPresented.current) {
