@@ -8,11 +8,11 @@ import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
 import YoutubeIframe from 'react-native-youtube-iframe';
 import { initializeI18n } from '@/i18n/i18n';
-import { getApiUrl } from './api-url';
 import { DateTimePicker } from './DateTimePicker';
+import { YoutubePlayer } from './YoutubePlayer';
+import { getApiUrl } from './api-url';
 import { fileTransfer } from './file-transfer';
 import { secureStorage } from './secure-storage';
-import { YoutubePlayer } from './YoutubePlayer';
 
 jest.mock('expo-constants', () => ({ expoConfig: { ios: { bundleIdentifier: 'com.crewglow.app' } } }));
 jest.mock('expo-secure-store', () => ({
