@@ -4,6 +4,7 @@ import type { RequestBody, Schemas } from './types';
 export type Poll = Schemas['Poll'];
 export type PollOption = Schemas['PollOption'];
 export type AdminPoll = Schemas['AdminPoll'];
+export type PollFilter = AdminPoll['status'] | 'scheduled';
 export type PollInput = RequestBody<'post', '/admin/polls'>;
 export type PollChanges = RequestBody<'patch', '/admin/polls/{id}'>;
 
@@ -15,7 +16,7 @@ export function castVote(id: string, optionId: string) {
   return requestApi('post', '/polls/{id}/vote', { params: { id }, body: { optionId } });
 }
 
-export function listAdminPolls(status: AdminPoll['status'], cursor: string) {
+export function listAdminPolls(status: PollFilter, cursor: string) {
   return requestApi('get', '/admin/polls', { query: { status, cursor } });
 }
 

@@ -4,6 +4,7 @@ import type { RequestBody, Schemas } from './types';
 
 export type Post = Schemas['Post'];
 export type PostStatus = Post['status'];
+export type PostFilter = PostStatus | 'scheduled';
 export type Comment = Schemas['Comment'];
 export type LinkCard = Schemas['LinkCard'];
 export type NewPost = RequestBody<'post', '/admin/posts'>;
@@ -40,7 +41,7 @@ export function deleteComment(id: string) {
   return requestApi('delete', '/comments/{id}', { params: { id } });
 }
 
-export function listAdminPosts(status: PostStatus | undefined, cursor: string) {
+export function listAdminPosts(status: PostFilter | undefined, cursor: string) {
   return requestApi('get', '/admin/posts', { query: { status, cursor } });
 }
 

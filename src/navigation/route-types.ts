@@ -10,6 +10,7 @@ import type { PointRoutes, PointAdminRoutes } from '@/features/points/routes';
 import type { PollRoutes, PollAdminRoutes } from '@/features/polls/routes';
 import type { PostRoutes, PostAdminRoutes } from '@/features/posts/routes';
 import type { RaffleRoutes, RaffleAdminRoutes } from '@/features/raffles/routes';
+import type { ReachRoutes, ReachAdminRoutes } from '@/features/reach/routes';
 import type { RewardRoutes, RewardAdminRoutes } from '@/features/rewards/routes';
 import type { TagAdminRoutes } from '@/features/tags/routes';
 import type { shell } from '@/i18n/en/shell';
@@ -37,6 +38,7 @@ export type RootRoutes = ShellRoutes &
   PollRoutes &
   PostRoutes &
   RaffleRoutes &
+  ReachRoutes &
   RewardRoutes &
   MediaRoutes &
   CalendarAdminRoutes &
@@ -47,6 +49,7 @@ export type RootRoutes = ShellRoutes &
   PollAdminRoutes &
   PostAdminRoutes &
   RaffleAdminRoutes &
+  ReachAdminRoutes &
   RewardAdminRoutes &
   TagAdminRoutes;
 

@@ -9,6 +9,7 @@ import { pointScreens, pointAdminScreens } from '@/features/points/routes';
 import { pollScreens, pollAdminScreens } from '@/features/polls/routes';
 import { postScreens, postAdminScreens } from '@/features/posts/routes';
 import { raffleScreens, raffleAdminScreens } from '@/features/raffles/routes';
+import { reachScreens, reachAdminScreens } from '@/features/reach/routes';
 import { rewardScreens, rewardAdminScreens } from '@/features/rewards/routes';
 import { tagAdminScreens } from '@/features/tags/routes';
 
@@ -22,6 +23,7 @@ export const MEMBER_SCREENS = {
   ...pollScreens,
   ...postScreens,
   ...raffleScreens,
+  ...reachScreens,
   ...rewardScreens,
   ...mediaScreens,
 };
@@ -35,6 +37,7 @@ export const ADMIN_SCREENS = {
   ...pollAdminScreens,
   ...postAdminScreens,
   ...raffleAdminScreens,
+  ...reachAdminScreens,
   ...rewardAdminScreens,
   ...tagAdminScreens,
 };

@@ -7,6 +7,7 @@ import { seedNotifications } from './notifications.seed.ts';
 import { seedPolls } from './polls.seed.ts';
 import { seedPosts } from './posts.seed.ts';
 import { seedRaffles } from './raffles.seed.ts';
+import { seedReach } from './reach.seed.ts';
 import { seedRewards } from './rewards.seed.ts';
 import { createSeeder } from './seeder.ts';
 
@@ -14,6 +15,7 @@ import { createSeeder } from './seeder.ts';
 const SEED_STEPS = [
   seedPosts,
   seedPolls,
+  seedReach,
   seedRaffles,
   seedCourses,
   seedCalendar,

@@ -13,6 +13,7 @@ import { radii, spacing } from '@/theme/tokens';
 import { ListEnd } from './ListEnd';
 import { useScreenInsets } from './screen-insets';
 import { useRefreshControl, type RefreshableQuery } from './use-refresh';
+import { useViewability } from './use-viewability';
 
 // Each cell carries half of the gap between columns.
 const CELL_PADDING = spacing.md / 2;
@@ -38,6 +39,8 @@ export interface PagedListProps<Item> {
   isKeyboardAware?: boolean;
   /** The header's queries, reloaded together with the list. */
   otherQueries?: RefreshableQuery[];
+  /** Called with the items that have stayed on screen for a moment. An item can be passed more than once. */
+  onItemsSeen?: (items: Item[]) => void;
   ref?: Ref<PagedListHandle>;
 }
 
@@ -53,6 +56,7 @@ export function PagedList<Item extends { id: string }>({
   getItemType,
   isKeyboardAware,
   otherQueries = [],
+  onItemsSeen,
   ref,
 }: PagedListProps<Item>) {
   const styles = useStyles();
@@ -66,6 +70,7 @@ export function PagedList<Item extends { id: string }>({
     ...otherQueries,
   ]);
   const items = getShownData(query);
+  const viewabilityProps = useViewability(items, onItemsSeen);
 
   function renderCell({ item, index }: { item: Item; index: number }) {
     if (!isGrouped) {
@@ -100,6 +105,7 @@ export function PagedList<Item extends { id: string }>({
       renderItem={renderCell}
       keyExtractor={(item) => item.id}
       getItemType={getItemType}
+      {...viewabilityProps}
       numColumns={columnCount}
       ListHeaderComponent={
         <View style={styles.header}>

@@ -4,6 +4,9 @@ import { COMPACT_FONT_SCALE_LIMIT, radii, spacing } from '@/theme/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+// With more options, equal widths would cut the longer labels on a small phone.
+const MAX_EQUAL_WIDTH_COUNT = 3;
+
 export interface SegmentedControlProps<Value extends string> {
   options: { value: Value; label: string }[];
   value: Value;
@@ -27,7 +30,11 @@ export function SegmentedControl<Value extends string>({
             aria-selected={isSelected}
             hitSlop={spacing.xs}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              options.length <= MAX_EQUAL_WIDTH_COUNT && styles.equalWidth,
+              isSelected && styles.selected,
+            ]}
           >
             <Text
               variant={isSelected ? 'label' : 'body'}
@@ -55,13 +62,15 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: 37,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
   },
+  equalWidth: { flexBasis: 0 },
   selected: { backgroundColor: colors.selection },
   label: { fontSize: 14 },
 }));

@@ -11,8 +11,8 @@ import {
   getPoll,
   listAdminPolls,
   updatePoll,
-  type AdminPoll,
   type Poll,
+  type PollFilter,
   type PollChanges,
 } from '@/api/polls.api';
 import { useApiMutation } from '@/api/use-api-mutation';
@@ -24,7 +24,7 @@ import { useHasPassed } from '@/lib/use-has-passed';
 const pollKeys = {
   all: ['polls'] as const,
   detail: (id: string) => ['polls', 'detail', id] as const,
-  adminList: (status: AdminPoll['status']) => ['polls', 'admin', 'list', status] as const,
+  adminList: (status: PollFilter) => ['polls', 'admin', 'list', status] as const,
   adminDetail: (id: string | undefined) => ['polls', 'admin', 'detail', id] as const,
 };
 
@@ -81,7 +81,7 @@ export function useCastVote(id: string) {
   });
 }
 
-export function useAdminPolls(status: AdminPoll['status']) {
+export function useAdminPolls(status: PollFilter) {
   return usePagedQuery({
     queryKey: pollKeys.adminList(status),
     getPage: (cursor) => listAdminPolls(status, cursor),

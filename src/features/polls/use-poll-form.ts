@@ -1,4 +1,4 @@
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Audience } from '@/api/audience.api';
 import { LIMITS } from '@/api/limits';
@@ -6,6 +6,7 @@ import type { AdminPoll } from '@/api/polls.api';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { confirmAudience, EVERYONE } from '@/features/content/audience';
 import { getDefaultDeadline } from '@/features/content/components/DeadlineField';
+import { formatDateTime } from '@/lib/format';
 import { showToast } from '@/lib/toast';
 import { useCreatePoll, useUpdatePoll } from './queries';
 
@@ -15,6 +16,7 @@ export interface PollFormValues {
   closesAt: Date;
   audience: Audience;
   shouldNotify: boolean;
+  scheduledAt: Date | null;
 }
 
 function getInitialValues(poll: AdminPoll | undefined): PollFormValues {
@@ -25,7 +27,8 @@ function getInitialValues(poll: AdminPoll | undefined): PollFormValues {
       Array.from({ length: LIMITS.minPollOptionCount }, () => ({ label: '' })),
     closesAt: poll ? new Date(poll.closesAt) : getDefaultDeadline(),
     audience: poll ? { tagIds: poll.tagIds, isEmployeesOnly: poll.isEmployeesOnly } : EVERYONE,
-    shouldNotify: true,
+    shouldNotify: poll?.schedule?.shouldNotify ?? true,
+    scheduledAt: poll?.schedule ? new Date(poll.schedule.publishAt) : null,
   };
 }
 
@@ -36,12 +39,16 @@ export function usePollForm(poll: AdminPoll | undefined) {
   const createPoll = useCreatePoll();
   const updatePoll = useUpdatePoll();
   const mutation = poll ? updatePoll : createPoll;
+  const isScheduled = useWatch({ control, name: 'scheduledAt' }) !== null;
   const isDraft = !poll || poll.status === 'draft';
 
   /** An undefined `status` leaves the poll published or archived, as it is. */
   function savePoll(values: PollFormValues, status: 'draft' | 'published' | undefined, message: string) {
     const { question, audience, shouldNotify } = values;
-    const fields = { question, status, shouldNotify, ...audience };
+    // Saving as a draft cancels a schedule.
+    const scheduledAt =
+      status === 'published' && values.scheduledAt ? values.scheduledAt.toISOString() : null;
+    const fields = { question, status, shouldNotify, ...(isDraft && { scheduledAt }), ...audience };
     const options = values.options.map(({ label }) => label);
     const closesAt = values.closesAt.toISOString();
     function finishEditing() {
@@ -65,12 +72,16 @@ export function usePollForm(poll: AdminPoll | undefined) {
     control,
     getValues,
     isDraft,
+    isScheduled,
     isSavingDraft: mutation.isPending && mutation.variables?.status === 'draft',
     isPublishing: mutation.isPending && mutation.variables?.status !== 'draft',
     saveDraft: handleSubmit((values) => savePoll(values, 'draft', t('polls.draftSaved'))),
     publishPoll: handleSubmit(async (values) => {
       if (await confirmAudience(values.audience)) {
-        savePoll(values, 'published', t('polls.published'));
+        const message = values.scheduledAt
+          ? t('reach.schedule.scheduledFor', { date: formatDateTime(values.scheduledAt) })
+          : t('polls.published');
+        savePoll(values, 'published', message);
       }
     }),
     saveChanges: handleSubmit(async (values) => {

@@ -8,16 +8,17 @@ import {
   listAdminPosts,
   updatePost,
   type PostChanges,
-  type PostStatus,
+  type PostFilter,
 } from '@/api/posts.api';
 import { useApiMutation } from '@/api/use-api-mutation';
 import { usePagedQuery } from '@/api/use-paged-query';
 import { feedKeys } from '@/features/feed/feed-cache';
 import { tagKeys } from '@/features/tags/queries';
+import { formatDateTime } from '@/lib/format';
 import { showToast } from '@/lib/toast';
 import { postKeys } from './post-cache';
 
-export function useAdminPosts(status: PostStatus | undefined) {
+export function useAdminPosts(status: PostFilter | undefined) {
   return usePagedQuery({
     queryKey: postKeys.adminList(status),
     getPage: (cursor) => listAdminPosts(status, cursor),
@@ -49,8 +50,13 @@ export function useSavePost(id: string | undefined) {
       id
         ? updatePost(id, changes)
         : createPost({ type: 'text', status: 'draft', ...changes }, idempotencyKey),
-    onSuccess(_post, { status }) {
-      showToast('success', t(status ? `posts.admin.savedAs.${status}` : 'common.saved'));
+    onSuccess({ schedule }, { status }) {
+      showToast(
+        'success',
+        schedule && status
+          ? t('reach.schedule.scheduledFor', { date: formatDateTime(schedule.publishAt) })
+          : t(status ? `posts.admin.savedAs.${status}` : 'common.saved'),
+      );
       reloadPostLists(queryClient);
     },
   });

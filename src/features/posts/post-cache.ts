@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { hasErrorStatus } from '@/api/api-error';
 import { patchQueryData } from '@/api/patch-query-data';
-import { getPost, type Post, type PostStatus } from '@/api/posts.api';
+import { getPost, type Post, type PostFilter } from '@/api/posts.api';
 import { patchFeedItems, removeFeedItem } from '@/features/feed/feed-cache';
 
 export const postKeys = {
@@ -9,7 +9,7 @@ export const postKeys = {
   detail: (id: string) => ['posts', 'detail', id] as const,
   comments: (id: string) => ['posts', 'comments', id] as const,
   like: (id: string) => ['posts', 'like', id] as const,
-  adminList: (status: PostStatus | undefined) => ['posts', 'admin-list', status] as const,
+  adminList: (status: PostFilter | undefined) => ['posts', 'admin-list', status] as const,
   adminDetail: (id: string) => ['posts', 'admin-detail', id] as const,
 };
 

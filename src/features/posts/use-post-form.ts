@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import type { Audience } from '@/api/audience.api';
 import type { Media } from '@/api/media.api';
-import type { Post, PostStatus } from '@/api/posts.api';
+import type { Post, PostChanges, PostStatus } from '@/api/posts.api';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { confirmAudience, EVERYONE } from '@/features/content/audience';
 import { useUploads } from '@/features/media/use-uploads';
@@ -19,6 +19,10 @@ export interface PostFormValues {
   linkTitle: string;
   audience: Audience;
   shouldNotify: boolean;
+  isMustRead: boolean;
+  isUrgent: boolean;
+  pinnedUntil: Date | null;
+  scheduledAt: Date | null;
 }
 
 function getDefaultValues(post: Post | undefined): PostFormValues {
@@ -28,7 +32,11 @@ function getDefaultValues(post: Post | undefined): PostFormValues {
     linkUrl: post?.linkUrl ?? '',
     linkTitle: post?.linkTitle ?? '',
     audience: post ? { tagIds: post.tagIds, isEmployeesOnly: post.isEmployeesOnly } : EVERYONE,
-    shouldNotify: true,
+    shouldNotify: post?.schedule?.shouldNotify ?? true,
+    isMustRead: Boolean(post?.mustRead),
+    isUrgent: post?.mustRead?.isUrgent ?? false,
+    pinnedUntil: post?.pinnedUntil ? new Date(post.pinnedUntil) : null,
+    scheduledAt: post?.schedule ? new Date(post.schedule.publishAt) : null,
   };
 }
 
@@ -59,6 +67,30 @@ function buildContentFields({ title, body, linkUrl, linkTitle }: PostFormValues,
   };
 }
 
+/** Saving as a draft cancels a schedule. */
+function buildReachFields(
+  { isMustRead, isUrgent, pinnedUntil, scheduledAt }: PostFormValues,
+  status: PostStatus | undefined,
+) {
+  return {
+    isMustRead,
+    isUrgent: isMustRead && isUrgent,
+    pinnedUntil: pinnedUntil?.toISOString() ?? null,
+    scheduledAt: status === 'published' && scheduledAt ? scheduledAt.toISOString() : null,
+  };
+}
+
+/** Returns whether `changes` alter what people may already have confirmed. */
+function isConfirmedContentChanged(post: Post, changes: PostChanges): boolean {
+  return (
+    Boolean(post.mustRead && post.publishedAt && changes.isMustRead) &&
+    (changes.title !== post.title ||
+      changes.body !== post.body ||
+      changes.linkUrl !== post.linkUrl ||
+      changes.fileIds?.join() !== post.media.map((media) => media.fileId).join())
+  );
+}
+
 /** The state and the actions of the post editor. `post` is undefined for a new post. */
 export function usePostForm(post: Post | undefined) {
   const navigation = useNavigation();
@@ -71,6 +103,20 @@ export function usePostForm(post: Post | undefined) {
   const deletePost = useDeletePost();
   const hasAttachment =
     useWatch({ control: form.control, name: 'linkUrl' }) !== '' || uploads.items.length > 0;
+
+  const [isMustRead, pinnedUntil, scheduledAt] = useWatch({
+    control: form.control,
+    name: ['isMustRead', 'pinnedUntil', 'scheduledAt'],
+  });
+  const isTitleRequired = isMustRead || pinnedUntil !== null;
+  // Holds an edit of a must-read post while the admin chooses whether to ask again.
+  const [pendingChanges, setPendingChanges] = useState<PostChanges>();
+
+  useEffect(() => {
+    if (!isTitleRequired) {
+      form.clearErrors('title');
+    }
+  }, [form, isTitleRequired]);
 
   // The message is required only while the post has nothing else.
   useEffect(() => {
@@ -95,11 +141,16 @@ export function usePostForm(post: Post | undefined) {
         ...buildContentFields(values, uploads.media),
         // An untouched audience is not sent, so that it cannot undo another admin's change.
         ...(!(post && isSameAudience(post, values.audience)) && values.audience),
+        ...buildReachFields(values, status),
         fileIds: uploads.fileIds,
         shouldNotify: values.shouldNotify,
         status,
       };
-      savePost.submit(changes, { onSuccess: leaveScreen });
+      if (post && isConfirmedContentChanged(post, changes)) {
+        setPendingChanges(changes);
+      } else {
+        savePost.submit(changes, { onSuccess: leaveScreen });
+      }
     }
   }
 
@@ -121,6 +172,14 @@ export function usePostForm(post: Post | undefined) {
     form,
     uploads,
     hasAttachment,
+    isTitleRequired,
+    isScheduled: scheduledAt !== null,
+    askAgainSheet: {
+      isOpen: pendingChanges !== undefined,
+      onClose: () => setPendingChanges(undefined),
+      onSave: (shouldAskAgain: boolean) =>
+        savePost.submit({ ...pendingChanges, shouldAskAgain }, { onSuccess: leaveScreen }),
+    },
     /** Without `status` the post keeps its own. */
     submitForm: (status?: PostStatus) => form.handleSubmit((values) => saveValues(values, status))(),
     isSavingAs: (status?: PostStatus) => savePost.isPending && savePost.variables?.status === status,

@@ -13,6 +13,7 @@ import { points } from './points';
 import { polls } from './polls';
 import { posts } from './posts';
 import { raffles } from './raffles';
+import { reach } from './reach';
 import { rewards } from './rewards';
 import { shell } from './shell';
 import { tags } from './tags';
@@ -38,6 +39,7 @@ export const en = {
   polls,
   posts,
   raffles,
+  reach,
   rewards,
   tags,
   /** Keyed by the API's error codes. */
@@ -55,6 +57,7 @@ export const en = {
     ...polls.errors,
     ...posts.errors,
     ...raffles.errors,
+    ...reach.errors,
     ...rewards.errors,
     ...tags.errors,
   },

@@ -19,9 +19,13 @@ export const polls = {
 
   open: 'Open',
   closed: 'Closed',
-  filters: { published: 'Published', draft: 'Drafts', archived: 'Archived' },
+  filters: { published: 'Published', scheduled: 'Scheduled', draft: 'Drafts', archived: 'Archived' },
   empty: {
     published: { title: 'No polls yet', message: 'Ask the team a question and watch the results come in.' },
+    scheduled: {
+      title: 'Nothing scheduled',
+      message: 'Choose a time under Publish in the editor, and the poll waits here.',
+    },
     draft: { title: 'No drafts', message: 'A poll that you save without publishing waits here.' },
     archived: {
       title: 'Nothing archived',

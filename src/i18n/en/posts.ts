@@ -22,16 +22,18 @@ export const posts = {
     deleteMessage: 'Any points that it earned are taken back.',
   },
   admin: {
-    filters: { all: 'All', published: 'Live', draft: 'Drafts', archived: 'Archived' },
+    filters: { all: 'All', published: 'Live', scheduled: 'Scheduled', draft: 'Drafts', archived: 'Archived' },
     emptyTitles: {
       all: 'No posts yet',
       published: 'Nothing is live',
+      scheduled: 'Nothing scheduled',
       draft: 'No drafts',
       archived: 'Nothing archived',
     },
     emptyMessages: {
       all: 'Share news, photos, a video or a link with your team.',
       published: 'Posts that people can see are listed here.',
+      scheduled: 'Choose a time under Publish in the editor, and the post waits here.',
       draft: 'Save a post as a draft to finish it later.',
       archived: 'Archive a post to take it out of the feed and keep its comments.',
     },

@@ -2,6 +2,7 @@ import {
   buildCursorCondition,
   escapeValue,
   executeStatement,
+  selectRequiredRow,
   selectRows,
   type Database,
 } from '../../database/sql.ts';
@@ -37,6 +38,14 @@ export function selectConfirmations(
        AND ${buildCursorCondition(['viewer.name', 'viewer.id'], 'ASC', cursor)}
      ORDER BY viewer.name, viewer.id LIMIT ${limit + 1}`,
   );
+}
+
+export async function countUnconfirmedMembers(database: Database, postId: string): Promise<number> {
+  const { memberCount } = await selectRequiredRow<{ memberCount: number }>(
+    database,
+    `SELECT COUNT(*) AS memberCount FROM ${buildConfirmationTables(postId)} WHERE confirmations.user_id IS NULL`,
+  );
+  return memberCount;
 }
 
 /** A repeated confirmation keeps the time of the first. */

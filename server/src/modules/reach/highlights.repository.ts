@@ -54,9 +54,10 @@ export async function getFeedHighlights(database: Database, userId: string, now:
 }
 
 export function findMustReadState(database: Database, postId: string) {
-  return selectRow<{ isMustRead: SqlBoolean; remindedAt: Date | null }>(
+  return selectRow<{ title: string | null; isMustRead: SqlBoolean; remindedAt: Date | null }>(
     database,
-    'SELECT is_must_read AS isMustRead, reminded_at AS remindedAt FROM posts WHERE id = ?',
+    `SELECT title, is_must_read AS isMustRead, reminded_at AS remindedAt
+     FROM posts JOIN content_items USING (id) WHERE id = ?`,
     [postId],
   );
 }

@@ -2,6 +2,7 @@ import type { ActorContext, Context } from '../../context.ts';
 import { ConflictError, requireFound } from '../../http/errors.ts';
 import { buildPage, mapPage, type InstantPageQuery, type Page } from '../../http/pagination.ts';
 import { addMilliseconds, DAY_MS } from '../../lib/time.ts';
+import { recordAuditEvent } from '../audit/audit.service.ts';
 import { lockContentRowForShare } from '../content/content.repository.ts';
 import { lockContent } from '../content/content.service.ts';
 import { lockUsers } from '../members/members.repository.ts';
@@ -10,6 +11,7 @@ import { queueNotification } from '../notifications/notification-events.ts';
 import type { Post } from '../posts/posts.schemas.ts';
 import { getPost, getVisiblePosts } from '../posts/posts.service.ts';
 import {
+  countUnconfirmedMembers,
   insertConfirmation,
   markMustReadNotificationRead,
   selectConfirmations,
@@ -89,7 +91,7 @@ export function getNextReminderAt(remindedAt: Date | null, now: Date): Date | nu
 
 export async function sendReminder(context: ActorContext, postId: string): Promise<void> {
   const { status } = await lockContent(context, 'post', postId);
-  const { remindedAt } = await requireMustRead(context, postId);
+  const { title, remindedAt } = await requireMustRead(context, postId);
   if (status !== 'published') {
     throw new ConflictError({
       code: 'post_not_published',
@@ -108,4 +110,6 @@ export async function sendReminder(context: ActorContext, postId: string): Promi
 
   await updateHighlights(context.database, postId, { remindedAt: context.now });
   await queueNotification(context, { kind: 'must_read', contentId: postId, isReminder: true });
+  const memberCount = await countUnconfirmedMembers(context.database, postId);
+  await recordAuditEvent(context, { action: 'must_read_reminded', title, memberCount });
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Summary } from '@/api/summary.api';
 import { SkeletonBlock } from '@/components/states/Skeleton';
 import { Card } from '@/components/ui/Card';
@@ -12,8 +12,12 @@ import { formatNumber } from '@/lib/format';
 import type { Tone } from '@/theme/colors';
 import { spacing } from '@/theme/tokens';
 
+// Below this width, at the default font size, a shortcut has no room for its icon.
+const MIN_ICON_LAYOUT_WIDTH = 124;
+
 interface ShortcutProps {
   icon: IconName;
+  hasIcon: boolean;
   tone: Tone;
   /** Undefined while it loads. */
   value: string | undefined;
@@ -21,7 +25,7 @@ interface ShortcutProps {
   onPress: () => void;
 }
 
-function Shortcut({ icon, tone, value, caption, onPress }: ShortcutProps) {
+function Shortcut({ icon, hasIcon, tone, value, caption, onPress }: ShortcutProps) {
   return (
     <Card
       isFlush
@@ -29,7 +33,7 @@ function Shortcut({ icon, tone, value, caption, onPress }: ShortcutProps) {
       onPress={onPress}
       style={styles.card}
     >
-      <IconCircle name={icon} tone={tone} size={34} />
+      {hasIcon && <IconCircle name={icon} tone={tone} size={30} />}
       <Column gap="none" isFlexible>
         {value ? (
           <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
@@ -38,7 +42,7 @@ function Shortcut({ icon, tone, value, caption, onPress }: ShortcutProps) {
         ) : (
           <SkeletonBlock width="60%" height={14} />
         )}
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" numberOfLines={1} adjustsFontSizeToFit>
           {caption}
         </Text>
       </Column>
@@ -49,10 +53,15 @@ function Shortcut({ icon, tone, value, caption, onPress }: ShortcutProps) {
 export function ShortcutRow({ summary }: { summary: Summary | undefined }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const mustReadCount = summary?.mustReadCount ?? 0;
+  const shortcutCount = mustReadCount > 0 ? 3 : 2;
+  const hasIcons = width / shortcutCount / fontScale >= MIN_ICON_LAYOUT_WIDTH;
   return (
     <Row gap="sm" align="stretch">
       <Shortcut
         icon="sparkles"
+        hasIcon={hasIcons}
         tone="points"
         value={summary && formatNumber(summary.pointBalance)}
         caption={t('feed.points', { count: summary?.pointBalance ?? 0 })}
@@ -60,11 +69,22 @@ export function ShortcutRow({ summary }: { summary: Summary | undefined }) {
       />
       <Shortcut
         icon="ticket"
+        hasIcon={hasIcons}
         tone="like"
         value={summary && t('feed.openCount', { count: summary.openRaffleCount })}
         caption={t('feed.raffles', { count: summary?.openRaffleCount ?? 0 })}
         onPress={() => navigation.navigate('Raffles')}
       />
+      {mustReadCount > 0 && (
+        <Shortcut
+          icon="alert-circle"
+          hasIcon={hasIcons}
+          tone="warning"
+          value={t('reach.mustRead.shortcutCount', { count: mustReadCount })}
+          caption={t('reach.mustRead.shortcutCaption')}
+          onPress={() => navigation.navigate('MustReads')}
+        />
+      )}
     </Row>
   );
 }
@@ -76,7 +96,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: 60,
-    paddingHorizontal: spacing.md,
+    paddingLeft: spacing.sm + 2,
+    paddingRight: spacing.xs,
     paddingVertical: spacing.sm,
     borderRadius: 18,
   },

@@ -3,12 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { CardsSkeleton } from '@/components/states/Skeleton';
+import { PinnedPosts } from '@/features/reach/components/PinnedPosts';
+import { queuePostViews } from '@/features/reach/post-views';
 import { TabHeader } from '@/features/shell/components/MainHeader';
 import { useSummary } from '@/features/shell/queries';
 import { useCurrentUser } from '@/stores/current-user';
 import { FeedCard } from '../components/FeedCard';
 import { ShortcutRow } from '../components/ShortcutRow';
+import type { FeedItem } from '../feed-cache';
 import { useFeed } from '../queries';
+
+function queueSeenPosts(items: FeedItem[]): void {
+  const postIds = items.filter((item) => item.kind === 'post').map((post) => post.id);
+  queuePostViews(postIds, 'seen');
+}
 
 export function FeedScreen() {
   const { t } = useTranslation();
@@ -27,9 +35,17 @@ export function FeedScreen() {
       <PagedList
         query={feedQuery}
         otherQueries={[summaryQuery]}
-        header={hasShortcuts && <ShortcutRow summary={summaryQuery.data} />}
+        header={
+          hasShortcuts && (
+            <>
+              <ShortcutRow summary={summaryQuery.data} />
+              <PinnedPosts posts={summaryQuery.data?.pinnedPosts ?? []} />
+            </>
+          )
+        }
         renderItem={(item) => <FeedCard item={item} />}
         getItemType={(item) => (item.kind === 'post' ? item.type : item.kind)}
+        onItemsSeen={queueSeenPosts}
         skeleton={<CardsSkeleton />}
         empty={{
           icon: 'newspaper',

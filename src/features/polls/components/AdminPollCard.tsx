@@ -9,14 +9,17 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatAudience } from '@/features/content/audience';
 import { useTags } from '@/features/tags/queries';
-import { joinCaption } from '@/lib/format';
+import { formatDateTime, joinCaption } from '@/lib/format';
 import { spacing } from '@/theme/tokens';
 import { formatClosingTime, formatVoteCount } from '../format';
 import { usePollActions } from '../use-poll-actions';
 import { PollResults } from './PollResults';
 
-function StatusChip({ poll: { status, isClosed } }: { poll: AdminPoll }) {
+function StatusChip({ poll: { status, isClosed, schedule } }: { poll: AdminPoll }) {
   const { t } = useTranslation();
+  if (schedule) {
+    return <Chip tone="accent" icon="time" label={formatDateTime(schedule.publishAt)} />;
+  }
   if (status !== 'published') {
     return (
       <Chip tone={status === 'draft' ? 'warning' : 'secondary'} label={t(`content.statuses.${status}`)} />

@@ -9,6 +9,7 @@ import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -16,6 +17,7 @@ import { AudienceField } from '@/features/content/components/AudienceField';
 import { ComposerSwitch } from '@/features/content/components/ComposerSwitch';
 import { DeadlineField } from '@/features/content/components/DeadlineField';
 import { NotifySwitch } from '@/features/content/components/NotifySwitch';
+import { ScheduleRow } from '@/features/reach/components/ScheduleRow';
 import { formatClosingTime } from '../format';
 import { usePollForm } from '../use-poll-form';
 import { PollOptionFields } from './PollOptionFields';
@@ -36,7 +38,7 @@ export function PollForm({ poll }: { poll?: AdminPoll }) {
       />
       <Button
         isFlexible
-        label={t('content.publish')}
+        label={t(form.isScheduled ? 'reach.schedule.action' : 'content.publish')}
         isLoading={form.isPublishing}
         onPress={form.publishPoll}
       />
@@ -87,6 +89,17 @@ export function PollForm({ poll }: { poll?: AdminPoll }) {
           name="audience"
           render={({ field }) => <AudienceField value={field.value} onChange={field.onChange} />}
         />
+        {form.isDraft && !poll?.publishedAt && (
+          <RowGroup>
+            <ScheduleRow
+              control={control}
+              name="scheduledAt"
+              validate={(time, { closesAt }) =>
+                time < closesAt ? undefined : t('reach.schedule.closesTooEarly')
+              }
+            />
+          </RowGroup>
+        )}
         {form.isDraft && (
           <Controller
             control={control}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { AdminPoll } from '@/api/polls.api';
+import type { PollFilter } from '@/api/polls.api';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
@@ -11,12 +11,12 @@ import { AdminPollCard } from '../components/AdminPollCard';
 import { PollsSkeleton } from '../components/PollsSkeleton';
 import { useAdminPolls } from '../queries';
 
-const STATUSES: AdminPoll['status'][] = ['published', 'draft', 'archived'];
+const STATUSES: PollFilter[] = ['published', 'scheduled', 'draft', 'archived'];
 
 export function AdminPollsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [status, setStatus] = useState<AdminPoll['status']>('published');
+  const [status, setStatus] = useState<PollFilter>('published');
   const pollsQuery = useAdminPolls(status);
 
   return (

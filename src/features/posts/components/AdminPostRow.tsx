@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 import type { Post } from '@/api/posts.api';
 import type { Tag } from '@/api/tags.api';
 import { Thumbnail } from '@/components/media/Thumbnail';
-import { Chip } from '@/components/ui/Chip';
 import type { IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatAudience } from '@/features/content/audience';
+import { PostStatusChips } from '@/features/reach/components/PostStatusChips';
 import { formatTimeAgo, joinCaption } from '@/lib/format';
 import { spacing } from '@/theme/tokens';
 import { getPostLabel } from '../post-content';
@@ -40,20 +40,15 @@ export function AdminPostRow({ post, tags }: { post: Post; tags: Tag[] | undefin
           <Text variant="caption" tone="muted" numberOfLines={2}>
             {joinCaption([formatTimeAgo(post.publishedAt ?? post.createdAt), formatAudience(post, tags)])}
           </Text>
-          {post.status === 'published' ? (
+          {post.status === 'published' && (
             <Text variant="caption" tone="muted">
               {joinCaption([
                 t('posts.likeCount', { count: post.likeCount }),
                 t('posts.commentCount', { count: post.commentCount }),
               ])}
             </Text>
-          ) : (
-            <Chip
-              tone={post.status === 'draft' ? 'warning' : 'secondary'}
-              label={t(`content.statuses.${post.status}`)}
-              style={styles.status}
-            />
           )}
+          <PostStatusChips post={post} />
         </Column>
       </Touchable>
       <PostMenu key={post.id} post={post} />
@@ -71,5 +66,4 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingVertical: spacing.md,
   },
-  status: { alignSelf: 'flex-start', marginTop: spacing.xs },
 });

@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { MustReadChip } from '@/features/reach/components/MustReadChip';
 import { findYoutubeVideoId } from '@/lib/youtube';
 import { useCurrentUser } from '@/stores/current-user';
 import { spacing } from '@/theme/tokens';
@@ -26,16 +27,22 @@ interface CardPartProps {
 function CardText({ post, onOpen }: CardPartProps) {
   const { t } = useTranslation();
   const excerpt = findExcerpt(post.body);
+  const isConfirmationDue = post.mustRead?.isConfirmed === false;
   if (!post.title && !post.body) {
     return null;
   }
   return (
     <Touchable onPress={onOpen} style={[styles.text, post.type === 'text' && styles.lastText]}>
+      {post.mustRead && (
+        <Row>
+          <MustReadChip {...post.mustRead} />
+        </Row>
+      )}
       {post.title ? <Text variant="cardTitle">{post.title}</Text> : null}
       {post.body ? <Text>{excerpt === undefined ? post.body : `${excerpt}…`}</Text> : null}
-      {excerpt !== undefined && (
+      {(excerpt !== undefined || isConfirmationDue) && (
         <Text variant="label" tone="accent">
-          {t('posts.readMore')}
+          {t(isConfirmationDue ? 'reach.mustRead.readAndConfirm' : 'posts.readMore')}
         </Text>
       )}
     </Touchable>

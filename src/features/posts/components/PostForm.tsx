@@ -11,13 +11,26 @@ import { Row } from '@/components/ui/Stack';
 import { AudienceField } from '@/features/content/components/AudienceField';
 import { ComposerSwitch } from '@/features/content/components/ComposerSwitch';
 import { NotifySwitch } from '@/features/content/components/NotifySwitch';
+import { AskAgainSheet } from '@/features/reach/components/AskAgainSheet';
+import { PostOptionFields } from '@/features/reach/components/PostOptionFields';
 import { usePostForm } from '../use-post-form';
 import { AttachmentField } from './AttachmentField';
 
 export function PostForm({ post }: { post?: Post }) {
   const { t } = useTranslation();
-  const { form, uploads, hasAttachment, submitForm, isSavingAs, openPreview, isDeleting, confirmAndDelete } =
-    usePostForm(post);
+  const {
+    form,
+    uploads,
+    hasAttachment,
+    isTitleRequired,
+    isScheduled,
+    askAgainSheet,
+    submitForm,
+    isSavingAs,
+    openPreview,
+    isDeleting,
+    confirmAndDelete,
+  } = usePostForm(post);
   const { control } = form;
 
   function renderSaveButton(label: string, variant: 'primary' | 'secondary', status?: PostStatus) {
@@ -36,7 +49,11 @@ export function PostForm({ post }: { post?: Post }) {
     draft: (
       <>
         {renderSaveButton(t('content.saveDraft'), 'secondary', 'draft')}
-        {renderSaveButton(t('content.publish'), 'primary', 'published')}
+        {renderSaveButton(
+          t(isScheduled ? 'reach.schedule.action' : 'content.publish'),
+          'primary',
+          'published',
+        )}
       </>
     ),
     published: renderSaveButton(t('common.saveChanges'), 'primary'),
@@ -60,7 +77,7 @@ export function PostForm({ post }: { post?: Post }) {
       <ScrollContent gap="lg">
         {!post && <ComposerSwitch kind="post" />}
         <FormTextField
-          isOptional
+          isOptional={!isTitleRequired}
           control={control}
           name="title"
           label={t('posts.editor.title')}
@@ -81,6 +98,10 @@ export function PostForm({ post }: { post?: Post }) {
           control={control}
           name="audience"
           render={({ field }) => <AudienceField value={field.value} onChange={field.onChange} />}
+        />
+        <PostOptionFields
+          control={control}
+          isSchedulable={!post || (post.status === 'draft' && !post.publishedAt)}
         />
         {!post?.publishedAt && (
           <Controller
@@ -103,6 +124,7 @@ export function PostForm({ post }: { post?: Post }) {
           </Row>
         )}
       </ScrollContent>
+      <AskAgainSheet {...askAgainSheet} />
     </Screen>
   );
 }

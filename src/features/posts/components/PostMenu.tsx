@@ -47,6 +47,16 @@ export function PostMenu({ post, onRemoved }: PostMenuProps) {
           label: t('posts.admin.editPost'),
           onPress: () => navigation.navigate('PostEditor', { postId: post.id }),
         },
+        post.publishedAt !== null && {
+          icon: 'stats-chart-outline',
+          label: t('reach.report.open'),
+          onPress: () => navigation.navigate('PostReach', { postId: post.id }),
+        },
+        post.pinnedUntil !== null && {
+          icon: 'pin-outline',
+          label: t('reach.pin.unpin'),
+          onPress: () => savePost.submit({ pinnedUntil: null }),
+        },
         post.status === 'published' && {
           icon: 'archive-outline',
           label: t('posts.admin.archive'),

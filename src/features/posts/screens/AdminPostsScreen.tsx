@@ -10,7 +10,7 @@ import { useTags } from '@/features/tags/queries';
 import { useAdminPosts } from '../admin-queries';
 import { AdminPostRow } from '../components/AdminPostRow';
 
-const FILTERS = ['all', 'published', 'draft', 'archived'] as const;
+const FILTERS = ['all', 'published', 'scheduled', 'draft', 'archived'] as const;
 
 export function AdminPostsScreen() {
   const { t } = useTranslation();

@@ -11,6 +11,8 @@ import { CardsSkeleton, RowsSkeleton } from '@/components/states/Skeleton';
 import { Divider } from '@/components/ui/Divider';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { ConfirmationPanel } from '@/features/reach/components/ConfirmationPanel';
+import { useOpenedPostView } from '@/features/reach/post-views';
 import type { ScreenProps } from '@/lib/screen-types';
 import { useCurrentUser } from '@/stores/current-user';
 import { spacing } from '@/theme/tokens';
@@ -39,6 +41,7 @@ export function PostScreen({ route }: ScreenProps<'Post'>) {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const postQuery = usePost(postId);
+  useOpenedPostView(postQuery.data?.id);
   const commentsQuery = useComments(postId);
   const listRef = useRef<PagedListHandle>(null);
   const inputRef = useRef<TextInput>(null);
@@ -60,6 +63,7 @@ export function PostScreen({ route }: ScreenProps<'Post'>) {
           shouldAutoplay={shouldAutoplay}
           menu={user.role !== 'member' && <PostMenu post={post} onRemoved={navigation.goBack} />}
         />
+        {post.mustRead && <ConfirmationPanel postId={post.id} mustRead={post.mustRead} />}
         <PostReactions post={post} onComment={() => inputRef.current?.focus()} />
         <Divider />
       </Column>

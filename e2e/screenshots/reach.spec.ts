@@ -1,0 +1,130 @@
+import type { Page } from '@playwright/test';
+import dayjs from 'dayjs';
+import { createSession } from '../support/api';
+import { createTeam, getMessageField, openNewPost, publishPost } from '../support/posts';
+import { pickRowTime } from '../support/reach';
+import { captureScreen, captureStates, scrollBy } from '../support/screenshots';
+import { expect, getButton, getText, launchApp, openAdminSection, test } from '../support/test';
+
+const MUST_READ_TITLE = 'New fire exits';
+
+async function openPostAction(page: Page, title: string, action: string): Promise<void> {
+  await launchApp(page, await createSession('alex'));
+  await openAdminSection(page, 'Posts');
+  await page.getByRole('tab', { name: 'Live' }).click();
+  const menuButton = getButton(page, `Actions for ${title}`);
+  // The list mounts only the rows near the screen.
+  await expect(async () => {
+    await scrollBy(page, 200);
+    await expect(menuButton).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+  await menuButton.click();
+  await getButton(page, action).click();
+}
+
+async function openMustReads(page: Page): Promise<void> {
+  await launchApp(page, await createSession('sam'));
+  await getButton(page, /posts must-read$/).click();
+}
+
+async function openConfirmations(page: Page): Promise<void> {
+  await openPostAction(page, MUST_READ_TITLE, 'See reach');
+  await getButton(page, 'See who has and has not confirmed').click();
+}
+
+test('must-read and pinned posts', async ({ page }) => {
+  await openMustReads(page);
+  await expect(getText(page, MUST_READ_TITLE)).toBeVisible();
+  await captureScreen(page, 'reach/must-reads');
+  await getText(page, MUST_READ_TITLE).click();
+  await captureScreen(page, 'reach/post-unconfirmed');
+
+  const { tag, member } = await createTeam();
+  await publishPost(tag, { title: 'Gate B reopens', isMustRead: true, isUrgent: true });
+  await launchApp(page, member);
+  await expect(getText(page, 'Read and confirm').first()).toBeVisible();
+  await captureScreen(page, 'reach/feed');
+  await page.setViewportSize({ width: 320, height: 568 });
+  await captureScreen(page, 'reach/feed-small');
+  await getText(page, 'Gate B reopens').click();
+  await getButton(page, "I've read this").click();
+  await captureScreen(page, 'reach/post-confirmed-small');
+});
+
+test('must-read list states', async ({ page }) => {
+  await captureStates(page, {
+    name: 'reach/must-reads',
+    apiPath: '/me/must-reads',
+    openScreen: () => openMustReads(page),
+  });
+});
+
+test('editor and scheduled items', async ({ page }) => {
+  await launchApp(page, await createSession('alex'));
+  await openNewPost(page);
+  await page.getByRole('switch', { name: 'Must-read' }).click();
+  await pickRowTime(page, 'Pin above the feed', dayjs().add(2, 'day').startOf('hour'));
+  await pickRowTime(page, 'Publish', dayjs().add(3, 'day').startOf('hour'));
+  await getButton(page, 'Schedule').click();
+  await scrollBy(page, 900);
+  await captureScreen(page, 'reach/editor');
+
+  await openPostAction(page, MUST_READ_TITLE, 'Edit post');
+  await getMessageField(page).fill('The east stairwell closes on Tuesday.');
+  await getButton(page, 'Save changes').click();
+  await captureScreen(page, 'reach/editor-ask-again');
+
+  await launchApp(page, await createSession('alex'));
+  await openAdminSection(page, 'Polls');
+  await page.getByRole('tab', { name: 'Scheduled' }).click();
+  await captureScreen(page, 'reach/scheduled-polls');
+  await getButton(page, 'Continue editing').first().click();
+  await expect(getButton(page, 'Schedule')).toBeVisible();
+  await scrollBy(page, 900);
+  await captureScreen(page, 'reach/poll-editor');
+  await getButton(page, 'Back').click();
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openAdminSection(page, 'Posts');
+  await page.getByRole('tab', { name: 'Scheduled' }).click();
+  await captureScreen(page, 'reach/scheduled-posts-small');
+});
+
+test('reach and confirmations', async ({ page }) => {
+  await openPostAction(page, MUST_READ_TITLE, 'See reach');
+  await expect(getText(page, 'Confirmed by tag')).toBeVisible();
+  await captureScreen(page, 'reach/report-must-read');
+  await scrollBy(page, 900);
+  await captureScreen(page, 'reach/report-by-tag');
+  await getButton(page, 'See who has and has not confirmed').click();
+  await captureScreen(page, 'reach/unconfirmed');
+  await getButton(page, /^Remind/).click();
+  await captureScreen(page, 'reach/reminder');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Tag: All tags').click();
+  await captureScreen(page, 'reach/tag-filter');
+  await page.getByRole('radio', { name: 'Region South' }).click();
+  await page.getByRole('tab', { name: /^Confirmed/ }).click();
+  await captureScreen(page, 'reach/confirmed');
+
+  await openPostAction(page, 'Do not use forklifts 4 and 7', 'See reach');
+  await captureScreen(page, 'reach/report-reminded');
+  await openPostAction(page, 'One million parcels', 'See reach');
+  await captureScreen(page, 'reach/report');
+});
+
+test('report states', async ({ page }) => {
+  await captureStates(page, {
+    name: 'reach/report',
+    apiPath: /\/reach$/,
+    emptyBody: null,
+    openScreen: () => openPostAction(page, MUST_READ_TITLE, 'See reach'),
+  });
+});
+
+test('confirmation list states', async ({ page }) => {
+  await captureStates(page, {
+    name: 'reach/confirmations',
+    apiPath: /\/confirmations$/,
+    openScreen: () => openConfirmations(page),
+  });
+});
