@@ -3,6 +3,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { AdminEventsScreen } from '@/features/calendar/screens/AdminEventsScreen';
 import { AdminCoursesScreen } from '@/features/courses/admin/screens/AdminCoursesScreen';
 import { AdminFilesScreen } from '@/features/files/screens/AdminFilesScreen';
+import { OverviewScreen } from '@/features/insights/screens/OverviewScreen';
 import { AdminMembersScreen } from '@/features/members/screens/AdminMembersScreen';
 import { AdminPointRulesScreen } from '@/features/points/screens/AdminPointRulesScreen';
 import { AdminPollsScreen } from '@/features/polls/screens/AdminPollsScreen';
@@ -22,6 +23,7 @@ interface AdminSection {
 }
 
 const ADMIN_SECTIONS: AdminSection[] = [
+  { name: 'AdminOverview', icon: 'analytics', component: OverviewScreen },
   { name: 'AdminPosts', icon: 'newspaper', component: AdminPostsScreen },
   { name: 'AdminPolls', icon: 'stats-chart', component: AdminPollsScreen },
   { name: 'AdminRaffles', icon: 'ticket', component: AdminRafflesScreen },

@@ -12,6 +12,7 @@ import type { PostRoutes, PostAdminRoutes } from '@/features/posts/routes';
 import type { RaffleRoutes, RaffleAdminRoutes } from '@/features/raffles/routes';
 import type { ReachRoutes, ReachAdminRoutes } from '@/features/reach/routes';
 import type { RewardRoutes, RewardAdminRoutes } from '@/features/rewards/routes';
+import type { SearchRoutes } from '@/features/search/routes';
 import type { TagAdminRoutes } from '@/features/tags/routes';
 import type { shell } from '@/i18n/en/shell';
 
@@ -40,6 +41,7 @@ export type RootRoutes = ShellRoutes &
   RaffleRoutes &
   ReachRoutes &
   RewardRoutes &
+  SearchRoutes &
   MediaRoutes &
   CalendarAdminRoutes &
   CourseAdminRoutes &

@@ -11,6 +11,7 @@ import { postScreens, postAdminScreens } from '@/features/posts/routes';
 import { raffleScreens, raffleAdminScreens } from '@/features/raffles/routes';
 import { reachScreens, reachAdminScreens } from '@/features/reach/routes';
 import { rewardScreens, rewardAdminScreens } from '@/features/rewards/routes';
+import { searchScreens } from '@/features/search/routes';
 import { tagAdminScreens } from '@/features/tags/routes';
 
 export const MEMBER_SCREENS = {
@@ -25,6 +26,7 @@ export const MEMBER_SCREENS = {
   ...raffleScreens,
   ...reachScreens,
   ...rewardScreens,
+  ...searchScreens,
   ...mediaScreens,
 };
 

@@ -10,9 +10,10 @@ export interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  shouldAutoFocus?: boolean;
 }
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
+export function SearchField({ label, value, onChangeText, shouldAutoFocus }: SearchFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -24,6 +25,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
         placeholder={label}
         value={value}
         onChangeText={onChangeText}
+        autoFocus={shouldAutoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

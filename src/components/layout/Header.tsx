@@ -27,9 +27,21 @@ export function HeaderButton({ label, onPress, icon, children }: HeaderButtonPro
   );
 }
 
-export function TitlePill({ title, leading }: { title: string; leading?: ReactNode }) {
+export interface TitlePillProps {
+  title: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function TitlePill({ title, leading, trailing }: TitlePillProps) {
   return (
-    <Glass style={[styles.pill, leading ? styles.pillWithLeading : null]}>
+    <Glass
+      style={[
+        styles.pill,
+        leading ? styles.pillWithLeading : null,
+        trailing ? styles.pillWithTrailing : null,
+      ]}
+    >
       {leading}
       <Text
         role="heading"
@@ -40,6 +52,7 @@ export function TitlePill({ title, leading }: { title: string; leading?: ReactNo
       >
         {title}
       </Text>
+      {trailing}
     </Glass>
   );
 }
@@ -67,5 +80,6 @@ const styles = StyleSheet.create({
   button: { width: sizes.header, height: sizes.header, alignItems: 'center', justifyContent: 'center' },
   pill: { flex: 1, flexDirection: 'row', alignItems: 'center', height: sizes.header, paddingHorizontal: 18 },
   pillWithLeading: { paddingLeft: spacing.xs },
+  pillWithTrailing: { paddingRight: spacing.xs },
   title: { flex: 1, fontSize: 17 },
 });

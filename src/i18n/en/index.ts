@@ -6,6 +6,7 @@ import { courseAdmin } from './course-admin';
 import { courses } from './courses';
 import { feed } from './feed';
 import { files } from './files';
+import { insights } from './insights';
 import { media } from './media';
 import { members } from './members';
 import { notifications } from './notifications';
@@ -15,6 +16,7 @@ import { posts } from './posts';
 import { raffles } from './raffles';
 import { reach } from './reach';
 import { rewards } from './rewards';
+import { search } from './search';
 import { shell } from './shell';
 import { tags } from './tags';
 
@@ -32,6 +34,7 @@ export const en = {
   courses,
   feed,
   files,
+  insights,
   media,
   members,
   notifications,
@@ -41,6 +44,7 @@ export const en = {
   raffles,
   reach,
   rewards,
+  search,
   tags,
   /** Keyed by the API's error codes. */
   errors: {

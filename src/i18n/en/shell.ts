@@ -1,6 +1,7 @@
 export const shell = {
   tabs: { Feed: 'Feed', Learn: 'Learn', Calendar: 'Calendar', Files: 'Files', Store: 'Store' },
   adminSections: {
+    AdminOverview: 'Overview',
     AdminPosts: 'Posts',
     AdminPolls: 'Polls',
     AdminRaffles: 'Raffles',

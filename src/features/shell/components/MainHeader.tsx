@@ -1,6 +1,6 @@
 import { DrawerActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { HeaderButton, TitlePill } from '@/components/layout/Header';
 import { Avatar } from '@/components/media/Avatar';
 import { IconButton } from '@/components/ui/IconButton';
@@ -10,7 +10,16 @@ import { createThemedStyles } from '@/theme/theme';
 import { radii } from '@/theme/tokens';
 import { useSummary } from '../queries';
 
-function MainHeader({ title, onOpenMenu }: { title: string; onOpenMenu?: () => void }) {
+// Below this width, the title of an admin section does not fit between the menu and search buttons.
+const MIN_ADMIN_SEARCH_WIDTH = 360;
+
+interface MainHeaderProps {
+  title: string;
+  hasSearch?: boolean;
+  onOpenMenu?: () => void;
+}
+
+function MainHeader({ title, hasSearch = true, onOpenMenu }: MainHeaderProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -24,6 +33,16 @@ function MainHeader({ title, onOpenMenu }: { title: string; onOpenMenu?: () => v
         leading={
           onOpenMenu && (
             <IconButton icon="menu" tone="text" label={t('shell.adminMenu')} onPress={onOpenMenu} />
+          )
+        }
+        trailing={
+          hasSearch && (
+            <IconButton
+              icon="search-outline"
+              tone="secondary"
+              label={t('search.title')}
+              onPress={() => navigation.navigate('Search')}
+            />
           )
         }
       />
@@ -53,7 +72,14 @@ export function TabHeader({ title }: { title: string }) {
 /** The header of a section in the admin drawer. */
 export function AdminHeader({ title }: { title: string }) {
   const navigation = useNavigation();
-  return <MainHeader title={title} onOpenMenu={() => navigation.dispatch(DrawerActions.openDrawer())} />;
+  const hasSearch = useWindowDimensions().width >= MIN_ADMIN_SEARCH_WIDTH;
+  return (
+    <MainHeader
+      title={title}
+      hasSearch={hasSearch}
+      onOpenMenu={() => navigation.dispatch(DrawerActions.openDrawer())}
+    />
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({

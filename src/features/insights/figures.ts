@@ -1,0 +1,27 @@
+/** Rounds to a whole percentage, but gives 0 and 100 only for nobody and everybody. */
+export function calculatePercent(part: number, total: number): number {
+  if (part === 0 || part === total) {
+    return part === 0 ? 0 : 100;
+  }
+  return Math.min(99, Math.max(1, Math.round((100 * part) / total)));
+}
+
+export function calculateRunningTotals(values: number[]): number[] {
+  let total = 0;
+  return values.map((value) => {
+    total += value;
+    return total;
+  });
+}
+
+/** Returns the smallest round number that is at least `value` and whose half is an integer. */
+function roundUpLimit(value: number): number {
+  const step = Math.max(2, 10 ** Math.floor(Math.log10(value)));
+  return Math.ceil(value / step) * step;
+}
+
+/** Returns the range of a chart's value axis. It includes 0, and goes below it after a day of refunds. */
+export function calculateAxisRange(values: number[]): { min: number; max: number } {
+  const lowestValue = Math.min(0, ...values);
+  return { min: lowestValue, max: roundUpLimit(Math.max(1, ...values)) };
+}

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PERIOD_DAY_COUNTS, type AdminTasks, type PeriodDayCount } from '@/api/insights.api';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollContent } from '@/components/layout/ScrollContent';
+import { QueryState } from '@/components/states/QueryState';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { AdminHeader } from '@/features/shell/components/MainHeader';
+import { FirstSteps, WelcomeCard } from '../components/FirstSteps';
+import { OverviewFigures } from '../components/OverviewFigures';
+import { OverviewSkeleton } from '../components/OverviewSkeleton';
+import { TaskList } from '../components/TaskList';
+import { useAdminTasks, useOverview } from '../queries';
+
+export function OverviewScreen() {
+  const { t } = useTranslation();
+  const [dayCount, setDayCount] = useState<PeriodDayCount>('30');
+  const tasksQuery = useAdminTasks();
+  const overviewQuery = useOverview(dayCount);
+  const periodOptions = PERIOD_DAY_COUNTS.map((value) => ({
+    value,
+    label: t('insights.period', { count: Number(value) }),
+  }));
+
+  function renderContent(tasks: AdminTasks) {
+    if (!tasks.setup.hasPublishedPost) {
+      return (
+        <>
+          <WelcomeCard />
+          <FirstSteps setup={tasks.setup} />
+          <TaskList tasks={tasks} isHiddenWhenEmpty />
+        </>
+      );
+    }
+    // One banner is enough when both requests have failed.
+    const figuresError = tasksQuery.error && overviewQuery.data ? null : overviewQuery.error;
+    return (
+      <>
+        {!tasks.setup.hasInvitedMembers && <FirstSteps setup={tasks.setup} />}
+        <SegmentedControl options={periodOptions} value={dayCount} onChange={setDayCount} />
+        <QueryState query={{ ...overviewQuery, error: figuresError }} skeleton={<OverviewSkeleton />}>
+          {(overview) => (
+            <OverviewFigures overview={overview} isOutdated={overviewQuery.isPlaceholderData}>
+              <TaskList tasks={tasks} />
+            </OverviewFigures>
+          )}
+        </QueryState>
+      </>
+    );
+  }
+
+  return (
+    <Screen header={<AdminHeader title={t('shell.adminSections.AdminOverview')} />}>
+      <ScrollContent queries={[tasksQuery, overviewQuery]}>
+        <QueryState query={tasksQuery} skeleton={<OverviewSkeleton />}>
+          {renderContent}
+        </QueryState>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import type { SearchKind } from '@/api/search.api';
+import { ChoiceChip } from '@/components/ui/ChoiceChip';
+import { spacing } from '@/theme/tokens';
+
+const KINDS: (SearchKind | null)[] = [null, 'post', 'poll', 'course', 'event', 'file_item'];
+
+export interface KindFilterProps {
+  /** Null stands for every kind. */
+  kind: SearchKind | null;
+  onChangeKind: (kind: SearchKind | null) => void;
+}
+
+export function KindFilter({ kind, onChangeKind }: KindFilterProps) {
+  const { t } = useTranslation();
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.chips}
+    >
+      {KINDS.map((option) => (
+        <ChoiceChip
+          key={option ?? 'all'}
+          role="radio"
+          label={option ? t(`search.kinds.${option}`) : t('search.all')}
+          isSelected={option === kind}
+          onPress={() => onChangeKind(option)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,18 @@
+export const search = {
+  title: 'Search',
+  all: 'All',
+  kinds: { post: 'Posts', poll: 'Polls', course: 'Courses', event: 'Events', file_item: 'Files' },
+  seeAll: 'See all',
+  seeAllOfKind: 'See all: {{kind}}',
+  startTitle: 'What are you looking for?',
+  startMessage: 'Search posts, polls, courses, events and files. Part of a word is enough.',
+  recent: 'Recent searches',
+  clearRecent: 'Clear',
+  clearRecentLabel: 'Clear recent searches',
+  emptyTitle: 'No results',
+  emptyMessage: 'Nothing matches "{{text}}". Check the spelling or try fewer words.',
+  emptyKindMessage: 'Nothing in {{kind}} matches "{{text}}".',
+  searchEverything: 'Search everything',
+  photoCount_one: '{{count, number}} photo',
+  photoCount_other: '{{count, number}} photos',
+};
