@@ -14,6 +14,7 @@ export const common = {
   moreActions: 'More actions',
   clearSearch: 'Clear search',
   loading: 'Loading',
+  noContactApp: 'No app on this phone can open this',
   everyone: 'Everyone',
   pointCount_one: '{{count, number}} point',
   pointCount_other: '{{count, number}} points',

@@ -63,7 +63,6 @@ export const raffles = {
   winnerContact: 'Winner · Contact details',
   email: 'E-mail',
   phone: 'Phone',
-  contactFailed: 'No app on this phone can open that',
   cancelRaffle: 'Cancel raffle',
   cancelTitle: 'Cancel this raffle?',
   cancelMessage: "No winner is drawn and it can't be reopened. Members keep the points they earned.",

@@ -61,7 +61,6 @@ export const rewards = {
     },
     email: 'E-mail {{email}}',
     call: 'Call {{phone}}',
-    noContactApp: 'No app on this phone can open this',
     deactivated: "This person's account is deactivated",
     actions: { approve: 'Approve', deliver: 'Mark delivered', reject: 'Reject' },
     actionLabel: '{{action}}: {{itemName}} for {{name}}',

@@ -1,4 +1,3 @@
-import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import type { AdminRaffle } from '@/api/raffles.api';
 import { Avatar } from '@/components/media/Avatar';
@@ -6,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
-import { showToast } from '@/lib/toast';
+import { openMailApp, openPhoneApp } from '@/lib/contact-links';
 import { Celebration } from './Celebration';
 
 export interface WinnerSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
@@ -17,10 +16,6 @@ export interface WinnerSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'>
 export function WinnerSheet({ raffle, isOpen, onClose }: WinnerSheetProps) {
   const { t } = useTranslation();
   const { title, winner, winnerEmail, winnerPhone } = raffle;
-
-  function openContact(url: string) {
-    openURL(url).catch(() => showToast('error', t('raffles.contactFailed')));
-  }
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose}>
@@ -37,7 +32,7 @@ export function WinnerSheet({ raffle, isOpen, onClose }: WinnerSheetProps) {
             icon="mail"
             title={winnerEmail}
             subtitle={t('raffles.email')}
-            onPress={() => openContact(`mailto:${winnerEmail.split('@').map(encodeURIComponent).join('@')}`)}
+            onPress={() => openMailApp(winnerEmail)}
           />
         ) : null}
         {winnerPhone ? (
@@ -46,7 +41,7 @@ export function WinnerSheet({ raffle, isOpen, onClose }: WinnerSheetProps) {
             tone="success"
             title={winnerPhone}
             subtitle={t('raffles.phone')}
-            onPress={() => openContact(`tel:${winnerPhone.replace(/[^+\d]/g, '')}`)}
+            onPress={() => openPhoneApp(winnerPhone)}
           />
         ) : null}
       </RowGroup>

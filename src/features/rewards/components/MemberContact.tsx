@@ -1,29 +1,22 @@
-import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { AdminRedemption } from '@/api/rewards.api';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { showToast } from '@/lib/toast';
+import { openMailApp, openPhoneApp } from '@/lib/contact-links';
 import { sizes, spacing } from '@/theme/tokens';
 
 interface ContactLinkProps {
   icon: IconName;
   text: string;
   label: string;
-  url: string;
+  onPress: () => void;
 }
 
-function ContactLink({ icon, text, label, url }: ContactLinkProps) {
-  const { t } = useTranslation();
+function ContactLink({ icon, text, label, onPress }: ContactLinkProps) {
   return (
-    <Touchable
-      role="link"
-      aria-label={label}
-      onPress={() => openURL(url).catch(() => showToast('error', t('rewards.queue.noContactApp')))}
-      style={styles.link}
-    >
+    <Touchable role="link" aria-label={label} onPress={onPress} style={styles.link}>
       <Icon name={icon} size={15} tone="accent" />
       <Text variant="caption" tone="accent" style={styles.text}>
         {text}
@@ -43,14 +36,14 @@ export function MemberContact({ member: { email, phone } }: Pick<AdminRedemption
         icon="mail-outline"
         text={email}
         label={t('rewards.queue.email', { email })}
-        url={`mailto:${email.split('@').map(encodeURIComponent).join('@')}`}
+        onPress={() => openMailApp(email)}
       />
       {phone ? (
         <ContactLink
           icon="call-outline"
           text={phone}
           label={t('rewards.queue.call', { phone })}
-          url={`tel:${phone.replace(/[^\d+]/g, '')}`}
+          onPress={() => openPhoneApp(phone)}
         />
       ) : null}
     </View>
