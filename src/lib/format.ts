@@ -6,8 +6,13 @@ const KILOBYTE = 1_024;
 const MEGABYTE = 1_048_576;
 const RELATIVE_DAY_LIMIT = 7;
 
+/** Returns the phone's locale without regional preferences, as "en-US" for "en-US-u-mu-celsius". */
+export function getLocale(): string {
+  return getLocales()[0].languageTag.replace(/-u-.*/, '');
+}
+
 // Constructing an Intl formatter is slow on Hermes, so each is built once.
-const locale = getLocales()[0].languageTag;
+const locale = getLocale();
 const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
 const dateFormatsByOptions = new Map<string, Intl.DateTimeFormat>();
 
@@ -23,7 +28,10 @@ export function formatSignedNumber(value: number): string {
 /** Formats an instant, or a YYYY-MM-DD date as that day, in the phone's locale and time zone. */
 export function formatDateParts(value: ConfigType, options: Intl.DateTimeFormatOptions): string {
   const cacheKey = JSON.stringify(options);
-  const format = dateFormatsByOptions.get(cacheKey) ?? new Intl.DateTimeFormat(locale, options);
+  // The month grid and birthdays are Gregorian, also where the locale's default calendar is another.
+  const format =
+    dateFormatsByOptions.get(cacheKey) ??
+    new Intl.DateTimeFormat(locale, { ...options, calendar: 'gregory' });
   dateFormatsByOptions.set(cacheKey, format);
   return format.format(dayjs(value).toDate());
 }

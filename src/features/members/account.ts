@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { getCalendars, getLocales } from 'expo-localization';
+import { getCalendars } from 'expo-localization';
 import { getAccount, updateProfile } from '@/api/members.api';
+import { getLocale } from '@/lib/format';
 import { setCurrentUser, useUserStore, type User } from '@/stores/session-store';
 
 export const accountKeys = { all: ['account'] as const };
@@ -29,8 +30,7 @@ export async function storeSavedAccount(queryClient: QueryClient, user: User): P
 export async function syncAccount(): Promise<User> {
   const user = await getAccount();
   const timeZone = getCalendars()[0].timeZone ?? undefined;
-  // A regional preference, as in "en-US-u-mu-celsius", is not part of the locale that the server stores.
-  const locale = getLocales()[0].languageTag.replace(/-u-.*/, '');
+  const locale = getLocale();
   if (timeZone === user.timeZone && locale === user.locale) {
     return user;
   }
