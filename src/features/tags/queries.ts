@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { hasErrorCode } from '@/api/api-error';
 import { createTag, deleteTag, listTags, updateTag, type TagInput } from '@/api/tags.api';
 import { useApiMutation } from '@/api/use-api-mutation';
@@ -6,9 +6,16 @@ import { getAllPages } from '@/api/use-paged-query';
 
 export const tagKeys = { all: ['tags'] as const };
 
+const tagsQuery = queryOptions({ queryKey: tagKeys.all, queryFn: () => getAllPages(listTags) });
+
 /** Every tag of the company. For admins only: a member's own tags are in `useCurrentUser`. */
 export function useTags() {
-  return useQuery({ queryKey: tagKeys.all, queryFn: () => getAllPages(listTags) });
+  return useQuery(tagsQuery);
+}
+
+/** Reloaded on each visit, since any editor can change whether content uses a tag. */
+export function useTagUsage() {
+  return useQuery({ ...tagsQuery, staleTime: 0 });
 }
 
 export function useSaveTag(id: string | undefined) {

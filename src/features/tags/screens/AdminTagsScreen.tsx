@@ -15,7 +15,7 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { AdminHeader } from '@/features/shell/components/MainHeader';
 import { DIMENSION_APPEARANCE, groupTagsByDimension } from '../dimensions';
-import { useTags } from '../queries';
+import { useTagUsage } from '../queries';
 
 function TagList({ tags }: { tags: AdminTag[] }) {
   const { t } = useTranslation();
@@ -57,7 +57,7 @@ function TagList({ tags }: { tags: AdminTag[] }) {
 export function AdminTagsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const tagsQuery = useTags();
+  const tagsQuery = useTagUsage();
   return (
     <Screen
       header={<AdminHeader title={t('shell.adminSections.AdminTags')} />}
