@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import type { Certificate, CourseSummary, StepResult } from '@/api/courses.api';
 import { courseKeys } from './queries';
@@ -15,7 +15,8 @@ export function useCourseNavigation({ id: courseId, modules }: Pick<CourseSummar
 
   function openStep(step: Step) {
     const { name, params } = getStepRoute(step);
-    navigation.dispatch(StackActions.push(name, params));
+    // `push` would open the step twice after a double tap.
+    navigation.dispatch(CommonActions.navigate(name, params));
   }
 
   /** Takes the current screen's place when the course was not opened through its outline. */
