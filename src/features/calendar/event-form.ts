@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import type { Audience } from '@/api/audience.api';
 import type { CalendarEvent, EventInput, EventKind } from '@/api/calendar.api';
-import { EVERYONE } from '@/features/content/audience';
+import { getAudience } from '@/features/content/audience';
 import { formatIsoDate } from './agenda';
 
 const DEFAULT_START_HOUR = 9;
@@ -28,7 +28,7 @@ export function buildEventFormValues(event: CalendarEvent | undefined): EventFor
     start: dayjs(event?.startsAt ?? event?.date ?? defaultStart).toDate(),
     end: event?.endsAt ? new Date(event.endsAt) : null,
     isYearly: event?.isYearly ?? true,
-    audience: event ? { tagIds: event.tagIds, isEmployeesOnly: event.isEmployeesOnly } : EVERYONE,
+    audience: getAudience(event),
   };
 }
 

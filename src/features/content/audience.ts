@@ -6,6 +6,12 @@ import { requestConfirmation } from '@/components/ui/Confirmation';
 
 export const EVERYONE: Audience = { tagIds: [], isEmployeesOnly: false };
 
+/** Returns only the audience fields of an item. A new item, which is undefined, starts with everyone. */
+export function getAudience(item: Audience | null | undefined): Audience {
+  const { tagIds, isEmployeesOnly } = item ?? EVERYONE;
+  return { tagIds, isEmployeesOnly };
+}
+
 export function formatAudienceSize({ memberCount, partnerCount }: AudienceSize): string {
   if (memberCount === 0) {
     return t('content.reachNobody');

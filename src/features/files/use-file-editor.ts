@@ -6,7 +6,7 @@ import type { FileItem, FileItemInput, FileItemKind } from '@/api/files.api';
 import { checkOnline } from '@/api/use-api-mutation';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { requestConfirmation } from '@/components/ui/Confirmation';
-import { confirmAudience, EVERYONE } from '@/features/content/audience';
+import { confirmAudience, getAudience } from '@/features/content/audience';
 import { useUploads, type Upload } from '@/features/media/use-uploads';
 import { showToast } from '@/lib/toast';
 import type { LocalFile } from '@/services/file-transfer';
@@ -50,7 +50,7 @@ export function useFileEditor({ kind, item, directoryName = '' }: FileEditorOpti
     defaultValues: {
       title: item?.title ?? '',
       directoryName: item?.directoryName ?? directoryName,
-      audience: item ? { tagIds: item.tagIds, isEmployeesOnly: item.isEmployeesOnly } : EVERYONE,
+      audience: getAudience(item),
     },
   });
   const { control, handleSubmit, setValue, formState } = form;

@@ -20,6 +20,10 @@ function isVideoFile(file: LocalFile): boolean {
   return file.mimeType.startsWith('video/');
 }
 
+export function isVideoUpload(upload: Upload): boolean {
+  return upload.status === 'ready' ? upload.media.kind === 'video' : isVideoFile(upload.file);
+}
+
 /** Shows why a file cannot be sent, and returns false for it. */
 function checkFileSize(file: LocalFile): boolean {
   const maxSizeBytes = isVideoFile(file) ? LIMITS.videoBytes : LIMITS.fileBytes;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Audience } from '@/api/audience.api';
 import type { AdminRaffle } from '@/api/raffles.api';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
-import { confirmAudience, EVERYONE } from '@/features/content/audience';
+import { confirmAudience, getAudience } from '@/features/content/audience';
 import { getDefaultDeadline } from '@/features/content/components/DeadlineField';
 import { useUploads } from '@/features/media/use-uploads';
 import { showToast } from '@/lib/toast';
@@ -24,7 +24,7 @@ function getInitialValues(raffle: AdminRaffle | undefined): RaffleFormValues {
     prize: raffle?.prize ?? '',
     rules: raffle?.rules ?? '',
     drawAt: raffle ? new Date(raffle.drawAt) : getDefaultDeadline(),
-    audience: raffle ? { tagIds: raffle.tagIds, isEmployeesOnly: raffle.isEmployeesOnly } : EVERYONE,
+    audience: getAudience(raffle),
     shouldNotify: true,
   };
 }

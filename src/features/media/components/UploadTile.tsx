@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { createThemedStyles } from '@/theme/theme';
 import { radii, spacing } from '@/theme/tokens';
-import type { Upload, Uploads } from '../use-uploads';
+import { isVideoUpload, type Upload, type Uploads } from '../use-uploads';
 
 export interface UploadTileProps {
   item: Upload;
@@ -22,8 +22,7 @@ export function UploadTile({ item, uploads, isLarge, style }: UploadTileProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const name = item.file?.fileName ?? t('media.photo');
-  const isVideo =
-    item.status === 'ready' ? item.media.kind === 'video' : item.file.mimeType.startsWith('video/');
+  const isVideo = isVideoUpload(item);
 
   return (
     <View style={[styles.tile, style]}>

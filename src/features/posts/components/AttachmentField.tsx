@@ -14,7 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { PictureField } from '@/features/media/components/PictureField';
 import { UploadGrid } from '@/features/media/components/UploadGrid';
 import { useMediaPicker } from '@/features/media/use-media-picker';
-import type { Upload, Uploads } from '@/features/media/use-uploads';
+import { isVideoUpload, type Uploads } from '@/features/media/use-uploads';
 import { formatHostname } from '../links';
 import type { PostFormValues } from '../use-post-form';
 import { LinkForm } from './LinkForm';
@@ -22,10 +22,6 @@ import { LinkForm } from './LinkForm';
 export interface AttachmentFieldProps {
   form: UseFormReturn<PostFormValues>;
   uploads: Uploads;
-}
-
-function isVideoUpload(item: Upload): boolean {
-  return item.status === 'ready' ? item.media.kind === 'video' : item.file.mimeType.startsWith('video/');
 }
 
 function LinkCardEditor({ form, uploads, url, hint }: AttachmentFieldProps & { url: string; hint?: string }) {

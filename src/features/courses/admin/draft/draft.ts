@@ -3,7 +3,7 @@ import type { AdminCourse, CourseInput } from '@/api/admin-courses.api';
 import type { Audience } from '@/api/audience.api';
 import type { LessonKind } from '@/api/courses.api';
 import type { Media } from '@/api/media.api';
-import { EVERYONE } from '@/features/content/audience';
+import { getAudience } from '@/features/content/audience';
 
 const DEFAULT_PASS_SCORE = 70;
 
@@ -48,12 +48,11 @@ export interface CourseDraft {
 }
 
 export function buildCourseFields(course: AdminCourse | null): CourseFields {
-  const { tagIds, isEmployeesOnly } = course ?? EVERYONE;
   return {
     title: course?.title ?? '',
     description: course?.description ?? '',
     cover: course?.cover ?? null,
-    audience: { tagIds, isEmployeesOnly },
+    audience: getAudience(course),
     passScore: String(course?.passScore ?? DEFAULT_PASS_SCORE),
     dueDayCount: String(course?.dueDayCount ?? ''),
     modules: (course?.modules ?? []).map(({ id, title, lessons, quiz }) => ({
