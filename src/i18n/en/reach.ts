@@ -30,7 +30,7 @@ export const reach = {
   editor: {
     mustReadHint: 'Ask people to confirm',
     urgent: 'Urgent',
-    urgentHint: 'Notify people even during their quiet hours',
+    urgentHint: 'Also notify during quiet hours',
     pin: 'Pin above the feed',
     notPinned: 'Choose an end date',
     pinEndsTooEarly: 'Choose a time after the post is published',
@@ -75,7 +75,7 @@ export const reach = {
     message: 'Everyone who has not confirmed gets a notification. You can send one reminder a day.',
     confirm: 'Send reminder',
     sent: 'Reminder sent',
-    nextAt: 'Reminder sent. The next is possible from {{date}}.',
+    nextAt: 'You can remind them again on {{date}}',
   },
   errors: {
     not_must_read: "This post doesn't ask for a confirmation any more",
