@@ -24,6 +24,8 @@ interface PagedQueryOptions<Item> {
   /** The first page's cursor is the empty string. */
   getPage: (cursor: string) => Promise<Page<Item>>;
   enabled?: boolean;
+  /** 0 reloads the list on each visit. */
+  staleTime?: number;
   /** A first page from the offline cache. It is shown at once and always reloaded. */
   cachedPage?: { page: Page<Item>; savedAt: number };
 }
@@ -31,13 +33,13 @@ interface PagedQueryOptions<Item> {
 export function usePagedQuery<Item>({
   queryKey,
   getPage,
-  enabled,
   cachedPage,
+  ...queryOptions
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
   const queryClient = useQueryClient();
   const query = useInfiniteQuery({
     queryKey,
-    enabled,
+    ...queryOptions,
     queryFn: ({ pageParam }) => getPage(pageParam),
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,

@@ -21,6 +21,7 @@ import { applyOpacity } from '@/theme/colors';
 import { createThemedStyles } from '@/theme/theme';
 import { radii, spacing } from '@/theme/tokens';
 import { getAdminSections } from './admin-sections';
+import type { AdminSectionName } from './route-types';
 
 interface AdminMenuProps extends DrawerContentComponentProps {
   isInitiallyOpen: boolean;
@@ -32,7 +33,11 @@ export function AdminMenu({ state, navigation, isInitiallyOpen }: AdminMenuProps
   const insets = useSafeAreaInsets();
   const user = useCurrentUser();
   const isOpen = useDrawerStatus() === 'open';
-  const pendingCount = useSummary().data?.pendingRedemptionCount ?? 0;
+  const summary = useSummary().data;
+  const pendingCounts: Partial<Record<AdminSectionName, number>> = {
+    AdminRedemptions: summary?.pendingRedemptionCount,
+    AdminModeration: summary?.reportedCommentCount,
+  };
 
   // With the navigator's `defaultStatus: 'open'`, going back would open the drawer instead of closing it.
   useEffect(() => {
@@ -71,6 +76,7 @@ export function AdminMenu({ state, navigation, isInitiallyOpen }: AdminMenuProps
         <Card isFlush style={styles.sections}>
           {getAdminSections(user.role).map(({ name, icon }) => {
             const isSelected = state.routes[state.index]?.name === name;
+            const pendingCount = pendingCounts[name] ?? 0;
             return (
               <Touchable
                 key={name}
@@ -89,9 +95,7 @@ export function AdminMenu({ state, navigation, isInitiallyOpen }: AdminMenuProps
                 >
                   {t(`shell.adminSections.${name}`)}
                 </Text>
-                {name === 'AdminRedemptions' && pendingCount > 0 && (
-                  <Chip tone="warning" label={formatNumber(pendingCount)} />
-                )}
+                {pendingCount > 0 && <Chip tone="warning" label={formatNumber(pendingCount)} />}
               </Touchable>
             );
           })}

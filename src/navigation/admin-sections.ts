@@ -1,10 +1,12 @@
 import type { ComponentType } from 'react';
 import type { IconName } from '@/components/ui/Icon';
+import { AdminAuditLogScreen } from '@/features/audit/screens/AdminAuditLogScreen';
 import { AdminEventsScreen } from '@/features/calendar/screens/AdminEventsScreen';
 import { AdminCoursesScreen } from '@/features/courses/admin/screens/AdminCoursesScreen';
 import { AdminFilesScreen } from '@/features/files/screens/AdminFilesScreen';
 import { OverviewScreen } from '@/features/insights/screens/OverviewScreen';
 import { AdminMembersScreen } from '@/features/members/screens/AdminMembersScreen';
+import { AdminModerationScreen } from '@/features/moderation/screens/AdminModerationScreen';
 import { AdminPointRulesScreen } from '@/features/points/screens/AdminPointRulesScreen';
 import { AdminPollsScreen } from '@/features/polls/screens/AdminPollsScreen';
 import { AdminPostsScreen } from '@/features/posts/screens/AdminPostsScreen';
@@ -32,9 +34,11 @@ const ADMIN_SECTIONS: AdminSection[] = [
   { name: 'AdminFiles', icon: 'folder', component: AdminFilesScreen },
   { name: 'AdminStoreItems', icon: 'gift', component: AdminStoreItemsScreen },
   { name: 'AdminRedemptions', icon: 'bag-check', component: AdminRedemptionsScreen },
+  { name: 'AdminModeration', icon: 'flag', component: AdminModerationScreen },
   { name: 'AdminMembers', icon: 'people', component: AdminMembersScreen },
   { name: 'AdminTags', icon: 'pricetags', component: AdminTagsScreen },
   { name: 'AdminPointRules', icon: 'sparkles', component: AdminPointRulesScreen, isSuperadminOnly: true },
+  { name: 'AdminAuditLog', icon: 'receipt', component: AdminAuditLogScreen, isSuperadminOnly: true },
 ];
 
 export function getAdminSections(role: User['role']): AdminSection[] {

@@ -5,6 +5,7 @@ import type { CourseRoutes } from '@/features/courses/routes';
 import type { FileRoutes, FileAdminRoutes } from '@/features/files/routes';
 import type { MediaRoutes } from '@/features/media/routes';
 import type { MemberRoutes, MemberAdminRoutes } from '@/features/members/routes';
+import type { ModerationRoutes, ModerationAdminRoutes } from '@/features/moderation/routes';
 import type { NotificationRoutes } from '@/features/notifications/routes';
 import type { PointRoutes, PointAdminRoutes } from '@/features/points/routes';
 import type { PollRoutes, PollAdminRoutes } from '@/features/polls/routes';
@@ -34,6 +35,7 @@ export type RootRoutes = ShellRoutes &
   CourseRoutes &
   FileRoutes &
   MemberRoutes &
+  ModerationRoutes &
   NotificationRoutes &
   PointRoutes &
   PollRoutes &
@@ -47,6 +49,7 @@ export type RootRoutes = ShellRoutes &
   CourseAdminRoutes &
   FileAdminRoutes &
   MemberAdminRoutes &
+  ModerationAdminRoutes &
   PointAdminRoutes &
   PollAdminRoutes &
   PostAdminRoutes &

@@ -4,6 +4,7 @@ import { courseScreens } from '@/features/courses/routes';
 import { fileScreens, fileAdminScreens } from '@/features/files/routes';
 import { mediaScreens } from '@/features/media/routes';
 import { memberScreens, memberAdminScreens } from '@/features/members/routes';
+import { moderationScreens, moderationAdminScreens } from '@/features/moderation/routes';
 import { notificationScreens } from '@/features/notifications/routes';
 import { pointScreens, pointAdminScreens } from '@/features/points/routes';
 import { pollScreens, pollAdminScreens } from '@/features/polls/routes';
@@ -19,6 +20,7 @@ export const MEMBER_SCREENS = {
   ...courseScreens,
   ...fileScreens,
   ...memberScreens,
+  ...moderationScreens,
   ...notificationScreens,
   ...pointScreens,
   ...pollScreens,
@@ -35,6 +37,7 @@ export const ADMIN_SCREENS = {
   ...courseAdminScreens,
   ...fileAdminScreens,
   ...memberAdminScreens,
+  ...moderationAdminScreens,
   ...pointAdminScreens,
   ...pollAdminScreens,
   ...postAdminScreens,

@@ -17,9 +17,10 @@ export interface DemoUser {
 
 export async function seedTags(context: Context): Promise<Map<DemoTagName, string>> {
   const tagIdsByName = new Map<DemoTagName, string>();
+  const pastContext = { ...context, now: addMilliseconds(context.now, -240 * DAY_MS) };
   for (const dimension of tagSchema.shape.dimension.options) {
     for (const name of DEMO_TAGS[dimension]) {
-      tagIdsByName.set(name, (await createTag(context, { name, dimension })).id);
+      tagIdsByName.set(name, (await createTag(pastContext, { name, dimension })).id);
     }
   }
   return tagIdsByName;

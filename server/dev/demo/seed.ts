@@ -1,8 +1,10 @@
 import type { Dependencies } from '../../src/context.ts';
 import { selectRow } from '../../src/database/sql.ts';
+import { seedAuditLog } from './audit.seed.ts';
 import { seedCalendar } from './calendar.seed.ts';
 import { seedCourses } from './courses.seed.ts';
 import { seedFiles } from './files.seed.ts';
+import { seedModeration } from './moderation.seed.ts';
 import { seedNotifications } from './notifications.seed.ts';
 import { seedPolls } from './polls.seed.ts';
 import { seedPosts } from './posts.seed.ts';
@@ -14,6 +16,7 @@ import { createSeeder } from './seeder.ts';
 // Rewards follow the features that earn points, and notifications follow everything that causes one.
 const SEED_STEPS = [
   seedPosts,
+  seedModeration,
   seedPolls,
   seedReach,
   seedRaffles,
@@ -21,6 +24,7 @@ const SEED_STEPS = [
   seedCalendar,
   seedFiles,
   seedRewards,
+  seedAuditLog,
   seedNotifications,
 ];
 

@@ -7,6 +7,7 @@ import { patchFeedItems, removeFeedItem } from '@/features/feed/feed-cache';
 export const postKeys = {
   all: ['posts'] as const,
   detail: (id: string) => ['posts', 'detail', id] as const,
+  allComments: ['posts', 'comments'] as const,
   comments: (id: string) => ['posts', 'comments', id] as const,
   like: (id: string) => ['posts', 'like', id] as const,
   adminList: (status: PostFilter | undefined) => ['posts', 'admin-list', status] as const,

@@ -1,6 +1,6 @@
 import { useMutationState, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
-import { hasErrorStatus } from '@/api/api-error';
+import { hasErrorCode, hasErrorStatus } from '@/api/api-error';
 import { patchQueryData } from '@/api/patch-query-data';
 import {
   createComment,
@@ -126,6 +126,7 @@ export function useCreateComment(postId: string) {
   const queryClient = useQueryClient();
   return useApiMutation({
     mutationFn: (text: string, idempotencyKey) => createComment(postId, text, idempotencyKey),
+    isErrorShownInline: (error) => hasErrorCode(error, 'comments_disabled'),
     onSuccess(comment) {
       patchPost(queryClient, postId, { commentCount: comment.commentCount });
       patchComments(queryClient, postId, (comments, isLastPage) =>

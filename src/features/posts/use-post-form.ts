@@ -17,6 +17,7 @@ export interface PostFormValues {
   /** Empty for a post without a link. */
   linkUrl: string;
   linkTitle: string;
+  areCommentsEnabled: boolean;
   audience: Audience;
   shouldNotify: boolean;
   isMustRead: boolean;
@@ -31,6 +32,7 @@ function getDefaultValues(post: Post | undefined): PostFormValues {
     body: post?.body ?? '',
     linkUrl: post?.linkUrl ?? '',
     linkTitle: post?.linkTitle ?? '',
+    areCommentsEnabled: post?.areCommentsEnabled ?? true,
     audience: post ? { tagIds: post.tagIds, isEmployeesOnly: post.isEmployeesOnly } : EVERYONE,
     shouldNotify: post?.schedule?.shouldNotify ?? true,
     isMustRead: Boolean(post?.mustRead),
@@ -141,6 +143,9 @@ export function usePostForm(post: Post | undefined) {
         ...buildContentFields(values, uploads.media),
         // An untouched audience is not sent, so that it cannot undo another admin's change.
         ...(!(post && isSameAudience(post, values.audience)) && values.audience),
+        ...(values.areCommentsEnabled !== (post?.areCommentsEnabled ?? true) && {
+          areCommentsEnabled: values.areCommentsEnabled,
+        }),
         ...buildReachFields(values, status),
         fileIds: uploads.fileIds,
         shouldNotify: values.shouldNotify,

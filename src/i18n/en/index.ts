@@ -1,3 +1,4 @@
+import { audit } from './audit';
 import { auth } from './auth';
 import { calendar } from './calendar';
 import { common, commonErrors, forms, states, time, units } from './common';
@@ -9,6 +10,7 @@ import { files } from './files';
 import { insights } from './insights';
 import { media } from './media';
 import { members } from './members';
+import { moderation } from './moderation';
 import { notifications } from './notifications';
 import { points } from './points';
 import { polls } from './polls';
@@ -27,6 +29,7 @@ export const en = {
   time,
   units,
   shell,
+  audit,
   auth,
   calendar,
   content,
@@ -37,6 +40,7 @@ export const en = {
   insights,
   media,
   members,
+  moderation,
   notifications,
   points,
   polls,
@@ -56,6 +60,7 @@ export const en = {
     ...files.errors,
     ...media.errors,
     ...members.errors,
+    ...moderation.errors,
     ...notifications.errors,
     ...points.errors,
     ...polls.errors,

@@ -87,6 +87,13 @@ export function ProfileScreen() {
             subtitle={t('members.profile.notificationsHint')}
             onPress={() => navigation.navigate('NotificationSettings')}
           />
+          <ListRow
+            icon="ban"
+            tone="secondary"
+            title={t('moderation.blockedPeople.title')}
+            subtitle={t('moderation.blockedPeople.profileHint')}
+            onPress={() => navigation.navigate('BlockedPeople')}
+          />
         </RowGroup>
         <Card>
           <SectionHeader variant="cardTitle" title={t('members.profile.tags')} />

@@ -7,6 +7,7 @@ import { Input } from '@/components/forms/Input';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { Glass } from '@/components/ui/Glass';
 import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
 import { countCharacters } from '@/lib/text';
 import { useColors } from '@/theme/theme';
 import { radii, sizes, spacing } from '@/theme/tokens';
@@ -14,11 +15,12 @@ import { useCreateComment } from '../queries';
 
 export interface CommentComposerProps {
   postId: string;
+  areCommentsEnabled: boolean;
   inputRef: Ref<TextInput>;
   onSent: (commentId: string) => void;
 }
 
-export function CommentComposer({ postId, inputRef, onSent }: CommentComposerProps) {
+export function CommentComposer({ postId, areCommentsEnabled, inputRef, onSent }: CommentComposerProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const [text, setText] = useState('');
@@ -39,11 +41,16 @@ export function CommentComposer({ postId, inputRef, onSent }: CommentComposerPro
     });
   }
 
+  const lengthError = length > limit ? t('forms.tooLong', { limit }) : undefined;
+  const error = areCommentsEnabled ? lengthError : t('moderation.comments.offNotice');
+
+  // Text that was typed before comments were turned off stays until the member clears it.
+  if (!areCommentsEnabled && length === 0) {
+    return <Notice icon="lock-closed" tone="secondary" message={t('moderation.comments.offNotice')} />;
+  }
+
   return (
-    <FieldFrame
-      error={length > limit ? t('forms.tooLong', { limit }) : undefined}
-      counter={length > 0 ? t('forms.characterCount', { length, limit }) : undefined}
-    >
+    <FieldFrame error={error} counter={length > 0 ? t('forms.characterCount', { length, limit }) : undefined}>
       <Glass radius={radii.sheet} style={styles.bar}>
         <Input
           ref={inputRef}
@@ -62,7 +69,7 @@ export function CommentComposer({ postId, inputRef, onSent }: CommentComposerPro
             variant="primary"
             icon="arrow-up"
             label={t('posts.comments.send')}
-            isDisabled={length === 0 || length > limit}
+            isDisabled={length === 0 || error !== undefined}
             onPress={sendComment}
           />
         )}

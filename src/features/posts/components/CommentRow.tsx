@@ -1,46 +1,20 @@
-import { useTranslation } from 'react-i18next';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Comment } from '@/api/posts.api';
 import { Avatar } from '@/components/media/Avatar';
-import { requestConfirmation } from '@/components/ui/Confirmation';
-import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useCurrentUser } from '@/stores/current-user';
 import { spacing } from '@/theme/tokens';
-import { useDeleteComment } from '../queries';
 import { useTimeAgo } from '../use-time-ago';
 import { LinkedText } from './LinkedText';
 
-function DeleteCommentButton({ comment }: { comment: Comment }) {
-  const { t } = useTranslation();
-  const deleteComment = useDeleteComment(comment);
-
-  async function handlePress() {
-    const isConfirmed = await requestConfirmation({
-      title: t('posts.comments.deleteTitle'),
-      message: t('posts.comments.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      deleteComment.submit();
-    }
-  }
-
-  return (
-    <IconButton
-      icon="trash-outline"
-      tone="muted"
-      label={t('posts.comments.delete')}
-      isDisabled={deleteComment.isPending}
-      onPress={handlePress}
-    />
-  );
+export interface CommentRowProps {
+  comment: Comment;
+  /** The button at the row's end. */
+  action: ReactNode;
 }
 
-export function CommentRow({ comment }: { comment: Comment }) {
-  const isOwn = useCurrentUser().id === comment.userId;
+export function CommentRow({ comment, action }: CommentRowProps) {
   const timeAgo = useTimeAgo(comment.createdAt);
   return (
     <Row align="flex-start" style={styles.row}>
@@ -52,7 +26,7 @@ export function CommentRow({ comment }: { comment: Comment }) {
         </Text>
         <LinkedText text={comment.text} tone="secondary" />
       </Column>
-      {isOwn && <DeleteCommentButton key={comment.id} comment={comment} />}
+      {action}
     </Row>
   );
 }

@@ -11,6 +11,7 @@ import { Row } from '@/components/ui/Stack';
 import { AudienceField } from '@/features/content/components/AudienceField';
 import { ComposerSwitch } from '@/features/content/components/ComposerSwitch';
 import { NotifySwitch } from '@/features/content/components/NotifySwitch';
+import { CommentsSwitch } from '@/features/moderation/components/CommentsSwitch';
 import { AskAgainSheet } from '@/features/reach/components/AskAgainSheet';
 import { PostOptionFields } from '@/features/reach/components/PostOptionFields';
 import { usePostForm } from '../use-post-form';
@@ -110,6 +111,11 @@ export function PostForm({ post }: { post?: Post }) {
             render={({ field }) => <NotifySwitch value={field.value} onChange={field.onChange} />}
           />
         )}
+        <Controller
+          control={control}
+          name="areCommentsEnabled"
+          render={({ field }) => <CommentsSwitch value={field.value} onChange={field.onChange} />}
+        />
         {post && (
           <Row align="stretch">
             {post.status === 'published' &&

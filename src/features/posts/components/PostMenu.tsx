@@ -48,6 +48,11 @@ export function PostMenu({ post, onRemoved }: PostMenuProps) {
           onPress: () => navigation.navigate('PostEditor', { postId: post.id }),
         },
         post.publishedAt !== null && {
+          icon: 'chatbubbles-outline',
+          label: t('moderation.comments.manage'),
+          onPress: () => navigation.navigate('AdminComments', { postId: post.id }),
+        },
+        post.publishedAt !== null && {
           icon: 'stats-chart-outline',
           label: t('reach.report.open'),
           onPress: () => navigation.navigate('PostReach', { postId: post.id }),

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
-import type { Post } from '@/api/posts.api';
+import type { Comment, Post } from '@/api/posts.api';
 import { Header } from '@/components/layout/Header';
 import { PagedList, type PagedListHandle } from '@/components/layout/PagedList';
 import { QueryScreen } from '@/components/layout/QueryScreen';
@@ -11,6 +11,7 @@ import { CardsSkeleton, RowsSkeleton } from '@/components/states/Skeleton';
 import { Divider } from '@/components/ui/Divider';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { CommentMenu } from '@/features/moderation/components/CommentMenu';
 import { ConfirmationPanel } from '@/features/reach/components/ConfirmationPanel';
 import { useOpenedPostView } from '@/features/reach/post-views';
 import type { ScreenProps } from '@/lib/screen-types';
@@ -18,19 +19,26 @@ import { useCurrentUser } from '@/stores/current-user';
 import { spacing } from '@/theme/tokens';
 import { CommentComposer } from '../components/CommentComposer';
 import { CommentRow } from '../components/CommentRow';
+import { DeleteCommentButton } from '../components/DeleteCommentButton';
 import { PostDetail } from '../components/PostDetail';
 import { PostMenu } from '../components/PostMenu';
 import { PostReactions } from '../components/PostReactions';
 import { useComments, usePost } from '../queries';
 
-function NoComments() {
+function NoComments({ post }: { post: Post }) {
   const { t } = useTranslation();
+  // The count includes the comments of people whom the member has blocked.
+  const hasHiddenComments = post.commentCount > 0;
   return (
     <Column gap="xs" align="center" style={styles.noComments}>
-      <Text variant="label">{t('posts.comments.emptyTitle')}</Text>
-      <Text tone="muted" isCentered>
-        {t('posts.comments.emptyMessage')}
+      <Text variant="label">
+        {t(hasHiddenComments ? 'moderation.comments.allHidden' : 'posts.comments.emptyTitle')}
       </Text>
+      {post.areCommentsEnabled && !hasHiddenComments && (
+        <Text tone="muted" isCentered>
+          {t('posts.comments.emptyMessage')}
+        </Text>
+      )}
     </Column>
   );
 }
@@ -54,6 +62,11 @@ export function PostScreen({ route }: ScreenProps<'Post'>) {
     }
   }, [listedSentCommentId]);
 
+  function renderComment(comment: Comment) {
+    const Action = comment.userId === user.id ? DeleteCommentButton : CommentMenu;
+    return <CommentRow comment={comment} action={<Action key={comment.id} comment={comment} />} />;
+  }
+
   function renderPost(post: Post) {
     return (
       <Column gap="xs" style={styles.post}>
@@ -75,7 +88,14 @@ export function PostScreen({ route }: ScreenProps<'Post'>) {
       {(post) => (
         <Screen
           header={<Header title={t('posts.title')} />}
-          footer={<CommentComposer postId={postId} inputRef={inputRef} onSent={setSentCommentId} />}
+          footer={
+            <CommentComposer
+              postId={postId}
+              areCommentsEnabled={post.areCommentsEnabled}
+              inputRef={inputRef}
+              onSent={setSentCommentId}
+            />
+          }
         >
           <PagedList
             ref={listRef}
@@ -83,9 +103,9 @@ export function PostScreen({ route }: ScreenProps<'Post'>) {
             query={commentsQuery}
             otherQueries={[postQuery]}
             header={renderPost(post)}
-            renderItem={(comment) => <CommentRow comment={comment} />}
+            renderItem={renderComment}
             skeleton={<RowsSkeleton rowCount={2} />}
-            empty={<NoComments />}
+            empty={<NoComments post={post} />}
           />
         </Screen>
       )}

@@ -1,0 +1,19 @@
+import type { AuditCategory } from '@/api/audit.api';
+import type { IconName } from '@/components/ui/Icon';
+import type { Tone } from '@/theme/colors';
+
+export const CATEGORY_APPEARANCES: Record<AuditCategory, { icon: IconName; tone: Tone }> = {
+  roles: { icon: 'key', tone: 'warning' },
+  accounts: { icon: 'person', tone: 'accent' },
+  tags: { icon: 'pricetag', tone: 'accent' },
+  points: { icon: 'sparkles', tone: 'points' },
+  store: { icon: 'gift', tone: 'like' },
+  content: { icon: 'newspaper', tone: 'accent' },
+  raffles: { icon: 'ticket', tone: 'success' },
+  moderation: { icon: 'flag', tone: 'danger' },
+  exports: { icon: 'download', tone: 'warning' },
+  settings: { icon: 'settings', tone: 'secondary' },
+};
+
+// Object.keys widens the keys to string.
+export const CATEGORIES = Object.keys(CATEGORY_APPEARANCES) as AuditCategory[];

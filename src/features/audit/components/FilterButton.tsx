@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { applyOpacity } from '@/theme/colors';
+import { createThemedStyles } from '@/theme/theme';
+import { radii, sizes, spacing } from '@/theme/tokens';
+
+export interface FilterButtonProps {
+  icon: IconName;
+  name: string;
+  value: string;
+  isSet: boolean;
+  onPress: () => void;
+}
+
+/** Shows a filter's value on one line, and opens the sheet that changes it. */
+export function FilterButton({ icon, name, value, isSet, onPress }: FilterButtonProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={t('audit.filterLabel', { name, value })}
+      onPress={onPress}
+      style={[styles.button, isSet && styles.setButton]}
+    >
+      <Icon name={icon} size={17} tone={isSet ? 'accent' : 'muted'} />
+      <Text tone={isSet ? 'text' : 'secondary'} numberOfLines={1} style={styles.value}>
+        {value}
+      </Text>
+      <Icon name="chevron-down" size={15} tone="muted" />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  setButton: { borderColor: colors.accent, backgroundColor: applyOpacity(colors.primary, 0.22) },
+  value: { flexGrow: 1, flexShrink: 1 },
+}));

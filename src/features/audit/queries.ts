@@ -1,0 +1,11 @@
+import { listAuditEvents, type AuditEventsQuery } from '@/api/audit.api';
+import { usePagedQuery } from '@/api/use-paged-query';
+
+/** Almost every admin write adds an entry, so the list counts as stale at once and reloads on each visit. */
+export function useAuditEvents(query: AuditEventsQuery) {
+  return usePagedQuery({
+    queryKey: ['audit-events', query],
+    getPage: (cursor) => listAuditEvents({ ...query, cursor }),
+    staleTime: 0,
+  });
+}
