@@ -2,7 +2,6 @@ import {
   buildCursorCondition,
   escapeValue,
   insertRow,
-  selectRequiredRow,
   selectRow,
   selectRows,
   updateRow,
@@ -79,14 +78,6 @@ export function selectAdminRedemptions(database: Database, { status, ...query }:
 
 export function findRedemption(database: Database, id: string): Promise<RedemptionRow | undefined> {
   return selectRow<RedemptionRow>(database, `${SELECT_REDEMPTIONS} WHERE redemptions.id = ?`, [id]);
-}
-
-export async function countPendingRedemptions(database: Database): Promise<number> {
-  const { rowCount } = await selectRequiredRow<{ rowCount: number }>(
-    database,
-    "SELECT COUNT(*) AS rowCount FROM redemptions WHERE status = 'pending'",
-  );
-  return rowCount;
 }
 
 interface StatusChange {

@@ -34,9 +34,10 @@ describe('GET /me/summary', () => {
     expect(response.body.unreadNotificationCount).toBe(1);
   });
 
-  it('counts pending redemptions for an admin', async () => {
+  it('counts only pending redemptions for an admin', async () => {
     await createPendingRedemption();
     const admin = await createAdmin();
+    await admin.client.post(`/admin/redemptions/${(await createPendingRedemption()).id}/approve`, {});
 
     const response = await admin.client.get('/me/summary');
 
