@@ -28,6 +28,7 @@ test('an invited member pastes the code, fills in the profile and reaches the fe
   await page.getByRole('textbox', { name: 'Phone' }).fill('+55 11 5555 0100');
   await pickBirthday(page, 'Feb', '29');
   await expect(getButton(page, 'Remove photo')).toBeVisible();
+  await page.getByRole('checkbox', { name: 'I accept the terms' }).click();
   await getButton(page, 'Continue').click();
 
   await expect(page.getByRole('tab', { name: 'Feed' })).toBeVisible();
@@ -38,6 +39,7 @@ test('an invited member pastes the code, fills in the profile and reaches the fe
     birthdayDay: 29,
     birthdayMonth: 2,
     photoFileId: expect.any(String),
+    termsAcceptedAt: expect.any(String),
   });
 });
 

@@ -1,7 +1,14 @@
 import { createSession } from '../support/api';
 import { PHOTO_PATH, pickBirthday } from '../support/members';
 import { captureScreen, fulfillJson, interceptApi } from '../support/screenshots';
-import { enterCode, getMailedCode, getWrongCode, signInWithCode, submitEmail } from '../support/sign-in';
+import {
+  enterCode,
+  getMailedCode,
+  getWrongCode,
+  inviteMember,
+  signInWithCode,
+  submitEmail,
+} from '../support/sign-in';
 import { chooseFiles, expect, getButton, getText, launchApp, test } from '../support/test';
 
 test('sign-in: address', async ({ page, context }) => {
@@ -53,14 +60,19 @@ test('sign-in: deactivated', async ({ page }) => {
 });
 
 test('first-time profile', async ({ page }) => {
-  await launchApp(page, await createSession('jordan'));
-  await expect(getButton(page, 'Continue')).toBeVisible();
+  const { email } = await inviteMember('Jordan Lee');
+  await launchApp(page, await createSession(email.replace('@example.com', '')));
+  await expect(getButton(page, 'Continue')).toBeEnabled();
   await captureScreen(page, 'auth/setup');
 
   await chooseFiles(page, getButton(page, 'Add a photo'), PHOTO_PATH);
   await page.getByRole('textbox', { name: 'Phone' }).fill('+1 202 555 0199');
   await pickBirthday(page, 'Mar', '14');
   await captureScreen(page, 'auth/setup-filled');
+
+  await getButton(page, 'Continue').click();
+  await expect(getText(page, 'Accept the terms of use to continue')).toBeVisible();
+  await captureScreen(page, 'auth/setup-terms-required');
 
   await interceptApi(page, '/files/upload-url', (route) =>
     fulfillJson(route, { code: 'internal_error', message: '' }, 500),

@@ -12,3 +12,7 @@ export function verifySignInCode(body: RequestBody<'post', '/auth/verify'>) {
 export function endSession() {
   return requestApi('post', '/auth/sign-out');
 }
+
+export function endAllSessions() {
+  return requestApi('post', '/auth/sign-out-everywhere');
+}

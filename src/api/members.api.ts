@@ -6,6 +6,17 @@ export type MembersQuery = RequestQuery<'get', '/admin/users'>;
 export type Invitation = RequestBody<'post', '/admin/users'>;
 export type MemberChanges = RequestBody<'patch', '/admin/users/{id}'>;
 
+export type BulkAction =
+  | { name: 'addTag' | 'removeTag'; userIds: string[]; tagId: string }
+  | { name: 'invite' | 'deactivate'; userIds: string[] };
+
+const BULK_ACTION_PATHS = {
+  addTag: '/admin/bulk-actions/add-tag',
+  removeTag: '/admin/bulk-actions/remove-tag',
+  invite: '/admin/bulk-actions/invite',
+  deactivate: '/admin/bulk-actions/deactivate',
+} as const;
+
 export function getAccount() {
   return requestApi('get', '/me');
 }
@@ -16,6 +27,14 @@ export function updateProfile(body: ProfileChanges) {
 
 export function listMembers(query: MembersQuery) {
   return requestApi('get', '/admin/users', { query });
+}
+
+export function listMemberIds(query: MembersQuery) {
+  return requestApi('get', '/admin/user-ids', { query });
+}
+
+export function runBulkAction({ name, ...body }: BulkAction, idempotencyKey: string) {
+  return requestApi('post', BULK_ACTION_PATHS[name], { body, idempotencyKey });
 }
 
 export function getMemberCounts() {

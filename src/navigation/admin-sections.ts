@@ -10,6 +10,7 @@ import { AdminModerationScreen } from '@/features/moderation/screens/AdminModera
 import { AdminPointRulesScreen } from '@/features/points/screens/AdminPointRulesScreen';
 import { AdminPollsScreen } from '@/features/polls/screens/AdminPollsScreen';
 import { AdminPostsScreen } from '@/features/posts/screens/AdminPostsScreen';
+import { AdminCompanySettingsScreen } from '@/features/privacy/screens/AdminCompanySettingsScreen';
 import { AdminRafflesScreen } from '@/features/raffles/screens/AdminRafflesScreen';
 import { AdminRedemptionsScreen } from '@/features/rewards/screens/AdminRedemptionsScreen';
 import { AdminStoreItemsScreen } from '@/features/rewards/screens/AdminStoreItemsScreen';
@@ -39,6 +40,12 @@ const ADMIN_SECTIONS: AdminSection[] = [
   { name: 'AdminTags', icon: 'pricetags', component: AdminTagsScreen },
   { name: 'AdminPointRules', icon: 'sparkles', component: AdminPointRulesScreen, isSuperadminOnly: true },
   { name: 'AdminAuditLog', icon: 'receipt', component: AdminAuditLogScreen, isSuperadminOnly: true },
+  {
+    name: 'AdminCompanySettings',
+    icon: 'document-lock',
+    component: AdminCompanySettingsScreen,
+    isSuperadminOnly: true,
+  },
 ];
 
 export function getAdminSections(role: User['role']): AdminSection[] {

@@ -10,6 +10,7 @@ import type { NotificationRoutes } from '@/features/notifications/routes';
 import type { PointRoutes, PointAdminRoutes } from '@/features/points/routes';
 import type { PollRoutes, PollAdminRoutes } from '@/features/polls/routes';
 import type { PostRoutes, PostAdminRoutes } from '@/features/posts/routes';
+import type { PrivacyAdminRoutes, PrivacyRoutes } from '@/features/privacy/routes';
 import type { RaffleRoutes, RaffleAdminRoutes } from '@/features/raffles/routes';
 import type { ReachRoutes, ReachAdminRoutes } from '@/features/reach/routes';
 import type { RewardRoutes, RewardAdminRoutes } from '@/features/rewards/routes';
@@ -40,6 +41,7 @@ export type RootRoutes = ShellRoutes &
   PointRoutes &
   PollRoutes &
   PostRoutes &
+  PrivacyRoutes &
   RaffleRoutes &
   ReachRoutes &
   RewardRoutes &
@@ -53,6 +55,7 @@ export type RootRoutes = ShellRoutes &
   PointAdminRoutes &
   PollAdminRoutes &
   PostAdminRoutes &
+  PrivacyAdminRoutes &
   RaffleAdminRoutes &
   ReachAdminRoutes &
   RewardAdminRoutes &

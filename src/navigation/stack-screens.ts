@@ -9,6 +9,7 @@ import { notificationScreens } from '@/features/notifications/routes';
 import { pointScreens, pointAdminScreens } from '@/features/points/routes';
 import { pollScreens, pollAdminScreens } from '@/features/polls/routes';
 import { postScreens, postAdminScreens } from '@/features/posts/routes';
+import { privacyAdminScreens, privacyScreens } from '@/features/privacy/routes';
 import { raffleScreens, raffleAdminScreens } from '@/features/raffles/routes';
 import { reachScreens, reachAdminScreens } from '@/features/reach/routes';
 import { rewardScreens, rewardAdminScreens } from '@/features/rewards/routes';
@@ -25,6 +26,7 @@ export const MEMBER_SCREENS = {
   ...pointScreens,
   ...pollScreens,
   ...postScreens,
+  ...privacyScreens,
   ...raffleScreens,
   ...reachScreens,
   ...rewardScreens,
@@ -41,6 +43,7 @@ export const ADMIN_SCREENS = {
   ...pointAdminScreens,
   ...pollAdminScreens,
   ...postAdminScreens,
+  ...privacyAdminScreens,
   ...raffleAdminScreens,
   ...reachAdminScreens,
   ...rewardAdminScreens,

@@ -8,6 +8,7 @@ import { seedModeration } from './moderation.seed.ts';
 import { seedNotifications } from './notifications.seed.ts';
 import { seedPolls } from './polls.seed.ts';
 import { seedPosts } from './posts.seed.ts';
+import { seedPrivacy } from './privacy.seed.ts';
 import { seedRaffles } from './raffles.seed.ts';
 import { seedReach } from './reach.seed.ts';
 import { seedRewards } from './rewards.seed.ts';
@@ -26,6 +27,8 @@ const SEED_STEPS = [
   seedRewards,
   seedAuditLog,
   seedNotifications,
+  // It deletes an account that the other steps use.
+  seedPrivacy,
 ];
 
 export async function seedEmptyDatabase(dependencies: Dependencies): Promise<void> {

@@ -6,6 +6,7 @@ import {
   inviteMember,
   listMembers,
   resendInvitation,
+  runBulkAction,
   updateMember,
   updateProfile,
   type MemberChanges,
@@ -87,6 +88,19 @@ export function useUpdateMember(id: string) {
     mutationFn: (changes: MemberChanges) => updateMember(id, changes),
     isErrorShownInline: isDuplicateEmailError,
     onSuccess: (member) => storeMember(queryClient, member),
+  });
+}
+
+export function useBulkAction() {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    mutationFn: runBulkAction,
+    onSuccess() {
+      // The admin may have changed their own tags.
+      for (const queryKey of [memberKeys.lists, memberKeys.counts, tagKeys.all, accountKeys.all]) {
+        void queryClient.invalidateQueries({ queryKey });
+      }
+    },
   });
 }
 

@@ -1,4 +1,5 @@
 import { useForm } from 'react-hook-form';
+import type { ProfileChanges } from '@/api/members.api';
 import { useUploads } from '@/features/media/use-uploads';
 import { useCurrentUser } from '@/stores/current-user';
 import { getBirthday, type Birthday } from './birthday';
@@ -16,7 +17,8 @@ interface ProfileValues {
 
 export type ProfileForm = ReturnType<typeof useProfileForm>;
 
-export function useProfileForm() {
+/** `extraChanges` are saved together with the form's values. */
+export function useProfileForm(extraChanges?: ProfileChanges) {
   const user = useCurrentUser();
   const uploads = useUploads();
   const saveProfile = useSaveProfile();
@@ -34,6 +36,7 @@ export function useProfileForm() {
     if (uploads.checkComplete()) {
       const changes = {
         ...values,
+        ...extraChanges,
         phone: normalizePhone(phone),
         birthdayDay: birthday?.day ?? null,
         birthdayMonth: birthday?.month ?? null,

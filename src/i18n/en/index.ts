@@ -15,6 +15,7 @@ import { notifications } from './notifications';
 import { points } from './points';
 import { polls } from './polls';
 import { posts } from './posts';
+import { privacy } from './privacy';
 import { raffles } from './raffles';
 import { reach } from './reach';
 import { rewards } from './rewards';
@@ -45,6 +46,7 @@ export const en = {
   points,
   polls,
   posts,
+  privacy,
   raffles,
   reach,
   rewards,

@@ -46,7 +46,7 @@ export const members = {
     month: 'Month',
     day: 'Day',
     hide: 'Hide my birthday',
-    hideHint: "It won't appear in the calendar",
+    hideHint: 'Nobody else sees it, not even admins',
   },
 
   list: {
@@ -61,6 +61,53 @@ export const members = {
     emptyTitle: 'Nobody found',
     emptyMessage: 'No member matches this search and these filters.',
     showEveryone: 'Show everyone',
+  },
+
+  bulk: {
+    start: 'Select members',
+    stop: 'Stop selecting',
+    selectAll: 'Select all',
+    selectNone: 'Clear',
+    selectedCount: '{{count, number}} selected',
+    withSkipped: '{{result}}, {{count, number}} skipped',
+    addTag: {
+      label: 'Add tag',
+      title_one: 'Add a tag to {{count, number}} member',
+      title_other: 'Add a tag to {{count, number}} members',
+      message: 'They keep their other tags, and see what is shared with this one.',
+      done_one: 'Tag added to {{count, number}} member',
+      done_other: 'Tag added to {{count, number}} members',
+      noChange: 'Nothing changed. They already have this tag, or too many tags.',
+    },
+    removeTag: {
+      label: 'Remove tag',
+      title_one: 'Remove a tag from {{count, number}} member',
+      title_other: 'Remove a tag from {{count, number}} members',
+      message: 'They stop seeing what reaches them only through this tag.',
+      done_one: 'Tag removed from {{count, number}} member',
+      done_other: 'Tag removed from {{count, number}} members',
+      noChange: "Nothing changed. They don't have this tag.",
+    },
+    invite: {
+      label: 'Invite',
+      title_one: 'Invite {{count, number}} member?',
+      title_other: 'Invite {{count, number}} members?',
+      message:
+        'Only active members who have never signed in get an invitation. Many invitations are sent a few at a time.',
+      done_one: '{{count, number}} invitation on its way',
+      done_other: '{{count, number}} invitations on their way',
+      noChange: 'Nobody to invite. They have signed in, are deactivated or have an invitation on its way.',
+    },
+    deactivate: {
+      label: 'Deactivate',
+      title_one: 'Deactivate {{count, number}} member?',
+      title_other: 'Deactivate {{count, number}} members?',
+      message:
+        'They are signed out at once. Their content and points stay, and you can reactivate them one by one. Your own account stays active.',
+      done_one: '{{count, number}} account deactivated',
+      done_other: '{{count, number}} accounts deactivated',
+      noChange: 'Nothing changed. No other active account is selected.',
+    },
   },
 
   detail: {

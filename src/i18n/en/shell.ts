@@ -15,6 +15,7 @@ export const shell = {
     AdminTags: 'Tags',
     AdminPointRules: 'Point rules',
     AdminAuditLog: 'Audit log',
+    AdminCompanySettings: 'Terms and privacy',
   },
   adminMenu: 'Admin menu',
   backToApp: 'Back to the app',

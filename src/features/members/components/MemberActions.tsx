@@ -48,6 +48,15 @@ export function MemberActions({ member }: { member: User }) {
           subtitle={t('common.pointCount', { count: member.pointBalance })}
           onPress={() => navigation.navigate('PointAdjustment', { userId: member.id })}
         />
+        {!isOwnAccount && (
+          <ListRow
+            icon="trash"
+            tone="danger"
+            title={t('privacy.deletion.member.action')}
+            subtitle={t('privacy.deletion.member.hint')}
+            onPress={() => navigation.navigate('DeleteMember', { member })}
+          />
+        )}
       </RowGroup>
       {member.active && !isOwnAccount && (
         <Button

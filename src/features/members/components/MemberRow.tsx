@@ -26,11 +26,25 @@ function renderChips({ role, kind, active, lastSignedInAt, endDate }: User) {
   ].filter(Boolean);
 }
 
-export function MemberRow({ member }: { member: User }) {
+export interface MemberRowProps {
+  member: User;
+  /** Undefined outside the selection mode, in which a press toggles the row instead of opening it. */
+  isSelected: boolean | undefined;
+  onToggle: () => void;
+}
+
+export function MemberRow({ member, isSelected, onToggle }: MemberRowProps) {
   const navigation = useNavigation();
+  const isSelecting = isSelected !== undefined;
   const chips = renderChips(member);
   return (
-    <Touchable onPress={() => navigation.navigate('MemberDetail', { userId: member.id })} style={styles.row}>
+    <Touchable
+      role={isSelecting ? 'checkbox' : 'button'}
+      aria-checked={isSelected}
+      onPress={isSelecting ? onToggle : () => navigation.navigate('MemberDetail', { userId: member.id })}
+      onLongPress={onToggle}
+      style={styles.row}
+    >
       <Avatar person={member} />
       <Column gap="none" isFlexible>
         <Text variant="label" numberOfLines={2}>
@@ -45,7 +59,15 @@ export function MemberRow({ member }: { member: User }) {
           </Row>
         )}
       </Column>
-      <Icon name="chevron-forward" size={18} tone="muted" />
+      {isSelecting ? (
+        <Icon
+          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+          size={26}
+          tone={isSelected ? 'accent' : 'muted'}
+        />
+      ) : (
+        <Icon name="chevron-forward" size={18} tone="muted" />
+      )}
     </Touchable>
   );
 }

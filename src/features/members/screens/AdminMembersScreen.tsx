@@ -7,10 +7,16 @@ import { Button } from '@/components/ui/Button';
 import { AdminHeader } from '@/features/shell/components/MainHeader';
 import { useDebouncedValue } from '@/lib/use-debounced-value';
 import { useCurrentUser } from '@/stores/current-user';
+import { BulkActionBar } from '../components/BulkActionBar';
+import { BulkTagSheet } from '../components/BulkTagSheet';
 import { MemberFilterBar } from '../components/MemberFilterBar';
 import { MemberRow } from '../components/MemberRow';
+import { SelectionControls } from '../components/SelectionControls';
+import { SelectionHeader } from '../components/SelectionHeader';
 import { buildMembersQuery, NO_FILTERS } from '../member-filters';
 import { useMemberCounts, useMembers } from '../queries';
+import { useBulkActions } from '../use-bulk-actions';
+import { useMemberSelection } from '../use-member-selection';
 
 export function AdminMembersScreen() {
   const { t } = useTranslation();
@@ -18,19 +24,33 @@ export function AdminMembersScreen() {
   const isSuperadmin = useCurrentUser().role === 'superadmin';
   const [filters, setFilters] = useState(NO_FILTERS);
   const searchText = useDebouncedValue(filters.searchText);
-  const membersQuery = useMembers(buildMembersQuery({ ...filters, searchText }));
+  const filterQuery = buildMembersQuery({ ...filters, searchText });
+  const membersQuery = useMembers(filterQuery);
   const countsQuery = useMemberCounts();
+  const selection = useMemberSelection();
+  const { selectedIds, stopSelecting } = selection;
+  const bulkActions = useBulkActions(selectedIds, stopSelecting);
 
   return (
     <Screen
-      header={<AdminHeader title={t('shell.adminSections.AdminMembers')} />}
+      header={
+        selectedIds ? (
+          <SelectionHeader selectedCount={selectedIds.size} onClose={stopSelecting} />
+        ) : (
+          <AdminHeader title={t('shell.adminSections.AdminMembers')} />
+        )
+      }
       footer={
-        isSuperadmin && (
-          <Button
-            icon="person-add"
-            label={t('members.account.invite')}
-            onPress={() => navigation.navigate('InviteMember')}
-          />
+        selectedIds ? (
+          <BulkActionBar actions={bulkActions} />
+        ) : (
+          isSuperadmin && (
+            <Button
+              icon="person-add"
+              label={t('members.account.invite')}
+              onPress={() => navigation.navigate('InviteMember')}
+            />
+          )
         )
       }
     >
@@ -40,13 +60,24 @@ export function AdminMembersScreen() {
         query={membersQuery}
         otherQueries={[countsQuery]}
         header={
-          <MemberFilterBar
-            filters={filters}
-            counts={countsQuery.data}
-            onChange={(changes) => setFilters({ ...filters, ...changes })}
-          />
+          <>
+            <MemberFilterBar
+              filters={filters}
+              counts={countsQuery.data}
+              onChange={(changes) => setFilters({ ...filters, ...changes })}
+            />
+            {membersQuery.data?.length ? (
+              <SelectionControls selection={selection} filterQuery={filterQuery} />
+            ) : null}
+          </>
         }
-        renderItem={(member) => <MemberRow member={member} />}
+        renderItem={(member) => (
+          <MemberRow
+            member={member}
+            isSelected={selectedIds?.has(member.id)}
+            onToggle={() => selection.toggleMember(member.id)}
+          />
+        )}
         empty={{
           icon: 'people',
           title: t('members.list.emptyTitle'),
@@ -54,6 +85,7 @@ export function AdminMembersScreen() {
           action: { label: t('members.list.showEveryone'), onPress: () => setFilters(NO_FILTERS) },
         }}
       />
+      <BulkTagSheet {...bulkActions.tagSheetProps} />
     </Screen>
   );
 }

@@ -94,6 +94,13 @@ export function ProfileScreen() {
             subtitle={t('moderation.blockedPeople.profileHint')}
             onPress={() => navigation.navigate('BlockedPeople')}
           />
+          <ListRow
+            icon="shield-checkmark"
+            tone="success"
+            title={t('privacy.title')}
+            subtitle={t('privacy.profileHint')}
+            onPress={() => navigation.navigate('Privacy')}
+          />
         </RowGroup>
         <Card>
           <SectionHeader variant="cardTitle" title={t('members.profile.tags')} />

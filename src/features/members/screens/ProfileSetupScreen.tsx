@@ -6,6 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useSignOut } from '@/features/auth/queries';
+import { TermsCheckbox, TermsLinks } from '@/features/privacy/components/TermsAcceptance';
+import { useTermsAcceptance } from '@/features/privacy/use-terms-acceptance';
 import { spacing } from '@/theme/tokens';
 import { ProfileFields } from '../components/ProfileFields';
 import { useProfileForm } from '../use-profile-form';
@@ -13,16 +15,21 @@ import { useProfileForm } from '../use-profile-form';
 /** Saving completes the profile, upon which the root navigator replaces this screen with the tabs. */
 export function ProfileSetupScreen() {
   const { t } = useTranslation();
-  const form = useProfileForm();
+  const terms = useTermsAcceptance();
+  const form = useProfileForm(terms.isAccepted ? { isTermsAccepted: true } : undefined);
   const confirmSignOut = useSignOut();
   return (
     <Screen
       footer={
-        <Button
-          label={t('members.form.continue')}
-          isLoading={form.isSaving}
-          onPress={() => form.submitForm()}
-        />
+        <>
+          <TermsCheckbox terms={terms} />
+          <Button
+            label={t('members.form.continue')}
+            isLoading={form.isSaving}
+            isDisabled={!terms.query.data}
+            onPress={() => terms.checkAcceptance() && form.submitForm()}
+          />
+        </>
       }
     >
       <ScrollContent gap="lg">
@@ -35,6 +42,7 @@ export function ProfileSetupScreen() {
           </Text>
         </Column>
         <ProfileFields form={form} />
+        <TermsLinks terms={terms} />
         <Button isCompact variant="ghost" label={t('auth.signOut')} onPress={confirmSignOut} />
       </ScrollContent>
     </Screen>

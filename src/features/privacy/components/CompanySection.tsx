@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import type { CompanySettings } from '@/api/privacy.api';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useSaveProfile } from '@/features/members/queries';
+import { formatDate } from '@/lib/format';
+import { useCurrentUser } from '@/stores/current-user';
+import { CompanyLinks, hasCompanyLinks } from './CompanyLinks';
+
+/** The company's links. Someone who joined before it had terms accepts them here. */
+export function CompanySection({ settings }: { settings: CompanySettings }) {
+  const { t } = useTranslation();
+  const { termsAcceptedAt } = useCurrentUser();
+  const saveProfile = useSaveProfile();
+
+  if (!hasCompanyLinks(settings)) {
+    return (
+      <Notice
+        icon="information-circle"
+        message={t('privacy.company.none', { company: settings.companyName })}
+      />
+    );
+  }
+  return (
+    <>
+      <SectionHeader title={settings.companyName} />
+      <CompanyLinks
+        settings={settings}
+        termsSubtitle={
+          termsAcceptedAt ? t('privacy.terms.acceptedOn', { date: formatDate(termsAcceptedAt) }) : undefined
+        }
+      />
+      {settings.termsUrl && !termsAcceptedAt ? (
+        <Notice
+          icon="document-text"
+          tone="warning"
+          message={t('privacy.terms.notAccepted')}
+          trailing={
+            <Button
+              isCompact
+              label={t('privacy.terms.acceptNow')}
+              isLoading={saveProfile.isPending}
+              onPress={() => saveProfile.submit({ isTermsAccepted: true })}
+            />
+          }
+        />
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { useDiscardGuard } from '@/components/forms/use-discard-guard';
+import { Header } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollContent } from '@/components/layout/ScrollContent';
+import { Button } from '@/components/ui/Button';
+import { EMAIL_FIELD_PROPS } from '@/features/members/contact-fields';
+import { parseLinkUrl } from '@/features/posts/links';
+import type { ScreenProps } from '@/lib/screen-types';
+import { showToast } from '@/lib/toast';
+import { useSaveCompanySettings } from '../queries';
+
+type SettingsValues = Record<'termsUrl' | 'privacyPolicyUrl' | 'contactEmail', string>;
+
+export function CompanySettingsEditorScreen({ route }: ScreenProps<'CompanySettingsEditor'>) {
+  const { t } = useTranslation();
+  const { settings } = route.params;
+  const saveSettings = useSaveCompanySettings();
+  const { control, handleSubmit, formState } = useForm<SettingsValues>({
+    defaultValues: {
+      termsUrl: settings.termsUrl ?? '',
+      privacyPolicyUrl: settings.privacyPolicyUrl ?? '',
+      contactEmail: settings.contactEmail ?? '',
+    },
+  });
+  const leaveScreen = useDiscardGuard(formState.isDirty);
+  const urlFieldProps = {
+    control,
+    isOptional: true,
+    keyboardType: 'url',
+    autoCapitalize: 'none',
+    autoCorrect: false,
+    placeholder: t('privacy.settings.urlPlaceholder'),
+    validate: (text: string) => (parseLinkUrl(text) ? undefined : t('privacy.settings.invalidUrl')),
+  } as const;
+
+  function finishEditing() {
+    showToast('success', t('common.saved'));
+    leaveScreen();
+  }
+
+  function saveValues({ termsUrl, privacyPolicyUrl, contactEmail }: SettingsValues) {
+    const changes = {
+      termsUrl: parseLinkUrl(termsUrl) ?? null,
+      privacyPolicyUrl: parseLinkUrl(privacyPolicyUrl) ?? null,
+      contactEmail: contactEmail.trim() || null,
+    };
+    saveSettings.submit(changes, { onSuccess: finishEditing });
+  }
+
+  return (
+    <Screen
+      header={<Header title={t('privacy.settings.edit')} />}
+      footer={
+        <Button
+          label={t('common.saveChanges')}
+          isLoading={saveSettings.isPending}
+          onPress={handleSubmit(saveValues)}
+        />
+      }
+    >
+      <ScrollContent gap="xl">
+        <FormTextField
+          {...urlFieldProps}
+          name="termsUrl"
+          label={t('privacy.company.terms')}
+          hint={t('privacy.settings.termsHint')}
+        />
+        <FormTextField
+          {...urlFieldProps}
+          name="privacyPolicyUrl"
+          label={t('privacy.company.policy')}
+          hint={t('privacy.settings.policyHint')}
+        />
+        <FormTextField
+          {...EMAIL_FIELD_PROPS}
+          control={control}
+          name="contactEmail"
+          label={t('privacy.settings.contactLabel')}
+          hint={t('privacy.settings.contactHint')}
+          isOptional
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}

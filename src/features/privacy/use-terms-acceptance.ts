@@ -1,0 +1,25 @@
+import { useState } from 'react';
+import { useCompanySettings } from './queries';
+
+export type TermsAcceptanceState = ReturnType<typeof useTermsAcceptance>;
+
+export function useTermsAcceptance() {
+  const query = useCompanySettings();
+  const [isAccepted, setIsAccepted] = useState(false);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const isAcceptanceMissing = Boolean(query.data?.termsUrl) && !isAccepted;
+
+  /** Returns false, and shows the error, when the company has terms that the member has not accepted. */
+  function checkAcceptance(): boolean {
+    setHasSubmitted(true);
+    return !isAcceptanceMissing;
+  }
+
+  return {
+    query,
+    isAccepted,
+    isErrorShown: hasSubmitted && isAcceptanceMissing,
+    toggleAcceptance: () => setIsAccepted(!isAccepted),
+    checkAcceptance,
+  };
+}
