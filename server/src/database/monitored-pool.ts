@@ -16,7 +16,7 @@ function addAcquireTimeout(pool: CallbackPool, timeoutMs: number, isResponding: 
 
   pool.getConnection = (callback) => {
     // mysql2 declares the connection as required, although it passes none with an error.
-    const fail = (message: string) => callback(new DatabaseTimeoutError(message), undefined as never);
+    const fail = (message: string) => void callback(new DatabaseTimeoutError(message), undefined as never);
     if (!isResponding()) {
       process.nextTick(fail, 'database does not answer pings');
       return;

@@ -16,6 +16,7 @@ export function createPool(databaseUrl: string, connectionLimit = 10, options: P
     connectionLimit,
     // Only below connectionLimit does the pool close a connection that has been idle for a minute, before MySQL does.
     maxIdle: connectionLimit - 1,
+    gracefulEnd: true,
     charset: 'utf8mb4',
     timezone: 'Z',
     dateStrings: ['DATE'],
