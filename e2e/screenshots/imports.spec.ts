@@ -1,0 +1,141 @@
+import type { Page } from '@playwright/test';
+import { callApi, createSession } from '../support/api';
+import { chooseCsvFile, downloadCsv, openImports } from '../support/imports';
+import { captureScreen, captureStates, fulfillJson, interceptApi, scrollBy } from '../support/screenshots';
+import { expect, getButton, getText, launchApp, openAdminSection, test } from '../support/test';
+
+const IMPORT_PATH = '/admin/imports/\\w+';
+
+function openRow(page: Page, name: string): Promise<void> {
+  return page.getByRole('button', { name }).click();
+}
+
+async function openPreview(page: Page): Promise<void> {
+  await openImports(page);
+  await openRow(page, 'HR staff list.csv');
+}
+
+test('import start and upload', async ({ page }) => {
+  await openImports(page);
+  await expect(getText(page, 'HR staff list.csv')).toBeVisible();
+  await captureScreen(page, 'imports/start');
+  expect(await downloadCsv(page, 'Get the template')).toContain('Email,Name,Kind');
+
+  await chooseCsvFile(page, Buffer.from('Email,Name\njose@example.com,José', 'latin1'));
+  await expect(getText(page, 'Nothing was imported')).toBeVisible();
+  await captureScreen(page, 'imports/refused-encoding');
+
+  await chooseCsvFile(page, 'Email,Name,Birthday\nines@example.com,Inês Prado,03/04/1990');
+  await expect(getText(page, 'Which birthday is 03/04?')).toBeVisible();
+  await captureScreen(page, 'imports/date-order');
+  await getButton(page, 'Discard import').click();
+  await captureScreen(page, 'imports/discard');
+  await getButton(page, 'Discard').click();
+
+  await interceptApi(page, '/import-uploads/\\w+', () => undefined);
+  await chooseCsvFile(page, 'Email');
+  await captureScreen(page, 'imports/uploading');
+});
+
+test('import preview', async ({ page }) => {
+  await openPreview(page);
+  await expect(getButton(page, 'Apply import')).toBeVisible();
+  await captureScreen(page, 'imports/preview');
+  await scrollBy(page, 800);
+  await captureScreen(page, 'imports/preview-end');
+
+  const lists = {
+    created: 'New members',
+    changed: 'Changed',
+    unchanged: 'Left alone',
+    invalid: 'Rows with problems',
+  };
+  for (const [name, title] of Object.entries(lists)) {
+    await openRow(page, title);
+    await expect(getText(page, /^Line \d+$/).first()).toBeVisible();
+    await captureScreen(page, `imports/rows-${name}`);
+    await getButton(page, 'Back').click();
+  }
+
+  await openRow(page, 'Not in the file');
+  await page.getByRole('checkbox', { disabled: false }).first().click();
+  await captureScreen(page, 'imports/missing-members');
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Apply import').click();
+  await captureScreen(page, 'imports/confirm');
+});
+
+test('import progress and result', async ({ page }) => {
+  const { items } = await callApi(await createSession('alex'), 'get', '/admin/imports');
+  const completedImport = items.find(({ fileName }) => fileName === 'Seasonal staff.csv');
+  const respondWith = (path: string, changes: object) =>
+    interceptApi(page, path, (route) => fulfillJson(route, { ...completedImport, ...changes }));
+
+  await respondWith(IMPORT_PATH, {
+    status: 'applying',
+    totalStepCount: 2_040,
+    completedStepCount: 1_250,
+    createdCount: 1_250,
+    uninvitedCount: 0,
+  });
+  await openImports(page);
+  await openRow(page, 'Seasonal staff.csv');
+  await expect(getText(page, 'Importing…')).toBeVisible();
+  await captureScreen(page, 'imports/progress');
+
+  await page.unrouteAll();
+  await expect(getText(page, 'Import finished')).toBeVisible();
+  await captureScreen(page, 'imports/result');
+
+  await respondWith(`${IMPORT_PATH}/invite`, {
+    uninvitedCount: 0,
+    lastInvitationAt: new Date(Date.now() + 60_000),
+  });
+  await getButton(page, 'Invite 3 people').click();
+  await captureScreen(page, 'imports/invite');
+  await getButton(page, 'Send').click();
+  await expect(getText(page, 'Invitations are going out')).toBeVisible();
+  await captureScreen(page, 'imports/invited');
+});
+
+test('export buttons', async ({ page }) => {
+  await launchApp(page, await createSession('alex'));
+  await openAdminSection(page, 'Redemptions');
+  expect(await downloadCsv(page)).toContain('Requested,Item,Points');
+  await captureScreen(page, 'exports/redemptions');
+
+  await openAdminSection(page, 'Members');
+  await interceptApi(page, '/admin/exports', () => undefined);
+  await getButton(page, 'Export to CSV').click();
+  await captureScreen(page, 'exports/members-preparing');
+});
+
+test('import list states', ({ page }) =>
+  captureStates(page, {
+    name: 'imports/start',
+    apiPath: '/admin/imports',
+    openScreen: () => openImports(page),
+  }));
+
+test('import states', ({ page }) =>
+  captureStates(page, {
+    name: 'imports/preview',
+    apiPath: IMPORT_PATH,
+    emptyBody: null,
+    openScreen: () => openPreview(page),
+  }));
+
+for (const [name, title] of Object.entries({
+  rows: 'Rows with problems',
+  'missing-members': 'Not in the file',
+})) {
+  test(`import ${name} states`, ({ page }) =>
+    captureStates(page, {
+      name: `imports/${name}`,
+      apiPath: `${IMPORT_PATH}/${name}`,
+      async openScreen() {
+        await openPreview(page);
+        await openRow(page, title);
+      },
+    }));
+}

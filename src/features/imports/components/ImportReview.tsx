@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import type { MemberImport } from '@/api/imports.api';
+import { Header, HeaderButton } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollContent } from '@/components/layout/ScrollContent';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useImportReview } from '../use-import-review';
+import { DateOrderCard } from './DateOrderCard';
+import { PreviewSummary } from './PreviewSummary';
+
+export function ImportReview({ memberImport }: { memberImport: MemberImport }) {
+  const { t } = useTranslation();
+  const review = useImportReview(memberImport);
+  const { ambiguousDate, rowCounts } = memberImport.preview;
+  const rowCount = Object.values(rowCounts).reduce((sum, count) => sum + count, 0);
+
+  return (
+    <Screen
+      header={
+        <Header title={t('imports.preview.title')}>
+          <HeaderButton
+            icon="trash-outline"
+            label={t('imports.discard.label')}
+            onPress={review.discardImport}
+          />
+        </Header>
+      }
+      footer={
+        <Button
+          label={t(
+            review.hasChanges || review.isDateOrderMissing
+              ? 'imports.preview.apply'
+              : 'imports.preview.nothingToApply',
+          )}
+          isDisabled={review.isDateOrderMissing || !review.hasChanges}
+          isLoading={review.isConfirming || review.isRecomputing}
+          onPress={review.confirmImport}
+        />
+      }
+    >
+      <ScrollContent>
+        <Column gap="xs">
+          <Text role="heading" variant="title" numberOfLines={3}>
+            {memberImport.fileName}
+          </Text>
+          <Text tone="secondary">{t('imports.preview.rowCount', { count: rowCount })}</Text>
+        </Column>
+        {ambiguousDate && (
+          <DateOrderCard
+            date={ambiguousDate}
+            value={review.dateOrder}
+            isDisabled={review.isRecomputing}
+            onChange={review.setDateOrder}
+          />
+        )}
+        {!review.isDateOrderMissing && (
+          <PreviewSummary memberImport={memberImport} tickedCount={review.tickedCount} />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

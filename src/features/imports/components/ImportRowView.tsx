@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { ImportRow } from '@/api/imports.api';
+import { Chip } from '@/components/ui/Chip';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/theme/tokens';
+import { describeChanges, describeProblem } from '../descriptions';
+
+export function ImportRowView({ row }: { row: ImportRow }) {
+  const { t } = useTranslation();
+  const { lineNumber, name, email, isDeactivated, problems, changes } = row;
+  const chips = [
+    ...changes.addedTags.map((tag) => (
+      <Chip
+        key={`${tag.dimension}:${tag.name}`}
+        tone="success"
+        label={t('imports.rows.addedTag', { name: tag.name })}
+      />
+    )),
+    ...changes.removedTags.map((tag) => (
+      <Chip key={tag.id} tone="danger" label={t('imports.rows.removedTag', { name: tag.name })} />
+    )),
+    isDeactivated && <Chip key="deactivated" tone="warning" label={t('imports.rows.staysDeactivated')} />,
+  ].filter(Boolean);
+
+  return (
+    <Column gap="xs" style={styles.row}>
+      <Row align="flex-start">
+        <Column gap="none" isFlexible>
+          <Text variant="label">{name ?? email ?? t('imports.rows.unnamed')}</Text>
+          {name && email ? (
+            <Text variant="caption" tone="muted">
+              {email}
+            </Text>
+          ) : null}
+        </Column>
+        <Chip label={t('imports.rows.line', { lineNumber })} />
+      </Row>
+      {problems.map((problem, index) => (
+        <Text key={index} tone="danger">
+          {describeProblem(problem)}
+        </Text>
+      ))}
+      {describeChanges(row).map(({ label, from, to }) => (
+        <Row key={label} gap="sm" align="flex-start">
+          <Text variant="caption" tone="muted" style={styles.label}>
+            {label}
+          </Text>
+          <Text variant="caption" style={styles.value}>
+            {from === null ? to : t('imports.rows.change', { from, to })}
+          </Text>
+        </Row>
+      ))}
+      {chips.length > 0 && (
+        <Row gap="xs" isWrapping style={styles.chips}>
+          {chips}
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  label: { minWidth: 56 },
+  value: { flex: 1 },
+  chips: { marginTop: spacing.xs },
+});

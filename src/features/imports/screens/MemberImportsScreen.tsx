@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { Header } from '@/components/layout/Header';
+import { PagedList } from '@/components/layout/PagedList';
+import { Screen } from '@/components/layout/Screen';
+import { RowsSkeleton } from '@/components/states/Skeleton';
+import { Button } from '@/components/ui/Button';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Text } from '@/components/ui/Text';
+import { ImportIntroduction } from '../components/ImportIntroduction';
+import { ImportListRow } from '../components/ImportListRow';
+import { UploadStatus } from '../components/UploadStatus';
+import { useImports } from '../queries';
+import { useImportUpload } from '../use-import-upload';
+
+export function MemberImportsScreen() {
+  const { t } = useTranslation();
+  const importsQuery = useImports();
+  const upload = useImportUpload();
+
+  return (
+    <Screen
+      header={<Header title={t('imports.title')} />}
+      footer={
+        <>
+          <UploadStatus upload={upload} />
+          <Button
+            icon="cloud-upload"
+            label={t('imports.chooseFile')}
+            isDisabled={upload.isPending}
+            onPress={upload.pickFile}
+          />
+        </>
+      }
+    >
+      <PagedList
+        isGrouped
+        query={importsQuery}
+        header={
+          <>
+            <ImportIntroduction />
+            <SectionHeader title={t('imports.history')} />
+          </>
+        }
+        renderItem={(memberImport) => <ImportListRow memberImport={memberImport} />}
+        skeleton={<RowsSkeleton rowCount={3} />}
+        empty={<Text tone="muted">{t('imports.noHistory')}</Text>}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
+import { hasErrorCode } from '@/api/api-error';
+import type { MemberImport } from '@/api/imports.api';
+import { requestConfirmation } from '@/components/ui/Confirmation';
+import { useConfirmImport, useDiscardImport, useSetDateOrder } from './queries';
+import { setTickedMemberIds, useTickedMemberIds } from './ticked-members';
+
+/** The decisions that an admin makes on a preview. */
+export function useImportReview({ id, preview }: MemberImport) {
+  const navigation = useNavigation();
+  const tickedIds = useTickedMemberIds(id);
+  const dateOrderMutation = useSetDateOrder(id);
+  const confirmMutation = useConfirmImport(id);
+  const discardMutation = useDiscardImport(id);
+  const { rowCounts, newTags } = preview;
+
+  async function confirmImport(): Promise<void> {
+    const counts = [
+      ['create', rowCounts.create],
+      ['update', rowCounts.update],
+      ['deactivate', tickedIds.length],
+      ['newTags', newTags.length],
+      ['invalid', rowCounts.invalid],
+    ] as const;
+    const sentences = counts
+      .filter(([, count]) => count > 0)
+      .map(([name, count]) => t(`imports.confirm.${name}`, { count }));
+    const isConfirmed = await requestConfirmation({
+      title: t('imports.confirm.title'),
+      message: [...sentences, t('imports.confirm.noMail')].join('\n'),
+      confirmLabel: t('imports.confirm.apply'),
+      isDestructive: tickedIds.length > 0,
+    });
+    if (isConfirmed) {
+      confirmMutation.submit(tickedIds, {
+        onError(error) {
+          // The member who caused the refusal is no longer listed, so their tick could not be removed.
+          if (hasErrorCode(error, 'import_deactivation_refused')) {
+            setTickedMemberIds(id, []);
+          }
+        },
+      });
+    }
+  }
+
+  async function discardImport(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('imports.discard.title'),
+      message: t('imports.discard.message'),
+      confirmLabel: t('forms.discard'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      discardMutation.submit(undefined, { onSuccess: () => navigation.goBack() });
+    }
+  }
+
+  return {
+    confirmImport,
+    discardImport,
+    setDateOrder: dateOrderMutation.submit,
+    dateOrder: (dateOrderMutation.isPending ? dateOrderMutation.variables : undefined) ?? preview.dateOrder,
+    tickedCount: tickedIds.length,
+    isDateOrderMissing: preview.ambiguousDate !== null && preview.dateOrder === null,
+    hasChanges: rowCounts.create + rowCounts.update + tickedIds.length > 0,
+    isRecomputing: dateOrderMutation.isPending,
+    isConfirming: confirmMutation.isPending,
+  };
+}

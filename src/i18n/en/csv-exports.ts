@@ -1,0 +1,4 @@
+export const csvExports = {
+  export: 'Export to CSV',
+  preparing: 'Preparing the export',
+};
