@@ -1,12 +1,16 @@
 import { describe, expect, it } from 'vitest';
 import { parseDate } from './birthdays.ts';
-import { parseFile } from './parse-file.ts';
+import { surveyFile } from './survey-file.ts';
 
 async function parseRows(content: string | Buffer) {
-  return (await parseFile(Buffer.from(content))).rows;
+  const rows = [];
+  for await (const row of (await surveyFile(Buffer.from(content))).rows) {
+    rows.push(row);
+  }
+  return rows;
 }
 
-describe('parseFile', () => {
+describe('reading a file', () => {
   it.each([
     ['commas', 'Email,Name,Region\nana@example.com,"Silva; Şule 李",South\n'],
     ['a BOM, semicolons and CRLF', '\uFEFFEmail;Name;Region\r\nana@example.com;"Silva; Şule 李";South\r\n'],
@@ -29,6 +33,12 @@ describe('parseFile', () => {
     ]);
   });
 
+  it('keeps characters whole throughout a long file', async () => {
+    const rows = await parseRows(`Email,Name\n${'a@example.com,李😀李😀李😀李😀李😀李😀\n'.repeat(3_000)}`);
+
+    expect(new Set(rows.map((row) => row.name))).toEqual(new Set(['李😀李😀李😀李😀李😀李😀']));
+  });
+
   it('numbers each row by the line on which it starts', async () => {
     const rows = await parseRows(
       'Title\r\nEmail,Notes\r\n\r\na@example.com,"one\r\ntwo"\r\nb@example.com,\r\n',
@@ -40,11 +50,16 @@ describe('parseFile', () => {
   it.each([
     ['Windows-1252 text', Buffer.from('Email,Name\na@example.com,José', 'latin1'), 'import_not_utf8'],
     ['UTF-16 text', Buffer.from('\uFEFFEmail,Name', 'utf16le'), 'import_not_utf8'],
+    [
+      'a Windows-1252 letter far into the file',
+      Buffer.from(`Email\n${'\n'.repeat(40_000)}é`, 'latin1'),
+      'import_not_utf8',
+    ],
     ['an empty file', '', 'import_empty'],
     ['a header without rows', 'Email,Name\n', 'import_empty'],
     ['a file without a header', 'a@example.com,Ana', 'import_no_email_column'],
     ['a repeated column', 'Email,Name,name\na@example.com,A,B', 'import_duplicate_column'],
-    ['50,001 rows', `Email\n${'x\n'.repeat(50_001)}`, 'import_too_many_rows'],
+    ['50,001 rows', `Email\n${'a@example.com\n'.repeat(50_001)}`, 'import_too_many_rows'],
   ])('refuses %s', async (_description, content, code) => {
     await expect(parseRows(content)).rejects.toMatchObject({ code });
   });

@@ -1,17 +1,14 @@
-import { pipeline } from 'node:stream/promises';
+import { Readable } from 'node:stream';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { isDeepStrictEqual } from 'node:util';
 import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseSync } from 'csv-parse/sync';
-import { HttpError, InvalidInputError } from '../../http/errors.ts';
-import { LIMITS } from '../../limits.ts';
+import { InvalidInputError } from '../../http/errors.ts';
 import { parseHeader, scoreHeader, type Header } from './columns.ts';
 import { parseRow, type ParsedRow } from './parse-row.ts';
 
 const DELIMITERS = [',', ';', '\t'];
 const HEADER_SEARCH_LINE_COUNT = 50;
-const HEADER_SEARCH_LENGTH = 100_000;
-const CHUNK_SIZE_BYTES = 65_536;
+const CHUNK_SIZE_BYTES = 32_768;
 const CSV_OPTIONS: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
@@ -21,15 +18,26 @@ const CSV_OPTIONS: Options = {
 const LINE_BREAK_PATTERN = /\r\n|\n|\r/g;
 
 interface HeaderLocation {
+  cells: string[];
   delimiter: string;
   lineNumber: number;
   /** The index in the text at which the header's line starts. */
   offset: number;
 }
 
-function decodeText(bytes: Buffer): string {
+export interface CsvTable {
+  header: Header;
+  /** Parses the file from its start on each call, so that its rows are never all in memory. */
+  readRows(): AsyncGenerator<ParsedRow>;
+}
+
+function* decodeChunks(bytes: Buffer): Generator<string, void> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
   try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    for (let start = 0; start < bytes.length; start += CHUNK_SIZE_BYTES) {
+      const end = start + CHUNK_SIZE_BYTES;
+      yield decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length });
+    }
   } catch {
     throw new InvalidInputError(
       { file: 'expected UTF-8 text; save the file as "CSV UTF-8"' },
@@ -38,24 +46,25 @@ function decodeText(bytes: Buffer): string {
   }
 }
 
-function scoreLine(line: string, delimiter: string): number {
+function splitLine(line: string, delimiter: string): string[] {
   // A line with an unbalanced quotation mark yields no record.
   const [cells = []] = parseSync(line, { ...CSV_OPTIONS, delimiter, skip_records_with_error: true });
-  return scoreHeader(cells);
+  return cells;
 }
 
 /** The header is the first of the top lines that names the most known columns, under any delimiter. */
 function locateHeader(text: string): HeaderLocation {
-  const lines = text.slice(0, HEADER_SEARCH_LENGTH).split(/(?<=\n|\r(?!\n))/, HEADER_SEARCH_LINE_COUNT);
+  const lines = text.split(/(?<=\n|\r(?!\n))/, HEADER_SEARCH_LINE_COUNT);
   let location: HeaderLocation | undefined;
   let bestScore = 0;
   let offset = 0;
   for (const [index, line] of lines.entries()) {
     for (const delimiter of DELIMITERS) {
-      const score = scoreLine(line, delimiter);
+      const cells = splitLine(line, delimiter);
+      const score = scoreHeader(cells);
       if (score > bestScore) {
         bestScore = score;
-        location = { delimiter, lineNumber: index + 1, offset };
+        location = { cells, delimiter, lineNumber: index + 1, offset };
       }
     }
     offset += line.length;
@@ -71,37 +80,51 @@ function locateHeader(text: string): HeaderLocation {
   return location;
 }
 
-/** Other requests are served between chunks. */
-async function* splitIntoChunks(bytes: Buffer): AsyncGenerator<Buffer> {
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_SIZE_BYTES) {
-    yield bytes.subarray(offset, offset + CHUNK_SIZE_BYTES);
+/** Yields the text from `offset`, which lies in the first chunk. Other requests are served between chunks. */
+async function* readText(bytes: Buffer, offset: number): AsyncGenerator<string> {
+  let start = offset;
+  for (const text of decodeChunks(bytes)) {
+    yield text.slice(start);
+    start = 0;
     await yieldToEventLoop();
   }
 }
 
-/** Calls `handleRecord` with each record and the line on which it starts. */
-async function readRecords(
+/** The parser's own line count takes a CRLF inside quotes for two lines. */
+function countLines(cells: string[]): number {
+  return 1 + (cells.join(' ').match(LINE_BREAK_PATTERN)?.length ?? 0);
+}
+
+/** Yields each record below the header with the line on which it starts. */
+async function* readRecords(
   bytes: Buffer,
-  location: HeaderLocation,
-  handleRecord: (cells: string[], lineNumber: number) => void,
-): Promise<void> {
-  // The parser's own line count takes a CRLF inside quotes for two lines.
-  let { lineNumber } = location;
+  { delimiter, offset, lineNumber: headerLineNumber }: HeaderLocation,
+) {
+  // The parser runs ahead of this generator, and an error discards the records between the two.
+  let parserLineNumber = headerLineNumber;
   const parser = parse({
     ...CSV_OPTIONS,
-    delimiter: location.delimiter,
+    delimiter,
     on_record(cells) {
-      handleRecord(cells, lineNumber);
-      lineNumber += 1 + (cells.join(' ').match(LINE_BREAK_PATTERN)?.length ?? 0);
-      return null;
+      parserLineNumber += countLines(cells);
+      return cells;
     },
   });
+  const text = Readable.from(readText(bytes, offset)).on('error', (error) => parser.destroy(error));
+  const records: AsyncIterable<string[]> = text.pipe(parser);
+
+  let lineNumber = headerLineNumber;
   try {
-    await pipeline(splitIntoChunks(bytes), parser.resume());
+    for await (const cells of records) {
+      if (lineNumber > headerLineNumber) {
+        yield { cells, lineNumber };
+      }
+      lineNumber += countLines(cells);
+    }
   } catch (error) {
     if (error instanceof CsvError) {
       throw new InvalidInputError(
-        { [`lines.${lineNumber}`]: `unbalanced quotation mark (${error.code})` },
+        { [`lines.${parserLineNumber}`]: `unbalanced quotation mark (${error.code})` },
         'import_unclosed_quote',
       );
     }
@@ -109,50 +132,25 @@ async function readRecords(
   }
 }
 
-/** An exact repetition is refused and its original kept. Rows that disagree are all refused. */
-function markDuplicateEmails(rows: ParsedRow[]): void {
-  const firstRowsByEmail = new Map<string, ParsedRow>();
-  const getValues = ({ lineNumber, problems, ...values }: ParsedRow) => values;
-  for (const row of rows) {
-    const firstRow = row.email ? firstRowsByEmail.get(row.email) : undefined;
-    if (firstRow) {
-      row.problems.push({ code: 'duplicate_email', otherLineNumber: firstRow.lineNumber });
-      if (firstRow.problems.length === 0 && !isDeepStrictEqual(getValues(row), getValues(firstRow))) {
-        firstRow.problems.push({ code: 'duplicate_email', otherLineNumber: row.lineNumber });
-      }
-    } else if (row.email) {
-      firstRowsByEmail.set(row.email, row);
-    }
-  }
+export function createEmptyFileError(): InvalidInputError {
+  return new InvalidInputError({ file: 'expected a header and at least one row' }, 'import_empty');
 }
 
-/** Reads a CSV file without the database. Throws for a file that cannot be read; a bad row gets `problems` instead. */
-export async function parseFile(bytes: Buffer): Promise<{ header: Header; rows: ParsedRow[] }> {
-  const text = decodeText(bytes);
-  if (!text.trim()) {
-    throw new InvalidInputError({ file: 'the file is empty' }, 'import_empty');
+/** Finds the header of a CSV file. Text that cannot be read is thrown; a bad row gets `problems` instead. */
+export function openTable(bytes: Buffer): CsvTable {
+  const [firstChunk = ''] = decodeChunks(bytes);
+  if (!firstChunk.trim()) {
+    throw createEmptyFileError();
   }
-  const location = locateHeader(text);
-  const tableBytes = bytes.subarray(bytes.length - Buffer.byteLength(text.slice(location.offset)));
+  const location = locateHeader(firstChunk);
+  const header = parseHeader(location.cells);
 
-  let header: Header | undefined;
-  const rows: ParsedRow[] = [];
-  await readRecords(tableBytes, location, (cells, lineNumber) => {
-    if (!header) {
-      header = parseHeader(cells);
-    } else if (cells.some((cell) => cell.trim())) {
-      rows.push(parseRow(cells, lineNumber, header, location.delimiter));
+  async function* readRows(): AsyncGenerator<ParsedRow> {
+    for await (const { cells, lineNumber } of readRecords(bytes, location)) {
+      if (cells.some((cell) => cell.trim())) {
+        yield parseRow(cells, lineNumber, header, location.delimiter);
+      }
     }
-    if (rows.length > LIMITS.importRowCount) {
-      throw new HttpError(413, 'import_too_many_rows', `file has more than ${LIMITS.importRowCount} rows`);
-    }
-  });
-  if (!header || rows.length === 0) {
-    throw new InvalidInputError(
-      { file: `no row follows the header on line ${location.lineNumber}` },
-      'import_empty',
-    );
   }
-  markDuplicateEmails(rows);
-  return { header, rows };
+  return { header, readRows };
 }

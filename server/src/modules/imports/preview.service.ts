@@ -6,23 +6,21 @@ import { addMilliseconds, DAY_MS } from '../../lib/time.ts';
 import { LIMITS } from '../../limits.ts';
 import { signPath } from '../media/media-links.ts';
 import { countMissingMembers, selectAllTags, selectUsersByEmail } from './accounts.repository.ts';
-import { inferDateOrder, listReadings } from './birthdays.ts';
 import { insertImport, lockImportStatus, updateImportRow } from './imports.repository.ts';
-import type { CreateImportInput, DateOrder, MemberImport, Preview, TagName } from './imports.schemas.ts';
+import type { CreateImportInput, DateOrder, MemberImport, TagName } from './imports.schemas.ts';
 import { getImport, lockUnconfirmedImport } from './imports.service.ts';
-import { parseFile } from './parse-file.ts';
 import type { ParsedRow } from './parse-row.ts';
 import { planRow } from './plan-row.ts';
 import { selectStagedRows, upsertStagedRows } from './staged-rows.repository.ts';
+import { surveyFile, type FileDescription } from './survey-file.ts';
 import { getTagKey } from './tag-cells.ts';
 
-const BATCH_SIZE = 1_000;
+// A small batch is garbage before V8 moves it to the old generation, which keeps resident memory low.
+const BATCH_SIZE = 200;
 const STAGING_DURATION_MS = DAY_MS;
 // More than this means that a tag column holds something else, such as employee numbers.
 const MAX_NEW_TAG_COUNT = 1_000;
 const SPREADSHEET_NAME_PATTERN = /\.(xls[xmb]?|ods|numbers)$/i;
-
-type FileDescription = Pick<Preview, 'columns' | 'ignoredHeaders' | 'ambiguousDate' | 'dateOrder'>;
 
 function assertFileSize(sizeBytes: number): void {
   if (sizeBytes > LIMITS.fileBytes) {
@@ -51,7 +49,7 @@ async function planImport(
   { database }: Context,
   id: string,
   file: FileDescription,
-  batches: Iterable<ParsedRow[]> | AsyncIterable<ParsedRow[]>,
+  batches: AsyncIterable<ParsedRow[]>,
 ): Promise<void> {
   const tagsByKey = new Map((await selectAllTags(database)).map((tag) => [getTagKey(tag), tag]));
   const newTagsByKey = new Map<string, TagName>();
@@ -105,9 +103,16 @@ async function readBytes(content: AsyncIterable<Buffer> | Iterable<Buffer>): Pro
   return Buffer.concat(chunks);
 }
 
-function* splitIntoBatches(rows: ParsedRow[]): Generator<ParsedRow[]> {
-  for (let index = 0; index < rows.length; index += BATCH_SIZE) {
-    yield rows.slice(index, index + BATCH_SIZE);
+async function* splitIntoBatches(rows: AsyncIterable<ParsedRow>): AsyncGenerator<ParsedRow[]> {
+  const batch: ParsedRow[] = [];
+  for await (const row of rows) {
+    batch.push(row);
+    if (batch.length === BATCH_SIZE) {
+      yield batch.splice(0);
+    }
+  }
+  if (batch.length > 0) {
+    yield batch;
   }
 }
 
@@ -117,16 +122,7 @@ export async function receiveImportFile(
   id: string,
   content: AsyncIterable<Buffer> | Iterable<Buffer>,
 ): Promise<MemberImport> {
-  const { header, rows } = await parseFile(await readBytes(content));
-  const dates = rows.flatMap((row) => row.birthday ?? []);
-  const ambiguousDate = dates.find((date) => listReadings(date, null).length > 1);
-  const file = {
-    columns: [...header.indexesByColumn.keys()],
-    ignoredHeaders: header.ignoredHeaders,
-    ambiguousDate: ambiguousDate ? { first: ambiguousDate.first, second: ambiguousDate.second } : null,
-    dateOrder: inferDateOrder(dates),
-  };
-
+  const { file, rows } = await surveyFile(await readBytes(content));
   return runTransaction(context, async (scope) => {
     const status = await lockImportStatus(scope.database, id);
     if (status !== 'uploading') {

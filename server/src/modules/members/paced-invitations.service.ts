@@ -8,6 +8,8 @@ import {
   updateInvitedAt,
 } from './paced-invitations.repository.ts';
 
+const BATCH_SIZE = 500;
+
 /**
  * Queues invitations at INVITATIONS_PER_MINUTE, behind those already queued. It skips users who are deactivated, have
  * signed in or already have a queued invitation. Returns the invited ids and the time of the last mail.
@@ -26,12 +28,17 @@ export async function queuePacedInvitations(
   // The runAt of a job that has been attempted is its lease or its backoff, not a position in the queue.
   const lastQueuedJob = queuedJobs.find((job) => job.attemptCount === 0);
   const startTimeMs = Math.max(now.getTime(), lastQueuedJob ? lastQueuedJob.runAt.getTime() + intervalMs : 0);
-  const jobs = invitedUserIds.map((userId, index) => ({
-    payload: { userId },
-    runAt: new Date(startTimeMs + index * intervalMs),
-  }));
+  const getSendTime = (index: number) => new Date(startTimeMs + index * intervalMs);
 
-  await updateInvitedAt(database, invitedUserIds, now);
-  await enqueueJobs(context, invitationJobType, jobs);
-  return { invitedUserIds, lastSendAt: jobs.at(-1)?.runAt ?? null };
+  for (let startIndex = 0; startIndex < invitedUserIds.length; startIndex += BATCH_SIZE) {
+    const batchIds = invitedUserIds.slice(startIndex, startIndex + BATCH_SIZE);
+    const jobs = batchIds.map((userId, index) => ({
+      payload: { userId },
+      runAt: getSendTime(startIndex + index),
+    }));
+    await updateInvitedAt(database, batchIds, now);
+    await enqueueJobs(context, invitationJobType, jobs);
+  }
+  const lastSendAt = invitedUserIds.length > 0 ? getSendTime(invitedUserIds.length - 1) : null;
+  return { invitedUserIds, lastSendAt };
 }
