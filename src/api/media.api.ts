@@ -15,6 +15,24 @@ export function resolveMediaUrl(signedPath: string, variant: MediaVariant): stri
   return resolveApiUrl(`${signedPath}&variant=${variant}`);
 }
 
+/** Sends a local file to a signed upload link and returns the response body. Rejects with an ApiError. */
+export async function sendFile(
+  fileTransfer: FileTransfer,
+  uri: string,
+  uploadUrl: string,
+  transferOptions: TransferOptions,
+): Promise<string> {
+  const { status, body } = await fileTransfer
+    .uploadFile(uri, resolveApiUrl(uploadUrl), transferOptions)
+    .catch((error: unknown) => {
+      throw createConnectionError(error);
+    });
+  if (status !== 200) {
+    throw createResponseError(status, body.startsWith('{') ? JSON.parse(body) : undefined);
+  }
+  return body;
+}
+
 export async function uploadFile(
   fileTransfer: FileTransfer,
   file: LocalFile,
@@ -24,13 +42,5 @@ export async function uploadFile(
   const { uploadUrl } = await requestApi('post', '/files/upload-url', {
     body: { fileName, mimeType, sizeBytes, posterFileId },
   });
-  const { status, body } = await fileTransfer
-    .uploadFile(file.uri, resolveApiUrl(uploadUrl), transferOptions)
-    .catch((error: unknown) => {
-      throw createConnectionError(error);
-    });
-  if (status !== 200) {
-    throw createResponseError(status, body.startsWith('{') ? JSON.parse(body) : undefined);
-  }
-  return JSON.parse(body);
+  return JSON.parse(await sendFile(fileTransfer, file.uri, uploadUrl, transferOptions));
 }

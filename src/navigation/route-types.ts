@@ -3,6 +3,7 @@ import type { CalendarRoutes, CalendarAdminRoutes } from '@/features/calendar/ro
 import type { CourseAdminRoutes } from '@/features/courses/admin/routes';
 import type { CourseRoutes } from '@/features/courses/routes';
 import type { FileRoutes, FileAdminRoutes } from '@/features/files/routes';
+import type { ImportAdminRoutes } from '@/features/imports/routes';
 import type { MediaRoutes } from '@/features/media/routes';
 import type { MemberRoutes, MemberAdminRoutes } from '@/features/members/routes';
 import type { ModerationRoutes, ModerationAdminRoutes } from '@/features/moderation/routes';
@@ -50,6 +51,7 @@ export type RootRoutes = ShellRoutes &
   CalendarAdminRoutes &
   CourseAdminRoutes &
   FileAdminRoutes &
+  ImportAdminRoutes &
   MemberAdminRoutes &
   ModerationAdminRoutes &
   PointAdminRoutes &

@@ -2,6 +2,7 @@ import { calendarScreens, calendarAdminScreens } from '@/features/calendar/route
 import { courseAdminScreens } from '@/features/courses/admin/routes';
 import { courseScreens } from '@/features/courses/routes';
 import { fileScreens, fileAdminScreens } from '@/features/files/routes';
+import { importAdminScreens } from '@/features/imports/routes';
 import { mediaScreens } from '@/features/media/routes';
 import { memberScreens, memberAdminScreens } from '@/features/members/routes';
 import { moderationScreens, moderationAdminScreens } from '@/features/moderation/routes';
@@ -38,6 +39,7 @@ export const ADMIN_SCREENS = {
   ...calendarAdminScreens,
   ...courseAdminScreens,
   ...fileAdminScreens,
+  ...importAdminScreens,
   ...memberAdminScreens,
   ...moderationAdminScreens,
   ...pointAdminScreens,

@@ -4,6 +4,7 @@ import { seedAuditLog } from './audit.seed.ts';
 import { seedCalendar } from './calendar.seed.ts';
 import { seedCourses } from './courses.seed.ts';
 import { seedFiles } from './files.seed.ts';
+import { seedImports } from './imports.seed.ts';
 import { seedModeration } from './moderation.seed.ts';
 import { seedNotifications } from './notifications.seed.ts';
 import { seedPolls } from './polls.seed.ts';
@@ -25,6 +26,7 @@ const SEED_STEPS = [
   seedCalendar,
   seedFiles,
   seedRewards,
+  seedImports,
   seedAuditLog,
   seedNotifications,
   // It deletes an account that the other steps use.

@@ -1,10 +1,12 @@
 import { ApiError } from '@/api/api-error';
-import '@/i18n/i18n';
+import { initializeI18n } from '@/i18n/i18n';
 import { describeRefusal } from './descriptions';
 
 function createRefusal(code: string, path: string): ApiError {
   return new ApiError(400, { code, message: '', fieldErrors: { [path]: '' } });
 }
+
+beforeAll(initializeI18n);
 
 describe('describeRefusal', () => {
   it('names the line of an unclosed quotation mark', () => {

@@ -124,7 +124,7 @@ export const imports = {
     title: 'Import',
     applying: 'Importing…',
     progress:
-      '{{completedStepCount, number}} of {{totalStepCount, number}} done. It carries on if you leave.',
+      '{{completedStepCount, number}} of {{totalStepCount, number}} done.\nIt carries on if you leave.',
     completed: 'Import finished',
     created: 'Created',
     updated: 'Changed',

@@ -5,8 +5,10 @@ import { common, commonErrors, forms, states, time, units } from './common';
 import { content } from './content';
 import { courseAdmin } from './course-admin';
 import { courses } from './courses';
+import { csvExports } from './csv-exports';
 import { feed } from './feed';
 import { files } from './files';
+import { imports } from './imports';
 import { insights } from './insights';
 import { media } from './media';
 import { members } from './members';
@@ -36,9 +38,11 @@ export const en = {
   content,
   courseAdmin,
   courses,
+  csvExports,
   feed,
   files,
   insights,
+  imports,
   media,
   members,
   moderation,
@@ -60,6 +64,7 @@ export const en = {
     ...courseAdmin.errors,
     ...courses.errors,
     ...files.errors,
+    ...imports.errors,
     ...media.errors,
     ...members.errors,
     ...moderation.errors,

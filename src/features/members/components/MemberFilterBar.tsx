@@ -6,9 +6,10 @@ import { SearchField } from '@/components/forms/SearchField';
 import { HeaderButton } from '@/components/layout/Header';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Column, Row } from '@/components/ui/Stack';
+import { ExportButton } from '@/features/exports/components/ExportButton';
 import { useTags } from '@/features/tags/queries';
 import { spacing } from '@/theme/tokens';
-import { STATUSES, type MemberFilters } from '../member-filters';
+import { buildMembersQuery, STATUSES, type MemberFilters } from '../member-filters';
 import { MemberFilterSheet } from './MemberFilterSheet';
 
 export interface MemberFilterBarProps {
@@ -57,6 +58,7 @@ export function MemberFilterBar({ filters, counts, onChange }: MemberFilterBarPr
           label={t('members.list.filters')}
           onPress={() => setIsSheetOpen(true)}
         />
+        <ExportButton source={{ kind: 'members', filters: buildMembersQuery(filters) }} />
       </Row>
       <ScrollView
         horizontal

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Stack';
 import { AdminHeader } from '@/features/shell/components/MainHeader';
 import { useDebouncedValue } from '@/lib/use-debounced-value';
 import { useCurrentUser } from '@/stores/current-user';
@@ -45,11 +46,21 @@ export function AdminMembersScreen() {
           <BulkActionBar actions={bulkActions} />
         ) : (
           isSuperadmin && (
-            <Button
-              icon="person-add"
-              label={t('members.account.invite')}
-              onPress={() => navigation.navigate('InviteMember')}
-            />
+            <Row gap="sm" align="stretch">
+              <Button
+                variant="secondary"
+                icon="cloud-upload-outline"
+                isCompact
+                label={t('imports.open')}
+                onPress={() => navigation.navigate('MemberImports')}
+              />
+              <Button
+                isFlexible
+                icon="person-add"
+                label={t('members.account.invite')}
+                onPress={() => navigation.navigate('InviteMember')}
+              />
+            </Row>
           )
         )
       }

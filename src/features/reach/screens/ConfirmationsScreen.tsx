@@ -10,6 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
+import { ExportButton } from '@/features/exports/components/ExportButton';
 import { formatDateTime } from '@/lib/format';
 import type { ScreenProps } from '@/lib/screen-types';
 import { hasPeopleToRemind, ReminderButton } from '../components/ReminderButton';
@@ -68,7 +69,11 @@ export function ConfirmationsScreen({ route }: ScreenProps<'Confirmations'>) {
 
   return (
     <Screen
-      header={<Header title={t('reach.confirmations.title')} />}
+      header={
+        <Header title={t('reach.confirmations.title')}>
+          {report && <ExportButton source={{ kind: 'confirmations', postId, filters: { tagId } }} />}
+        </Header>
+      }
       // A reminder goes to the whole audience, so it is not offered beside a list of one tag.
       footer={report && hasPeopleToRemind(report) && !tagId && <ReminderButton report={report} />}
     >

@@ -5,6 +5,8 @@ import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { CardsSkeleton } from '@/components/states/Skeleton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Column, Row } from '@/components/ui/Stack';
+import { ExportButton } from '@/features/exports/components/ExportButton';
 import { AdminHeader } from '@/features/shell/components/MainHeader';
 import { useSummary } from '@/features/shell/queries';
 import { QueueCard } from '../components/QueueCard';
@@ -35,7 +37,14 @@ export function AdminRedemptionsScreen() {
       <PagedList
         query={queueQuery}
         otherQueries={[summaryQuery]}
-        header={<SegmentedControl options={options} value={status} onChange={setStatus} />}
+        header={
+          <Row gap="sm">
+            <Column isFlexible>
+              <SegmentedControl options={options} value={status} onChange={setStatus} />
+            </Column>
+            <ExportButton source={{ kind: 'redemptions', filters: { status } }} />
+          </Row>
+        }
         renderItem={(redemption) => <QueueCard redemption={redemption} onReview={reviewFlow.open} />}
         skeleton={<CardsSkeleton cardCount={4} pictureHeight={0} />}
         empty={{

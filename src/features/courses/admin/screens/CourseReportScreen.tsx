@@ -9,6 +9,7 @@ import { QueryState } from '@/components/states/QueryState';
 import { RowsSkeleton } from '@/components/states/Skeleton';
 import { StateView } from '@/components/states/StateView';
 import { Text } from '@/components/ui/Text';
+import { ExportButton } from '@/features/exports/components/ExportButton';
 import type { ScreenProps } from '@/lib/screen-types';
 import { ReportMemberRow } from '../components/ReportMemberRow';
 import { ReportMetrics, ReportStateFilter } from '../components/ReportSummary';
@@ -43,7 +44,13 @@ export function CourseReportScreen({ route }: ScreenProps<'CourseReport'>) {
   return (
     <QueryScreen title={title} query={courseQuery}>
       {(course) => (
-        <Screen header={<Header title={title} />}>
+        <Screen
+          header={
+            <Header title={title}>
+              <ExportButton source={{ kind: 'course_report', courseId, filters: filter }} />
+            </Header>
+          }
+        >
           <PagedList
             isGrouped
             query={membersQuery}
