@@ -13,7 +13,7 @@ import { formatBirthday, formatTagCells, protectDigits, TAG_HEADERS, type Cell }
 import { selectExportableUsers } from './exports.repository.ts';
 import type { ExportSource, SourceOfKind } from './exports.schemas.ts';
 
-const BATCH_SIZE = 250;
+const BATCH_SIZE = 1_000;
 const IMPORT_HEADERS = ['Email', 'Name', 'Kind', 'Phone', 'Birthday', ...TAG_HEADERS];
 const TEMPLATE_RECORDS = [
   IMPORT_HEADERS,
