@@ -13,7 +13,7 @@ const REQUEST_TIMEOUT_MS = 60 * MINUTE_MS;
 // Longer than the usual 60 seconds of a proxy, which would otherwise reuse a connection as the server closes it.
 const KEEP_ALIVE_TIMEOUT_MS = 65 * SECOND_MS;
 
-async function listen(server: Server, port: number, host: string): Promise<Server> {
+async function bindServer(server: Server, port: number, host: string): Promise<Server> {
   await once(server.listen(port, host), 'listening');
   return server;
 }
@@ -35,10 +35,10 @@ export async function startServer(
     { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
     requestListener,
   );
-  const servers = [await listen(apiServer, config.PORT, config.HOST)];
+  const servers = [await bindServer(apiServer, config.PORT, config.HOST)];
   if (config.METRICS_PORT !== undefined) {
     const metricsServer = createServer(createMetricsApp(dependencies, apiServer));
-    servers.push(await listen(metricsServer, config.METRICS_PORT, config.METRICS_HOST));
+    servers.push(await bindServer(metricsServer, config.METRICS_PORT, config.METRICS_HOST));
     logger.info({ address: metricsServer.address() }, 'metrics server listening');
   }
   const jobWorker = await startJobWorker(dependencies, jobHandlers);

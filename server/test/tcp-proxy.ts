@@ -21,7 +21,7 @@ export async function startTcpProxy(targetUrl: string) {
     }
   }
 
-  function forward(source: Socket, destination: Socket): void {
+  function forwardData(source: Socket, destination: Socket): void {
     sockets.add(source);
     source.setNoDelay(true);
     source.on('data', (chunk) => destination.write(chunk));
@@ -44,8 +44,8 @@ export async function startTcpProxy(targetUrl: string) {
       return;
     }
     const targetSocket = connect(Number(port || 3306), hostname);
-    forward(clientSocket, targetSocket);
-    forward(targetSocket, clientSocket);
+    forwardData(clientSocket, targetSocket);
+    forwardData(targetSocket, clientSocket);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => {

@@ -22,15 +22,15 @@ async function startInstance(environment: Environment) {
     stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
   });
   const exit = once(child, 'exit');
-  async function kill(): Promise<void> {
+  async function killProcess(): Promise<void> {
     child.kill('SIGKILL');
     await exit;
   }
-  onTestFinished(kill);
+  onTestFinished(killProcess);
   return {
     url: await waitForServerUrl(child),
     pid: child.pid,
-    kill,
+    kill: killProcess,
     setControls: (changes: Partial<InstanceControls>) => void child.send(changes),
   };
 }
