@@ -8,7 +8,6 @@ export const privacy = {
     policy: 'Privacy policy',
     contact: 'Questions about your data',
     none: '{{company}} has not added its terms or privacy policy yet.',
-    mailFailed: "Couldn't open a mail app. Write to {{email}}.",
   },
 
   terms: {

@@ -1,11 +1,10 @@
-import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import type { CompanySettings } from '@/api/privacy.api';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { formatHostname, openLink } from '@/features/posts/links';
-import { showToast } from '@/lib/toast';
+import { openMailApp } from '@/lib/contact-links';
 
 export interface CompanyLinksProps {
   settings: Omit<CompanySettings, 'companyName'>;
@@ -21,12 +20,6 @@ export function CompanyLinks({ settings, termsSubtitle }: CompanyLinksProps) {
   const { t } = useTranslation();
   const { termsUrl, privacyPolicyUrl, contactEmail } = settings;
   const externalIcon = <Icon name="open-outline" size={18} tone="muted" />;
-
-  function composeMail(email: string) {
-    openURL(`mailto:${email.split('@').map(encodeURIComponent).join('@')}`).catch(() =>
-      showToast('error', t('privacy.company.mailFailed', { email })),
-    );
-  }
 
   return (
     <RowGroup>
@@ -56,7 +49,7 @@ export function CompanyLinks({ settings, termsSubtitle }: CompanyLinksProps) {
           title={t('privacy.company.contact')}
           subtitle={contactEmail}
           trailing={externalIcon}
-          onPress={() => composeMail(contactEmail)}
+          onPress={() => openMailApp(contactEmail)}
         />
       ) : null}
     </RowGroup>
