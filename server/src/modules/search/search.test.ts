@@ -6,7 +6,8 @@ import { createDocument } from '../../../test/factories/files.ts';
 import { createAdmin, createMember, createTag } from '../../../test/factories/members.ts';
 import { createPoll } from '../../../test/factories/polls.ts';
 import { createPost, createPosts, editPost } from '../../../test/factories/posts.ts';
-import { clock } from '../../../test/test-server.ts';
+import { createContentHandler, startWebsite } from '../../../test/factories/websites.ts';
+import { clock, dependencies, runDueJobs } from '../../../test/test-server.ts';
 import type { SearchGroup } from './search.schemas.ts';
 
 async function getGroups(text: string): Promise<SearchGroup[]> {
@@ -68,6 +69,15 @@ describe('GET /search', () => {
     const item = await createItem();
 
     expect(await getResultIds(text)).toEqual([item.id]);
+  });
+
+  it('finds a link post by the title that a job fetches for its card', async () => {
+    dependencies.allowedPrivateAddresses = ['127.0.0.1'];
+    const website = await startWebsite({ '/': createContentHandler('<title>Shift plan</title>') });
+    const post = await createPost({ type: 'link', linkUrl: website.url });
+    await runDueJobs();
+
+    expect(await getResultIds('shift')).toEqual([post.id]);
   });
 
   it('marks the matches in the title and the snippet', async () => {

@@ -35,6 +35,15 @@ function useOpenTasks(tasks: AdminTasks): Task[] {
     },
     ...mustReadTasks,
     {
+      id: 'reportedComments',
+      count: tasks.reportedCommentCount,
+      icon: 'flag',
+      tone: 'danger',
+      title: t('insights.tasks.reportedComments', { count: tasks.reportedCommentCount }),
+      subtitle: t('insights.tasks.reportedCommentsHint'),
+      onPress: () => navigation.navigate('Admin', { screen: 'AdminModeration' }),
+    },
+    {
       id: 'outOfStock',
       count: tasks.outOfStockItemCount,
       icon: 'gift',

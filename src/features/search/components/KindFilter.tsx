@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { SearchKind } from '@/api/search.api';
@@ -14,8 +15,19 @@ export interface KindFilterProps {
 
 export function KindFilter({ kind, onChangeKind }: KindFilterProps) {
   const { t } = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
+
+  // The last two chips are beyond the edge of a narrow screen.
+  function revealSelectedChip() {
+    if (KINDS.slice(-2).includes(kind)) {
+      scrollRef.current?.scrollToEnd({ animated: false });
+    }
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
+      onContentSizeChange={revealSelectedChip}
       horizontal
       role="radiogroup"
       showsHorizontalScrollIndicator={false}
