@@ -11,7 +11,7 @@ function replaceUnpairedSurrogates(_key: string, value: unknown): unknown {
   return typeof value === 'string' ? value.replace(/\p{Surrogate}/gu, '\uFFFD') : value;
 }
 
-/** Reads the body into `request.body`. Endpoints call it after authentication, so a stranger's body is never parsed. */
+/** Sets `request.body`. Endpoints call it after authentication, so a refused request's body is never parsed. */
 export const readJsonBody = promisify(
   express.json({ limit: LIMITS.jsonBodyBytes, reviver: replaceUnpairedSurrogates }),
 );

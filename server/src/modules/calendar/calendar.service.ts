@@ -25,7 +25,7 @@ function presentBirthday(context: ActorContext, month: CalendarMonth, row: Birth
   return { date: getDateInMonth(month, row.day), userId: id, ...person };
 }
 
-/** The statement limits each stored day, so a date that takes in 29 February can have twice as many rows. */
+/** The statement limits each stored day, so a date that includes 29 February can have twice as many rows. */
 function limitBirthdaysPerDate(sortedBirthdays: Birthday[]): Birthday[] {
   return sortedBirthdays.filter(
     ({ date }, index) => sortedBirthdays[index - MAX_BIRTHDAY_COUNT_PER_DATE]?.date !== date,

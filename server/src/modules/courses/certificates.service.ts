@@ -23,7 +23,7 @@ export function presentCertificate({ config }: Context, row: CertificateRow): Ce
   return { ...row, companyName: config.COMPANY_NAME };
 }
 
-/** Draws another code when one is already in use. */
+/** Generates another code when one is already in use. */
 export async function issueCertificate(
   { database, now }: Context,
   fields: { userId: string; courseId: string; courseTitle: string },
@@ -35,7 +35,7 @@ export async function issueCertificate(
     }
   }
   throw new Error(
-    `certificate of user ${fields.userId} for course ${fields.courseId} hit a unique key ${MAX_CODE_ATTEMPT_COUNT} times`,
+    `certificate of user ${fields.userId} for course ${fields.courseId} violated a unique key ${MAX_CODE_ATTEMPT_COUNT} times`,
   );
 }
 

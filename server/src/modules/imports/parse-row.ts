@@ -41,7 +41,7 @@ export function createProblem(code: Problem['code'], value: string): Problem {
 
 /** Finds a row whose cells do not line up with the header. */
 function findLayoutProblem(cells: string[], header: Header, delimiter: string): Problem | undefined {
-  // A quotation mark that a later row closes draws that row into the cell.
+  // A quotation mark that a later row closes makes that row part of the cell.
   if (cells.some((cell) => cell.includes('\n') && cell.includes('@') && cell.includes(delimiter))) {
     return { code: 'unclosed_quote' };
   }

@@ -49,6 +49,18 @@ describe('a push', () => {
     expect(await getPushes()).toMatchObject([{ title: 'New post', body: 'Open Crewglow to see it.' }]);
   });
 
+  it('is sent for a draft on the day of its publication only', async () => {
+    clock.setTime('2027-03-01T09:00:00Z');
+    await createMemberWithPushToken();
+    const draft = await createPost({ status: 'draft' });
+    const draftPushCount = (await getPushes()).length;
+
+    clock.setTime('2027-03-10T09:00:00Z');
+    await editPost(draft, { status: 'published' });
+
+    expect([draftPushCount, (await getPushes()).length]).toEqual([0, 1]);
+  });
+
   it("goes to each of the member's phones", async () => {
     const member = await createMemberWithPushToken();
     const client = createClient(await createSession(createContext(dependencies), member.id));
