@@ -15,6 +15,7 @@ import { importEndpoints } from './modules/imports/imports.routes.ts';
 import { insightEndpoints } from './modules/insights/insights.routes.ts';
 import { mediaEndpoints } from './modules/media/media.routes.ts';
 import { adminMemberEndpoints } from './modules/members/admin-members.routes.ts';
+import { bulkActionEndpoints } from './modules/members/bulk-actions.routes.ts';
 import { memberEndpoints } from './modules/members/members.routes.ts';
 import { moderationEndpoints } from './modules/moderation/moderation.routes.ts';
 import { notificationEndpoints } from './modules/notifications/notifications.routes.ts';
@@ -40,6 +41,7 @@ export const endpoints: Endpoint[] = [
   ...authEndpoints,
   ...memberEndpoints,
   ...adminMemberEndpoints,
+  ...bulkActionEndpoints,
   ...importEndpoints,
   ...exportEndpoints,
   ...privacyEndpoints,

@@ -9,7 +9,6 @@ import {
   usersQuerySchema,
 } from './admin-members.schemas.ts';
 import { inviteUser, listUsers, updateUser } from './admin-members.service.ts';
-import { bulkActionEndpoints } from './bulk-actions.routes.ts';
 import { resendInvitation } from './invitations.service.ts';
 import { userSchema } from './members.schemas.ts';
 import { getUser } from './members.service.ts';
@@ -76,5 +75,4 @@ export const adminMemberEndpoints = [
     response: userSchema,
     handle: (context, { params }) => resendInvitation(context, params.id),
   }),
-  ...bulkActionEndpoints,
 ];
