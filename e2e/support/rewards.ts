@@ -56,8 +56,9 @@ export async function pressListButton(page: Page, name: string | RegExp): Promis
     if ((await button.count()) === 0) {
       await scrollBy(page, 400);
     }
-    await button.click({ timeout: 1_000 });
+    await expect(button).toBeVisible({ timeout: 1_000 });
   }).toPass();
+  await button.click();
 }
 
 export async function openRedeemSheet(page: Page, session: Session, itemName: string): Promise<void> {
