@@ -1,7 +1,7 @@
 CREATE TABLE files (
   id CHAR(26) CHARACTER SET ascii COLLATE ascii_bin PRIMARY KEY,
   uploader_id CHAR(26) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
-  status ENUM('pending', 'uploading', 'ready', 'deleting') NOT NULL,
+  status ENUM('pending', 'ready', 'deleting') NOT NULL,
   kind ENUM('image', 'video', 'document') NOT NULL,
   file_name VARCHAR(255) NOT NULL,
   mime_type VARCHAR(255) NOT NULL,

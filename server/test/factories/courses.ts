@@ -24,7 +24,7 @@ export function buildLessons(count: number): ModuleInput['lessons'] {
 }
 
 /** The first choice of every question is the correct one. */
-export function buildQuiz(questionCount: number) {
+function buildQuiz(questionCount: number) {
   return {
     questions: Array.from({ length: questionCount }, (_, index) => ({
       prompt: `Question ${index + 1}`,

@@ -79,5 +79,6 @@ export const commonErrors = {
   not_found: 'This is no longer available',
   invalid_input: "Something you entered wasn't accepted. Check it and try again.",
   too_large: 'This is too large to send',
+  unavailable: 'The service is briefly unavailable. Try again in a moment.',
   rate_limited: 'Too many tries. Wait a moment and try again.',
 };

@@ -9,7 +9,7 @@ import type { NotificationEvent } from './notification-events.ts';
 /** An event with the identity of its job, which dates it and orders it among the events of one subject. */
 export type QueuedEvent = NotificationEvent & JobIdentity;
 
-export function getSubjectId(event: NotificationEvent): string {
+function getSubjectId(event: NotificationEvent): string {
   return 'contentId' in event ? event.contentId : event.redemptionId;
 }
 

@@ -22,7 +22,6 @@ const resultCountSchema = z
 const pollOptionSchema = z
   .object({ id: idSchema, label: z.string(), votes: resultCountSchema, percent: resultCountSchema })
   .meta({ id: 'PollOption' });
-export type PollOption = z.output<typeof pollOptionSchema>;
 
 const pollFields = {
   kind: z.literal('poll'),
