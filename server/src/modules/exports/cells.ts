@@ -1,6 +1,6 @@
-import type { UserRow } from '../members/members.repository.ts';
 import { TAG_DIMENSIONS, type TagDimension } from '../imports/imports.schemas.ts';
 import { formatTagCell } from '../imports/tag-cells.ts';
+import type { UserRow } from '../members/members.repository.ts';
 
 export type Cell = string | number | Date | null;
 
