@@ -18,7 +18,7 @@ const IMPORT_HEADERS = ['Email', 'Name', 'Kind', 'Phone', 'Birthday', ...TAG_HEA
 const TEMPLATE_RECORDS = [
   IMPORT_HEADERS,
   [
-    'ana.silva@example.com',
+    'ana.silva@company.example',
     'Ana Silva',
     'employee',
     '+1 202 555 0100',
@@ -28,7 +28,7 @@ const TEMPLATE_RECORDS = [
     'Driver',
     '',
   ],
-  ['ben.okafor@example.com', 'Ben Okafor', 'partner', '', '', 'Sales', 'North | South', '', 'New depot'],
+  ['ben.okafor@company.example', 'Ben Okafor', 'partner', '', '', 'Sales', 'North | South', '', 'New depot'],
 ];
 const ROLE_LABELS: Record<Role, string> = { member: 'Member', admin: 'Admin', superadmin: 'Super admin' };
 const STATE_LABELS: Record<ReportState, string> = {
