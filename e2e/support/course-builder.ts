@@ -35,8 +35,9 @@ export async function chooseCourseAction(page: Page, title: string, action: stri
     if ((await menuButton.count()) === 0) {
       await page.getByRole('button', { name: 'Actions for' }).last().scrollIntoViewIfNeeded();
     }
-    await menuButton.click({ timeout: 2_000 });
+    await expect(menuButton).toBeVisible({ timeout: 2_000 });
   }).toPass();
+  await menuButton.click();
   await getButton(page.getByRole('dialog'), action).click();
 }
 
