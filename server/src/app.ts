@@ -25,7 +25,7 @@ export function createApp(dependencies: Dependencies): Express {
 
   for (const endpoint of endpoints) {
     app[endpoint.method](endpoint.path, (request, response) =>
-      endpoint.serve(dependencies, request, response),
+      endpoint.serveRequest(dependencies, request, response),
     );
   }
 

@@ -2,7 +2,7 @@ import { StackActions } from '@react-navigation/native';
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { useEffect } from 'react';
-import { openLink, useLinkStore } from '@/stores/link-store';
+import { queueDeepLink, useLinkStore } from '@/stores/link-store';
 import { navigationRef } from './navigation-ref';
 import type { RootRoutes } from './route-types';
 
@@ -67,7 +67,7 @@ function handleSystemLink(url: string | null): void {
   if (url) {
     // Otherwise a restart after a crash would open the same link again.
     clearInitialURL();
-    openLink(url);
+    queueDeepLink(url);
   }
 }
 

@@ -29,7 +29,7 @@ export interface EndpointDescription<
 
 export interface Endpoint extends EndpointDescription {
   role: Role | 'public';
-  serve(dependencies: Dependencies, request: Request, response: Response): Promise<void>;
+  serveRequest(dependencies: Dependencies, request: Request, response: Response): Promise<void>;
 }
 
 interface Input<Params, Query, Body> {
@@ -74,7 +74,11 @@ export function defineEndpoint<
 ): Endpoint {
   const { handle, isTransactional = definition.method !== 'get', ...description } = definition;
 
-  async function serve(dependencies: Dependencies, request: Request, response: Response): Promise<void> {
+  async function serveRequest(
+    dependencies: Dependencies,
+    request: Request,
+    response: Response,
+  ): Promise<void> {
     const anonymousContext = createContext(dependencies);
     const actor = await authenticateRequest(anonymousContext, request);
     requireRole(actor, description.role);
@@ -92,7 +96,7 @@ export function defineEndpoint<
     sendResult(description, response, body);
   }
 
-  return { ...description, serve };
+  return { ...description, serveRequest };
 }
 
 /** Defines an endpoint that needs no session. `handle` opens its own transactions and may stream the response itself. */
@@ -111,7 +115,11 @@ export function definePublicEndpoint<
 ): Endpoint {
   const { handle, ...description } = definition;
 
-  async function serve(dependencies: Dependencies, request: Request, response: Response): Promise<void> {
+  async function serveRequest(
+    dependencies: Dependencies,
+    request: Request,
+    response: Response,
+  ): Promise<void> {
     if (description.body) {
       await readJsonBody(request, response);
     }
@@ -120,5 +128,5 @@ export function definePublicEndpoint<
     sendResult(description, response, serializeResult(description.response, result));
   }
 
-  return { ...description, role: 'public', serve };
+  return { ...description, role: 'public', serveRequest };
 }

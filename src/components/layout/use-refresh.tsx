@@ -30,7 +30,7 @@ export function useRefreshControl(queries: RefreshableQuery[]) {
     }, []),
   );
 
-  async function refresh() {
+  async function refreshQueries() {
     setIsRefreshing(true);
     await Promise.all(queries.map((query) => query.refetch()));
     setIsRefreshing(false);
@@ -39,7 +39,7 @@ export function useRefreshControl(queries: RefreshableQuery[]) {
   return queries.length === 0 ? undefined : (
     <RefreshControl
       refreshing={isRefreshing}
-      onRefresh={refresh}
+      onRefresh={refreshQueries}
       progressViewOffset={insets.top}
       tintColor={colors.accent}
       colors={[colors.accent]}

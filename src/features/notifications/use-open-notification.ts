@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { openLink } from '@/stores/link-store';
+import { queueDeepLink } from '@/stores/link-store';
 import { useMarkRead } from './queries';
 
 /** Returns the function that opens a notification from the inbox or the system, and marks an unread one as read. */
@@ -9,7 +9,7 @@ export function useOpenNotification() {
   return function openNotification(url: string, unreadNotificationId?: string): void {
     // A notification reports a change, so the screen that opens must not trust its cache.
     void queryClient.invalidateQueries({ refetchType: 'none' });
-    openLink(url);
+    queueDeepLink(url);
     if (unreadNotificationId) {
       markRead(unreadNotificationId);
     }

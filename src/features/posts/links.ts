@@ -41,7 +41,7 @@ export function splitTextByUrls(text: string): { text: string; isUrl: boolean }[
     .filter((part) => part.text !== '');
 }
 
-export function openLink(url: string): void {
+export function openWebPage(url: string): void {
   if (checkOnline()) {
     openBrowserAsync(url).catch(() => showToast('error', t('posts.linkFailed')));
   }

@@ -11,7 +11,7 @@ import { fontFamilies, radii, spacing, textVariants } from '@/theme/tokens';
 
 const parser = MarkdownIt({ linkify: true });
 
-async function openLink(url: string): Promise<void> {
+async function openLessonLink(url: string): Promise<void> {
   try {
     if (/^https?:\/\//i.test(url)) {
       await openBrowserAsync(url);
@@ -34,14 +34,19 @@ const renderHeading: RenderFunction = (node, children, _parents, styles) => (
 const RULES: RenderRules = {
   ...Object.fromEntries([1, 2, 3, 4, 5, 6].map((level) => [`heading${level}`, renderHeading])),
   link: (node, children) => (
-    <NativeText key={node.key} role="link" onPress={() => void openLink(node.attributes.href)}>
+    <NativeText key={node.key} role="link" onPress={() => void openLessonLink(node.attributes.href)}>
       {children}
     </NativeText>
   ),
   blocklink: (node, children) => <NativeText key={node.key}>{children}</NativeText>,
   // A picture from another site would report the reader to it and be missing offline, so it becomes a link.
   image: (node, _children, _parents, styles) => (
-    <Text key={node.key} role="link" style={styles.link} onPress={() => void openLink(node.attributes.src)}>
+    <Text
+      key={node.key}
+      role="link"
+      style={styles.link}
+      onPress={() => void openLessonLink(node.attributes.src)}
+    >
       {node.attributes.alt || t('courses.lesson.linkedPicture')}
     </Text>
   ),

@@ -13,7 +13,7 @@ import { Column } from '@/components/ui/Stack';
 import type { ScreenProps } from '@/lib/screen-types';
 import { useCurrentUser } from '@/stores/current-user';
 import { CompletionHeading } from '../components/CompletionHeading';
-import { Confetti } from '../components/Confetti';
+import { ConfettiBurst } from '../components/ConfettiBurst';
 import { TrophyBadge } from '../components/TrophyBadge';
 import { useCourse } from '../queries';
 import { useOpenCertificate } from '../use-course-navigation';
@@ -43,7 +43,7 @@ export function CourseCompletedScreen({ route }: ScreenProps<'CourseCompleted'>)
         <Column justify="center" gap="xl" style={styles.content}>
           <Column align="center">
             <View style={styles.trophy}>
-              <Confetti />
+              <ConfettiBurst />
               <TrophyBadge size={120} />
             </View>
             <CompletionHeading name={user.name} />

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { createThemedStyles } from '@/theme/theme';
 import { radii, spacing } from '@/theme/tokens';
-import { formatHostname, openLink } from '../links';
+import { formatHostname, openWebPage } from '../links';
 
 // The shape that sites design their Open Graph images for.
 const IMAGE_ASPECT_RATIO = 1.91;
@@ -35,9 +35,9 @@ export function LinkPreview({ url, title, image, video, style }: LinkPreviewProp
     <View style={[styles.card, style]}>
       {video ||
         (image && (
-          <MediaImage media={image} label={label} onPress={() => openLink(url)} style={styles.image} />
+          <MediaImage media={image} label={label} onPress={() => openWebPage(url)} style={styles.image} />
         ))}
-      <Touchable role="link" aria-label={label} onPress={() => openLink(url)} style={styles.caption}>
+      <Touchable role="link" aria-label={label} onPress={() => openWebPage(url)} style={styles.caption}>
         {!image && !video && <IconCircle name="link" />}
         <Column gap="none" isFlexible>
           <Text variant="label" numberOfLines={3}>

@@ -1,5 +1,5 @@
 import { Text, type TextProps } from '@/components/ui/Text';
-import { openLink, splitTextByUrls } from '../links';
+import { openWebPage, splitTextByUrls } from '../links';
 
 /** Selectable text whose web addresses can be tapped. */
 export function LinkedText({ text, tone }: { text: string; tone?: TextProps['tone'] }) {
@@ -11,7 +11,7 @@ export function LinkedText({ text, tone }: { text: string; tone?: TextProps['ton
             key={index}
             role="link"
             tone="accent"
-            onPress={() => openLink(part.text)}
+            onPress={() => openWebPage(part.text)}
             style={{ textDecorationLine: 'underline' }}
           >
             {part.text}

@@ -3,7 +3,7 @@ import type { CompanySettings } from '@/api/privacy.api';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { formatHostname, openLink } from '@/features/posts/links';
+import { formatHostname, openWebPage } from '@/features/posts/links';
 import { openMailApp } from '@/lib/contact-links';
 
 export interface CompanyLinksProps {
@@ -29,7 +29,7 @@ export function CompanyLinks({ settings, termsSubtitle }: CompanyLinksProps) {
           title={t('privacy.company.terms')}
           subtitle={termsSubtitle ?? formatHostname(termsUrl)}
           trailing={externalIcon}
-          onPress={() => openLink(termsUrl)}
+          onPress={() => openWebPage(termsUrl)}
         />
       ) : null}
       {privacyPolicyUrl ? (
@@ -39,7 +39,7 @@ export function CompanyLinks({ settings, termsSubtitle }: CompanyLinksProps) {
           title={t('privacy.company.policy')}
           subtitle={formatHostname(privacyPolicyUrl)}
           trailing={externalIcon}
-          onPress={() => openLink(privacyPolicyUrl)}
+          onPress={() => openWebPage(privacyPolicyUrl)}
         />
       ) : null}
       {contactEmail ? (

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useColors } from '@/theme/theme';
 import { radii, spacing } from '@/theme/tokens';
-import { Confetti } from './Confetti';
+import { FallingConfetti } from './FallingConfetti';
 
 export interface CelebrationProps {
   /** A trophy, or the winner's photo. */
@@ -17,7 +17,7 @@ export function Celebration({ leading, title, message }: CelebrationProps) {
   const colors = useColors();
   return (
     <LinearGradient colors={[colors.heroStart, colors.heroEnd]} end={{ x: 1, y: 1 }} style={styles.card}>
-      <Confetti />
+      <FallingConfetti />
       {leading}
       <Text role="heading" variant="title" tone="onFill" isCentered>
         {title}

@@ -32,7 +32,7 @@ function ConfettiPiece({ index, progress }: { index: number; progress: SharedVal
 }
 
 /** Bursts from the middle of its parent and stays. With "reduce motion" Reanimated shows the end state at once. */
-export function Confetti() {
+export function ConfettiBurst() {
   const progress = useSharedValue(0);
   useEffect(
     () => progress.set(withTiming(1, { duration: BURST_DURATION_MS, easing: Easing.out(Easing.cubic) })),

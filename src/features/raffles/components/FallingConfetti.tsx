@@ -60,7 +60,7 @@ function Piece({ index, left, top }: { index: number; left: number; top: number 
 }
 
 /** Falls into place once over its parent, and stays as decoration. */
-export function Confetti() {
+export function FallingConfetti() {
   return (
     <View aria-hidden style={styles.layer}>
       {PIECE_POSITIONS.map((position, index) => (
