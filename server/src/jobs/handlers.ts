@@ -1,8 +1,8 @@
 import { authJobHandlers } from '../modules/auth/auth.jobs.ts';
 import { calendarJobHandlers } from '../modules/calendar/calendar.jobs.ts';
 import { courseJobHandlers } from '../modules/courses/courses.jobs.ts';
-import { insightJobHandlers } from '../modules/insights/insights.jobs.ts';
 import { exportJobHandlers } from '../modules/exports/exports.jobs.ts';
+import { insightJobHandlers } from '../modules/insights/insights.jobs.ts';
 import { importJobHandlers } from '../modules/imports/imports.jobs.ts';
 import { mediaJobHandlers } from '../modules/media/media.jobs.ts';
 import { memberJobHandlers } from '../modules/members/members.jobs.ts';
