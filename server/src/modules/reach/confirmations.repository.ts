@@ -15,7 +15,7 @@ export const IS_CONFIRMED = `EXISTS (SELECT 1 FROM must_read_confirmations
   WHERE post_id = content_items.id AND user_id = viewer.id)`;
 
 /** Returns the tables of a post's current audience: `viewer`, each with their row of `confirmations` or NULLs. */
-export function buildConfirmationTables(postId: string): string {
+function buildConfirmationTables(postId: string): string {
   return `content_items
     JOIN users AS viewer ON content_items.id = ${escapeValue(postId)} AND ${IS_IN_AUDIENCE}
     LEFT JOIN must_read_confirmations AS confirmations
