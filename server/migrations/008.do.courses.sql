@@ -96,6 +96,7 @@ CREATE TABLE certificates (
   issued_at DATETIME(3) NOT NULL,
   UNIQUE KEY certificates_once (user_id, course_id),
   UNIQUE KEY certificates_code (code),
+  KEY certificates_course (course_id, user_id),
   FOREIGN KEY (user_id) REFERENCES users (id),
   FOREIGN KEY (course_id) REFERENCES courses (id) ON DELETE SET NULL
 ) CHARACTER SET utf8mb4 COLLATE utf8mb4_0900_ai_ci;
