@@ -64,6 +64,18 @@ describe('reading a file', () => {
     await expect(parseRows(content)).rejects.toMatchObject({ code });
   });
 
+  it('does not count empty rows or quoted line breaks towards the row limit', async () => {
+    const rows = await parseRows(`Email,Notes\n${'a@example.com,"one\ntwo"\n,\n'.repeat(25_001)}`);
+
+    expect(rows).toHaveLength(25_001);
+  });
+
+  it('names the line of text after a closing quotation mark', async () => {
+    const text = 'Email,Name\na@example.com,Ana\nb@example.com,"Ben" Ito\nc@example.com,Cy\n';
+
+    await expect(parseRows(text)).rejects.toMatchObject({ fieldErrors: { 'lines.3': expect.any(String) } });
+  });
+
   it('names the line of a quotation mark that is never closed', async () => {
     const text = 'Email,Name\na@example.com,Ana\nb@example.com,"Ben\nc@example.com,Cy\n';
 

@@ -27,6 +27,8 @@ interface HeaderLocation {
 
 export interface CsvTable {
   header: Header;
+  /** Counts the rows without validating them. */
+  exceedsRowCount(maxRowCount: number): Promise<boolean>;
   /** Parses the file from its start on each call, so that its rows are never all in memory. */
   readRows(): AsyncGenerator<ParsedRow>;
 }
@@ -90,45 +92,38 @@ async function* readText(bytes: Buffer, offset: number): AsyncGenerator<string> 
   }
 }
 
-/** The parser's own line count takes a CRLF inside quotes for two lines. */
-function countLines(cells: string[]): number {
-  return 1 + (cells.join(' ').match(LINE_BREAK_PATTERN)?.length ?? 0);
+function countLineBreaks(texts: Iterable<string>): number {
+  let lineBreakCount = 0;
+  for (const text of texts) {
+    lineBreakCount += text.match(LINE_BREAK_PATTERN)?.length ?? 0;
+  }
+  return lineBreakCount;
 }
 
-/** Yields each record below the header with the line on which it starts. */
+/** Yields each non-empty record below the header with the line on which it starts. */
 async function* readRecords(
   bytes: Buffer,
   { delimiter, offset, lineNumber: headerLineNumber }: HeaderLocation,
 ) {
-  // The parser runs ahead of this generator, and an error discards the records between the two.
-  let parserLineNumber = headerLineNumber;
-  const parser = parse({
-    ...CSV_OPTIONS,
-    delimiter,
-    on_record(cells) {
-      parserLineNumber += countLines(cells);
-      return cells;
-    },
-  });
+  const parser = parse({ ...CSV_OPTIONS, delimiter, skip_records_with_error: true });
+  // A stream error would discard the buffered records, whose lines are not counted yet, so it is queued behind them.
+  parser.on('skip', (error: CsvError) => parser.push(error));
   const text = Readable.from(readText(bytes, offset)).on('error', (error) => parser.destroy(error));
-  const records: AsyncIterable<string[]> = text.pipe(parser);
+  const records: AsyncIterable<string[] | CsvError> = text.pipe(parser);
 
   let lineNumber = headerLineNumber;
-  try {
-    for await (const cells of records) {
-      if (lineNumber > headerLineNumber) {
-        yield { cells, lineNumber };
-      }
-      lineNumber += countLines(cells);
-    }
-  } catch (error) {
-    if (error instanceof CsvError) {
+  for await (const record of records) {
+    if (record instanceof CsvError) {
       throw new InvalidInputError(
-        { [`lines.${parserLineNumber}`]: `unbalanced quotation mark (${error.code})` },
+        { [`lines.${lineNumber}`]: `unbalanced quotation mark (${record.code})` },
         'import_unclosed_quote',
       );
     }
-    throw error;
+    if (lineNumber > headerLineNumber && record.some((cell) => cell.trim())) {
+      yield { cells: record, lineNumber };
+    }
+    // The parser's own line count takes a CRLF inside quotes for two lines.
+    lineNumber += 1 + countLineBreaks(record);
   }
 }
 
@@ -145,12 +140,24 @@ export function openTable(bytes: Buffer): CsvTable {
   const location = locateHeader(firstChunk);
   const header = parseHeader(location.cells);
 
+  async function exceedsRowCount(maxRowCount: number): Promise<boolean> {
+    // Every row follows a line break, so most files need no parsing here.
+    if (countLineBreaks(decodeChunks(bytes)) <= maxRowCount) {
+      return false;
+    }
+    const records = readRecords(bytes, location);
+    let rowCount = 0;
+    while (rowCount <= maxRowCount && !(await records.next()).done) {
+      rowCount += 1;
+    }
+    await records.return();
+    return rowCount > maxRowCount;
+  }
+
   async function* readRows(): AsyncGenerator<ParsedRow> {
     for await (const { cells, lineNumber } of readRecords(bytes, location)) {
-      if (cells.some((cell) => cell.trim())) {
-        yield parseRow(cells, lineNumber, header, location.delimiter);
-      }
+      yield parseRow(cells, lineNumber, header, location.delimiter);
     }
   }
-  return { header, readRows };
+  return { header, exceedsRowCount, readRows };
 }

@@ -11,6 +11,8 @@ const MAX_VALUE_EXCERPT_LENGTH = 60;
 const MAX_CELL_LENGTH = 12_500;
 // The replacement character of an earlier wrong decoding, or a control character other than white space.
 const GARBLED_TEXT_PATTERN = /\uFFFD|(?!\s)\p{Cc}/u;
+// Printable ASCII words with single spaces between them and no leading apostrophe.
+const NORMALIZED_ASCII_PATTERN = /^(?!')[!-~]+(?: [!-~]+)*$/;
 
 /** A field is undefined when its cell is empty, absent or refused. */
 export interface ParsedRow {
@@ -27,6 +29,9 @@ export interface ParsedRow {
 
 /** Removes invisible characters, repeated spaces and the apostrophe that keeps a spreadsheet from running a formula. */
 export function normalizeCell(cell: string): string {
+  if (NORMALIZED_ASCII_PATTERN.test(cell)) {
+    return cell;
+  }
   return cell
     .normalize()
     .replace(/[\u200B\u202A-\u202E\u200E\u200F\u2060\uFEFF\p{Surrogate}]/gu, '')

@@ -97,7 +97,7 @@ export function planRow(row: ParsedRow, user: UserRow | undefined, options: Plan
   const isDeactivated = user !== undefined && !user.isActive;
   const plan = { userId: user?.id ?? null, name: row.name ?? user?.name ?? null, isDeactivated, problems };
   if (problems.length > 0) {
-    return { ...plan, outcome: 'invalid', changes: NO_CHANGES };
+    return { outcome: 'invalid', changes: NO_CHANGES, ...plan };
   }
   const changes = {
     name: planText(user?.name, row.name),
@@ -107,7 +107,7 @@ export function planRow(row: ParsedRow, user: UserRow | undefined, options: Plan
     ...tagChanges,
   };
   if (isDeactivated || !hasChanges(changes)) {
-    return { ...plan, outcome: 'unchanged', changes: NO_CHANGES };
+    return { outcome: 'unchanged', changes: NO_CHANGES, ...plan };
   }
-  return { ...plan, outcome: user ? 'update' : 'create', changes };
+  return { outcome: user ? 'update' : 'create', changes, ...plan };
 }

@@ -11,12 +11,12 @@ import type { CreateImportInput, DateOrder, MemberImport, TagName } from './impo
 import { getImport, lockUnconfirmedImport } from './imports.service.ts';
 import type { ParsedRow } from './parse-row.ts';
 import { planRow } from './plan-row.ts';
-import { selectStagedRows, upsertStagedRows } from './staged-rows.repository.ts';
+import { selectParsedRows, upsertStagedRows } from './staged-rows.repository.ts';
 import { surveyFile, type FileDescription } from './survey-file.ts';
 import { getTagKey } from './tag-cells.ts';
 
 // A small batch is garbage before V8 moves it to the old generation, which keeps resident memory low.
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 100;
 const STAGING_DURATION_MS = DAY_MS;
 // More than this means that a tag column holds something else, such as employee numbers.
 const MAX_NEW_TAG_COUNT = 1_000;
@@ -93,14 +93,14 @@ async function planImport(
 }
 
 async function readBytes(content: AsyncIterable<Buffer> | Iterable<Buffer>): Promise<Buffer> {
-  const chunks: Buffer[] = [];
+  // Only the written pages become resident, where Buffer.concat would hold the file twice.
+  const buffer = Buffer.alloc(LIMITS.fileBytes);
   let sizeBytes = 0;
   for await (const chunk of content) {
-    sizeBytes += chunk.length;
-    assertFileSize(sizeBytes);
-    chunks.push(chunk);
+    assertFileSize(sizeBytes + chunk.length);
+    sizeBytes += chunk.copy(buffer, sizeBytes);
   }
-  return Buffer.concat(chunks);
+  return buffer.subarray(0, sizeBytes);
 }
 
 async function* splitIntoBatches(rows: AsyncIterable<ParsedRow>): AsyncGenerator<ParsedRow[]> {
@@ -140,12 +140,12 @@ export async function receiveImportFile(
 async function* readStagedBatches({ database }: Context, id: string): AsyncGenerator<ParsedRow[]> {
   let afterLineNumber = 0;
   while (true) {
-    const stagedRows = await selectStagedRows(database, id, { afterLineNumber, limit: BATCH_SIZE });
-    const lastRow = stagedRows.at(-1)?.row;
+    const rows = await selectParsedRows(database, id, { afterLineNumber, limit: BATCH_SIZE });
+    const lastRow = rows.at(-1);
     if (!lastRow) {
       return;
     }
-    yield stagedRows.map(({ row }) => row);
+    yield rows;
     afterLineNumber = lastRow.lineNumber;
   }
 }

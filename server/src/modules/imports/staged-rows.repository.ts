@@ -1,4 +1,4 @@
-import { executeStatement, selectRows, type Database } from '../../database/sql.ts';
+import { escapeValue, executeStatement, selectRows, type Database } from '../../database/sql.ts';
 import type { Outcome } from './imports.schemas.ts';
 import type { ParsedRow } from './parse-row.ts';
 import type { RowPlan } from './plan-row.ts';
@@ -29,17 +29,40 @@ export async function upsertStagedRows(
   );
 }
 
+interface LineRange {
+  outcome?: Outcome;
+  afterLineNumber?: number;
+  limit: number;
+}
+
+function buildRangeClauses(importId: string, { outcome, afterLineNumber = 0, limit }: LineRange): string {
+  // Without the hint MySQL sorts all remaining rows for each page, so reading a whole import takes quadratic time.
+  return `FROM member_import_rows FORCE INDEX (${outcome ? 'member_import_rows_outcome' : 'PRIMARY'})
+    WHERE import_id = ${escapeValue(importId)} AND line_number > ${escapeValue(afterLineNumber)}
+    ${outcome ? `AND outcome = ${escapeValue(outcome)}` : ''} ORDER BY line_number LIMIT ${limit}`;
+}
+
 export function selectStagedRows(
   database: Database,
   importId: string,
-  { outcome, afterLineNumber = 0, limit }: { outcome?: Outcome; afterLineNumber?: number; limit: number },
+  range: LineRange,
 ): Promise<StagedRow[]> {
   return selectRows<StagedRow>(
     database,
-    `SELECT parsed_row AS \`row\`, plan FROM member_import_rows
-     WHERE import_id = ? AND line_number > ? ${outcome ? 'AND outcome = ?' : ''} ORDER BY line_number LIMIT ${limit}`,
-    outcome ? [importId, afterLineNumber, outcome] : [importId, afterLineNumber],
+    `SELECT parsed_row AS \`row\`, plan ${buildRangeClauses(importId, range)}`,
   );
+}
+
+export async function selectParsedRows(
+  database: Database,
+  importId: string,
+  range: LineRange,
+): Promise<ParsedRow[]> {
+  const rows = await selectRows<Pick<StagedRow, 'row'>>(
+    database,
+    `SELECT parsed_row AS \`row\` ${buildRangeClauses(importId, range)}`,
+  );
+  return rows.map(({ row }) => row);
 }
 
 export async function deleteStagedLines(

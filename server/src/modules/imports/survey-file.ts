@@ -22,9 +22,6 @@ async function surveyRows(table: CsvTable) {
   for await (const row of table.readRows()) {
     const { lineNumber, email, birthday } = row;
     rowCount += 1;
-    if (rowCount > LIMITS.importRowCount) {
-      throw new HttpError(413, 'import_too_many_rows', `file has more than ${LIMITS.importRowCount} rows`);
-    }
     if (birthday) {
       datesByKey.set(JSON.stringify(birthday), birthday);
     }
@@ -61,6 +58,9 @@ export async function surveyFile(
   bytes: Buffer,
 ): Promise<{ file: FileDescription; rows: AsyncIterable<ParsedRow> }> {
   const table = openTable(bytes);
+  if (await table.exceedsRowCount(LIMITS.importRowCount)) {
+    throw new HttpError(413, 'import_too_many_rows', `file has more than ${LIMITS.importRowCount} rows`);
+  }
   const { dates, otherLinesByDuplicateLine } = await surveyRows(table);
   const ambiguousDate = dates.find((date) => listReadings(date, null).length > 1);
   return {
