@@ -44,3 +44,22 @@ test("a blocked author's comment is hidden until the member unblocks them in Pro
   await getText(page, post.body).click();
   await expect(getText(page, 'Not again')).toBeVisible();
 });
+
+test('an admin dismisses a report, which leaves the comment', async ({ page }) => {
+  const { member, post } = await createCommentedPost('Lee Hart', 'See you there');
+  await launchApp(page, member);
+  await getText(page, post.body).click();
+  await chooseCommentAction(page, 'Lee Hart', 'Report comment');
+  await page.getByRole('radio', { name: 'Something else' }).click();
+  await getButton(page, 'Send report').click();
+  await expect(getText(page, 'Thank you. The admins will review it')).toBeVisible();
+
+  await launchApp(page, await createSession('alex'));
+  await openAdminSection(page, 'Moderation');
+  await getButton(page, 'Dismiss the reports of the comment by Lee Hart').click();
+
+  await expect(getText(page, 'Reports dismissed. The comment stays')).toBeVisible();
+  expect(await callApi(member, 'get', '/posts/{id}', { params: { id: post.id } })).toMatchObject({
+    commentCount: 1,
+  });
+});

@@ -2,25 +2,11 @@ import type { Page } from '@playwright/test';
 import dayjs from 'dayjs';
 import { createSession } from '../support/api';
 import { createTeam, getMessageField, openNewPost, publishPost } from '../support/posts';
-import { pickRowTime } from '../support/reach';
+import { openPostAction, pickRowTime } from '../support/reach';
 import { captureScreen, captureStates, scrollBy } from '../support/screenshots';
 import { expect, getButton, getText, launchApp, openAdminSection, test } from '../support/test';
 
 const MUST_READ_TITLE = 'New fire exits';
-
-async function openPostAction(page: Page, title: string, action: string): Promise<void> {
-  await launchApp(page, await createSession('alex'));
-  await openAdminSection(page, 'Posts');
-  await page.getByRole('tab', { name: 'Live' }).click();
-  const menuButton = getButton(page, `Actions for ${title}`);
-  // The list mounts only the rows near the screen.
-  await expect(async () => {
-    await scrollBy(page, 200);
-    await expect(menuButton).toBeVisible({ timeout: 300 });
-  }).toPass({ intervals: [0] });
-  await menuButton.click();
-  await getButton(page, action).click();
-}
 
 async function openMustReads(page: Page): Promise<void> {
   await launchApp(page, await createSession('sam'));

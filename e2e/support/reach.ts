@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { Dayjs } from 'dayjs';
-import { expect, getButton } from './test';
+import { createSession } from './api';
+import { scrollBy } from './screenshots';
+import { expect, getButton, launchApp, openAdminSection } from './test';
 
 /** Chooses the time of an editor's "Publish" or pin row. */
 export async function pickRowTime(page: Page, rowTitle: string, time: Dayjs): Promise<void> {
@@ -8,4 +10,18 @@ export async function pickRowTime(page: Page, rowTitle: string, time: Dayjs): Pr
   await page.getByLabel('Picked value').fill(time.format('YYYY-MM-DDTHH:mm'));
   await getButton(page, 'Done').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+export async function openPostAction(page: Page, title: string, action: string): Promise<void> {
+  await launchApp(page, await createSession('alex'));
+  await openAdminSection(page, 'Posts');
+  await page.getByRole('tab', { name: 'Live' }).click();
+  const menuButton = getButton(page, `Actions for ${title}`);
+  // The list mounts only the rows near the screen.
+  await expect(async () => {
+    await scrollBy(page, 200);
+    await expect(menuButton).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+  await menuButton.click();
+  await getButton(page, action).click();
 }

@@ -33,10 +33,7 @@ export const test = baseTest.extend<{ createStoreItem: (options?: ItemOptions) =
   },
 });
 
-export async function updateStoreItem(
-  id: string,
-  body: Partial<Pick<StoreItem, 'cost' | 'active'>>,
-): Promise<void> {
+async function updateStoreItem(id: string, body: Partial<Pick<StoreItem, 'cost' | 'active'>>): Promise<void> {
   await callApi(await createSession('alex'), 'patch', '/admin/store-items/{id}', { params: { id }, body });
 }
 
