@@ -38,7 +38,8 @@ const POLL_COLUMNS = `${CONTENT_COLUMNS}, ${SCHEDULE_COLUMNS}, polls.closes_at A
   (SELECT JSON_ARRAYAGG(JSON_OBJECT('id', id, 'sortIndex', sort_index, 'label', label, 'votes', vote_count))
    FROM poll_options WHERE poll_id = polls.id) AS options`;
 
-const POLL_TABLES = 'content_items JOIN polls ON polls.id = content_items.id';
+// Starting from `polls`, MySQL would sort every poll instead of reading one page from the index of `content_items`.
+const POLL_TABLES = 'content_items STRAIGHT_JOIN polls ON polls.id = content_items.id';
 
 export function selectVisiblePolls(
   database: Database,
@@ -56,7 +57,11 @@ export function selectVisiblePolls(
 }
 
 export function findPoll(database: Database, id: string): Promise<PollRow | undefined> {
-  return selectRow<PollRow>(database, `SELECT ${POLL_COLUMNS} FROM ${POLL_TABLES} WHERE polls.id = ?`, [id]);
+  return selectRow<PollRow>(
+    database,
+    `SELECT ${POLL_COLUMNS} FROM ${POLL_TABLES} WHERE content_items.id = ?`,
+    [id],
+  );
 }
 
 export function selectAdminPolls(
