@@ -34,7 +34,7 @@ export interface SubmitCallbacks<Result> {
 }
 
 /**
- * The one way to write. `submit` is refused offline, and shows a toast when the request fails. It is ignored while an
+ * The one way to write. `submitRequest` is refused offline, and shows a toast when the request fails. It is ignored while an
  * earlier call is in progress, unless the mutation has a `scope`, which queues the calls instead.
  */
 export function useApiMutation<Result, Variables = void, Snapshot = unknown>({
@@ -67,12 +67,17 @@ export function useApiMutation<Result, Variables = void, Snapshot = unknown>({
     },
   });
 
-  function submit(variables: Variables, callbacks?: SubmitCallbacks<Result>): void {
+  function submitRequest(variables: Variables, callbacks?: SubmitCallbacks<Result>): void {
     if ((options.scope || !isSubmitting.current) && checkOnline()) {
       isSubmitting.current = true;
       mutation.mutate(variables, callbacks);
     }
   }
 
-  return { submit, isPending: mutation.isPending, error: mutation.error, variables: mutation.variables };
+  return {
+    submitRequest,
+    isPending: mutation.isPending,
+    error: mutation.error,
+    variables: mutation.variables,
+  };
 }

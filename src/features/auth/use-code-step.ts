@@ -38,7 +38,7 @@ export function useCodeStep(email: string) {
       setCodeError(t('auth.incompleteCode'));
     } else if (!isOffline()) {
       setRequestError(null);
-      verifyCode.submit({ email, code: submittedCode }, { onError: handleVerificationError });
+      verifyCode.submitRequest({ email, code: submittedCode }, { onError: handleVerificationError });
     }
   }
 
@@ -61,7 +61,7 @@ export function useCodeStep(email: string) {
     },
 
     resendCode() {
-      requestCode.submit(email, {
+      requestCode.submitRequest(email, {
         onError: setRequestError,
         onSuccess() {
           replaceCode('');

@@ -26,7 +26,9 @@ export function useEventEditor(event: CalendarEvent | undefined) {
   }
 
   function submitEvent(values: EventFormValues, status: EventInput['status'], successMessage: string) {
-    saveEvent.submit(buildEventInput(values, status), { onSuccess: () => finishEditing(successMessage) });
+    saveEvent.submitRequest(buildEventInput(values, status), {
+      onSuccess: () => finishEditing(successMessage),
+    });
   }
 
   async function publishEvent(values: EventFormValues) {
@@ -43,7 +45,7 @@ export function useEventEditor(event: CalendarEvent | undefined) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      deleteEvent.submit(id, { onSuccess: () => finishEditing(t('calendar.deleted')) });
+      deleteEvent.submitRequest(id, { onSuccess: () => finishEditing(t('calendar.deleted')) });
     }
   }
 

@@ -89,7 +89,7 @@ export function useFileEditor({ kind, item, directoryName = '' }: FileEditorOpti
       finishEditing(t('files.published'));
       return;
     }
-    createItem.submit(
+    createItem.submitRequest(
       { ...fields, title: suggestTitle(upload.file.fileName), fileIds: [upload.media.fileId] },
       {
         onSuccess() {
@@ -106,14 +106,14 @@ export function useFileEditor({ kind, item, directoryName = '' }: FileEditorOpti
     }
     if (item) {
       const fileIds = uploads.isDirty ? uploads.fileIds : undefined;
-      updateItem.submit(
+      updateItem.submitRequest(
         { ...fields, ...audience, id: item.id, fileIds },
         { onSuccess: () => finishEditing(t('common.saved')) },
       );
     } else if (isBatch) {
       publishBatch({ ...fields, ...audience, kind }, uploads.items);
     } else {
-      createItem.submit(
+      createItem.submitRequest(
         { ...fields, ...audience, kind, fileIds: uploads.fileIds },
         { onSuccess: () => finishEditing(t('files.published')) },
       );
@@ -128,7 +128,7 @@ export function useFileEditor({ kind, item, directoryName = '' }: FileEditorOpti
       isDestructive: true,
     });
     if (isConfirmed) {
-      deleteItem.submit(id, { onSuccess: () => finishEditing(t('files.deleted')) });
+      deleteItem.submitRequest(id, { onSuccess: () => finishEditing(t('files.deleted')) });
     }
   }
 

@@ -33,7 +33,7 @@ export function useImportReview({ id, preview }: MemberImport) {
       isDestructive: tickedIds.length > 0,
     });
     if (isConfirmed) {
-      confirmMutation.submit(tickedIds, {
+      confirmMutation.submitRequest(tickedIds, {
         onError(error) {
           // The member who caused the refusal is no longer listed, so their tick could not be removed.
           if (hasErrorCode(error, 'import_deactivation_refused')) {
@@ -52,14 +52,14 @@ export function useImportReview({ id, preview }: MemberImport) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      discardMutation.submit(undefined, { onSuccess: () => navigation.goBack() });
+      discardMutation.submitRequest(undefined, { onSuccess: () => navigation.goBack() });
     }
   }
 
   return {
     confirmImport,
     discardImport,
-    setDateOrder: dateOrderMutation.submit,
+    setDateOrder: dateOrderMutation.submitRequest,
     dateOrder: (dateOrderMutation.isPending ? dateOrderMutation.variables : undefined) ?? preview.dateOrder,
     tickedCount: tickedIds.length,
     isDateOrderMissing: preview.ambiguousDate !== null && preview.dateOrder === null,

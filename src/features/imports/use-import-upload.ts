@@ -43,7 +43,9 @@ export function useImportUpload() {
     if (file) {
       setFraction(0);
       setIsCancelled(false);
-      mutation.submit(file, { onSuccess: ({ id }) => navigation.navigate('MemberImport', { importId: id }) });
+      mutation.submitRequest(file, {
+        onSuccess: ({ id }) => navigation.navigate('MemberImport', { importId: id }),
+      });
     }
   }
 

@@ -15,7 +15,7 @@ export function useBulkActions(selectedIds: ReadonlySet<string> | null, onDone: 
   const userIds = [...(selectedIds ?? [])];
 
   function submitAction(action: BulkAction) {
-    mutation.submit(action, {
+    mutation.submitRequest(action, {
       onSuccess({ changedCount, skippedCount }) {
         setIsTagSheetOpen(false);
         if (changedCount === 0) {

@@ -38,7 +38,7 @@ export function useMemberSelection() {
     selectedIds,
     isLoadingIds: loadIds.isPending,
     toggleMember,
-    selectMatches: (query: MembersQuery) => loadIds.submit(query),
+    selectMatches: (query: MembersQuery) => loadIds.submitRequest(query),
     selectNone: () => setSelectedIds(new Set()),
     stopSelecting: () => setSelectedIds(null),
   };

@@ -42,7 +42,7 @@ export function useProfileForm(extraChanges?: ProfileChanges) {
         birthdayMonth: birthday?.month ?? null,
         photoFileId: uploads.fileIds[0] ?? photoFileId,
       };
-      saveProfile.submit(changes, { onSuccess });
+      saveProfile.submitRequest(changes, { onSuccess });
     }
   }
 

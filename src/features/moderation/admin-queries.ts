@@ -53,7 +53,7 @@ export function useRemoveComment({ id, postId, author }: Comment) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      mutation.submit();
+      mutation.submitRequest();
     }
   }
 

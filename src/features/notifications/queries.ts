@@ -36,7 +36,7 @@ function useMarkCachedRead() {
 /** A side effect of opening a notification, so a failure shows no message and leaves it unread. */
 export function useMarkRead(): (id: string) => void {
   const markCachedRead = useMarkCachedRead();
-  const { submit } = useApiMutation({
+  const { submitRequest } = useApiMutation({
     scope: { id: 'mark-notification-read' },
     mutationFn: (id: string) => markNotificationRead(id),
     onSuccess: (_result, id) => markCachedRead((notification) => notification.id === id),
@@ -44,7 +44,7 @@ export function useMarkRead(): (id: string) => void {
   });
   return (id) => {
     if (!isOffline()) {
-      submit(id);
+      submitRequest(id);
     }
   };
 }

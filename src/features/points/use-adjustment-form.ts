@@ -42,7 +42,7 @@ export function useAdjustmentForm({ id, name, pointBalance }: User) {
       isDestructive: direction === 'remove',
     });
     if (isConfirmed) {
-      adjustPoints.submit(
+      adjustPoints.submitRequest(
         { amount: change, note },
         {
           onSuccess({ memberPointBalance }) {

@@ -18,13 +18,13 @@ export function usePollActions(id: string) {
     openEditor: () => navigation.navigate('PollEditor', { pollId: id }),
 
     archivePoll: () =>
-      updatePoll.submit(
+      updatePoll.submitRequest(
         { id, status: 'archived' },
         { onSuccess: () => showToast('success', t('polls.archived')) },
       ),
 
     restorePoll: () =>
-      updatePoll.submit(
+      updatePoll.submitRequest(
         { id, status: 'published' },
         { onSuccess: () => showToast('success', t('polls.restored')) },
       ),
@@ -36,7 +36,7 @@ export function usePollActions(id: string) {
         confirmLabel: t('polls.closeConfirm'),
       });
       if (isConfirmed) {
-        closePoll.submit(id, { onSuccess: () => showToast('success', t('polls.closeDone')) });
+        closePoll.submitRequest(id, { onSuccess: () => showToast('success', t('polls.closeDone')) });
       }
     },
 
@@ -48,7 +48,7 @@ export function usePollActions(id: string) {
         isDestructive: true,
       });
       if (isConfirmed) {
-        deletePoll.submit(id, { onSuccess: () => showToast('success', t('polls.deleted')) });
+        deletePoll.submitRequest(id, { onSuccess: () => showToast('success', t('polls.deleted')) });
       }
     },
   };

@@ -62,9 +62,9 @@ export function usePollForm(poll: AdminPoll | undefined) {
         options: poll.voteCount > 0 ? undefined : options,
         closesAt: poll.isClosed ? undefined : closesAt,
       };
-      updatePoll.submit({ id: poll.id, ...fields, ...changes }, { onSuccess: finishEditing });
+      updatePoll.submitRequest({ id: poll.id, ...fields, ...changes }, { onSuccess: finishEditing });
     } else {
-      createPoll.submit({ ...fields, options, closesAt }, { onSuccess: finishEditing });
+      createPoll.submitRequest({ ...fields, options, closesAt }, { onSuccess: finishEditing });
     }
   }
 

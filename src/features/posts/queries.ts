@@ -85,7 +85,7 @@ export function useLike(post: Post) {
     isLiked,
     likeCount: post.likeCount + Number(isLiked) - Number(post.isLiked),
     earnedPoints,
-    toggleLike: () => mutation.submit(!isLiked),
+    toggleLike: () => mutation.submitRequest(!isLiked),
   };
 }
 

@@ -154,7 +154,7 @@ export function usePostForm(post: Post | undefined) {
       if (post && isConfirmedContentChanged(post, changes)) {
         setPendingChanges(changes);
       } else {
-        savePost.submit(changes, { onSuccess: leaveScreen });
+        savePost.submitRequest(changes, { onSuccess: leaveScreen });
       }
     }
   }
@@ -183,7 +183,7 @@ export function usePostForm(post: Post | undefined) {
       isOpen: pendingChanges !== undefined,
       onClose: () => setPendingChanges(undefined),
       onSave: (shouldAskAgain: boolean) =>
-        savePost.submit({ ...pendingChanges, shouldAskAgain }, { onSuccess: leaveScreen }),
+        savePost.submitRequest({ ...pendingChanges, shouldAskAgain }, { onSuccess: leaveScreen }),
     },
     /** Without `status` the post keeps its own. */
     submitForm: (status?: PostStatus) => form.handleSubmit((values) => saveValues(values, status))(),
@@ -192,7 +192,7 @@ export function usePostForm(post: Post | undefined) {
     isDeleting: deletePost.isPending,
     async confirmAndDelete() {
       if (post && (await confirmPostDeletion())) {
-        deletePost.submit(post.id, { onSuccess: leaveScreen });
+        deletePost.submitRequest(post.id, { onSuccess: leaveScreen });
       }
     },
   };

@@ -39,7 +39,7 @@ export function useRaffleActions(
         confirmLabel: t('raffles.drawConfirm'),
       });
       if (isConfirmed) {
-        drawRaffle.submit(id, { onSuccess: showDrawResult });
+        drawRaffle.submitRequest(id, { onSuccess: showDrawResult });
       }
     },
 
@@ -52,7 +52,7 @@ export function useRaffleActions(
         isDestructive: true,
       });
       if (isConfirmed) {
-        cancelRaffle.submit(id, { onSuccess: () => showToast('success', t('raffles.cancelled')) });
+        cancelRaffle.submitRequest(id, { onSuccess: () => showToast('success', t('raffles.cancelled')) });
       }
     },
 
@@ -64,7 +64,7 @@ export function useRaffleActions(
         isDestructive: true,
       });
       if (isConfirmed) {
-        deleteRaffle.submit(id, { onSuccess: () => showToast('success', t('raffles.deleted')) });
+        deleteRaffle.submitRequest(id, { onSuccess: () => showToast('success', t('raffles.deleted')) });
       }
     },
   };

@@ -43,7 +43,7 @@ export function useRaffleForm(raffle: AdminRaffle | undefined) {
 
   async function submitValues({ audience, drawAt, ...fields }: RaffleFormValues) {
     if (uploads.checkComplete() && (await confirmAudience(audience, raffle))) {
-      saveRaffle.submit(
+      saveRaffle.submitRequest(
         { ...fields, ...audience, drawAt: drawAt.toISOString(), imageFileId: uploads.fileIds[0] ?? null },
         { onSuccess: finishEditing },
       );

@@ -20,7 +20,7 @@ export function useRedeemFlow(item: StoreItem) {
   const [unconfirmedInput, setUnconfirmedInput] = useState<RedemptionInput>();
 
   function sendRequest(input: RedemptionInput) {
-    createRedemption.submit(input, {
+    createRedemption.submitRequest(input, {
       onSuccess(redemption) {
         void notificationAsync(NotificationFeedbackType.Success);
         setIsOpen(false);

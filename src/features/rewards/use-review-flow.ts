@@ -23,7 +23,7 @@ export function useReviewFlow() {
   const [review, setReview] = useState<Review>();
 
   function sendRequest({ redemption, action }: Review, note: string) {
-    reviewRedemption.submit(
+    reviewRedemption.submitRequest(
       { id: redemption.id, action, note },
       {
         onSuccess() {

@@ -47,10 +47,10 @@ export function useStoreItemEditor(initialItem: AdminStoreItem | undefined) {
     }
     const input = buildStoreItemInput(values, uploads.fileIds[0] ?? null);
     if (!seenItem) {
-      createItem.submit(input, { onSuccess: () => finishEditing(t('rewards.editor.created')) });
+      createItem.submitRequest(input, { onSuccess: () => finishEditing(t('rewards.editor.created')) });
       return;
     }
-    updateItem.submit(
+    updateItem.submitRequest(
       { id: seenItem.id, ...buildStoreItemChanges(input, seenItem) },
       {
         onSuccess: () => finishEditing(t('common.saved')),
@@ -68,7 +68,7 @@ export function useStoreItemEditor(initialItem: AdminStoreItem | undefined) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      deleteItem.submit(id, { onSuccess: () => finishEditing(t('rewards.editor.deleted')) });
+      deleteItem.submitRequest(id, { onSuccess: () => finishEditing(t('rewards.editor.deleted')) });
     }
   }
 

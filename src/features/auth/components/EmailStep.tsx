@@ -22,7 +22,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
 
   const submitForm = handleSubmit((values) => {
     const email = values.email.trim().toLowerCase();
-    requestCode.submit(email, { onSuccess: () => onCodeSent(email) });
+    requestCode.submitRequest(email, { onSuccess: () => onCodeSent(email) });
   });
 
   return (

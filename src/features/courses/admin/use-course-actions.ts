@@ -21,7 +21,7 @@ export function useCourseActions() {
         confirmLabel: t('courseAdmin.list.archive'),
       });
       if (isConfirmed) {
-        statusMutation.submit(
+        statusMutation.submitRequest(
           { course, status: 'archived' },
           { onSuccess: () => showToast('success', t('courseAdmin.list.archived')) },
         );
@@ -30,7 +30,7 @@ export function useCourseActions() {
 
     async republishCourse(course: AdminCourseSummary) {
       if (await confirmAudience(course)) {
-        statusMutation.submit(
+        statusMutation.submitRequest(
           { course, status: 'published' },
           { onSuccess: () => showToast('success', t('courseAdmin.builder.published')) },
         );
@@ -45,7 +45,9 @@ export function useCourseActions() {
         isDestructive: true,
       });
       if (isConfirmed) {
-        deleteMutation.submit(id, { onSuccess: () => showToast('success', t('courseAdmin.list.deleted')) });
+        deleteMutation.submitRequest(id, {
+          onSuccess: () => showToast('success', t('courseAdmin.list.deleted')),
+        });
       }
     },
   };

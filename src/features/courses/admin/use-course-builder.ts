@@ -49,7 +49,7 @@ export function useCourseBuilder(builderId: string, draft: CourseDraft) {
   function sendDraft(request: Partial<SaveRequest>, onSuccess: () => void) {
     // The admin may have typed while a confirmation was being prepared.
     const currentDraft = findOpenDraft(builderId) ?? draft;
-    saveCourse.submit(
+    saveCourse.submitRequest(
       { draft: currentDraft, title: currentDraft.fields.title, ...request },
       {
         onSuccess,

@@ -55,7 +55,10 @@ export function QuizForm({ title, course, quiz, staleness, onResult }: QuizFormP
         isDisabled={isLocked || unansweredCount > 0}
         isLoading={submission.isPending}
         onPress={() =>
-          submission.submit({ answers, expectedQuestionsHash: quiz.questionsHash }, { onSuccess: onResult })
+          submission.submitRequest(
+            { answers, expectedQuestionsHash: quiz.questionsHash },
+            { onSuccess: onResult },
+          )
         }
       />
     </>

@@ -58,7 +58,7 @@ function LessonActions({ course, lessonId }: LessonProps) {
         icon="checkmark"
         label={t(isFinalStep ? 'courses.lesson.completeCourse' : 'courses.lesson.complete')}
         isLoading={completion.isPending}
-        onPress={() => completion.submit(lessonId, { onSuccess: handleCompleted })}
+        onPress={() => completion.submitRequest(lessonId, { onSuccess: handleCompleted })}
       />
       {/* Offline a lesson cannot be completed, but the member can read on. */}
       {isOffline && (

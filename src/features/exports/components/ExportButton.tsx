@@ -13,12 +13,12 @@ export interface ExportButtonProps {
 export function ExportButton({ source }: ExportButtonProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { submit, isPending } = useExport();
+  const { submitRequest, isPending } = useExport();
   return (
     <HeaderButton
       icon={isPending ? undefined : 'share-outline'}
       label={t(isPending ? 'csvExports.preparing' : 'csvExports.export')}
-      onPress={() => submit(source)}
+      onPress={() => submitRequest(source)}
     >
       {isPending && <ActivityIndicator color={colors.text} />}
     </HeaderButton>

@@ -25,7 +25,7 @@ function RenameForm({ name, onRenamed }: { name: string; onRenamed: (newName: st
   const renameDirectory = useRenameFileDirectory();
 
   function submitName({ newName }: { newName: string }) {
-    renameDirectory.submit({ name, newName }, { onSuccess: () => onRenamed(newName.trim()) });
+    renameDirectory.submitRequest({ name, newName }, { onSuccess: () => onRenamed(newName.trim()) });
   }
 
   return (

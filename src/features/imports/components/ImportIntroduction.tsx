@@ -34,7 +34,7 @@ export function ImportIntroduction() {
         icon="download-outline"
         label={t('imports.getTemplate')}
         isLoading={templateExport.isPending}
-        onPress={() => templateExport.submit({ kind: 'import_template' })}
+        onPress={() => templateExport.submitRequest({ kind: 'import_template' })}
       />
     </Card>
   );

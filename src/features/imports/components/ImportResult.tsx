@@ -72,7 +72,7 @@ export function ImportResult({ memberImport, query }: ImportResultProps) {
       confirmLabel: t('imports.invitations.send'),
     });
     if (isConfirmed) {
-      inviteMutation.submit();
+      inviteMutation.submitRequest();
     }
   }
 

@@ -25,7 +25,7 @@ export function MemberActions({ member }: { member: User }) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      updateMember.submit(
+      updateMember.submitRequest(
         { active: false },
         { onSuccess: () => showToast('success', t('members.detail.deactivated')) },
       );
@@ -79,7 +79,7 @@ export function ReactivateButton({ member }: { member: User }) {
     <Button
       label={t('members.detail.reactivate')}
       isLoading={updateMember.isPending}
-      onPress={() => updateMember.submit({ active: true }, { onSuccess })}
+      onPress={() => updateMember.submitRequest({ active: true }, { onSuccess })}
     />
   );
 }
@@ -93,7 +93,7 @@ export function ResendInvitationButton({ member }: { member: User }) {
       icon="paper-plane"
       label={t('members.detail.resend')}
       isLoading={resendInvitation.isPending}
-      onPress={() => resendInvitation.submit(member.id, { onSuccess })}
+      onPress={() => resendInvitation.submitRequest(member.id, { onSuccess })}
     />
   );
 }

@@ -36,7 +36,7 @@ export function InviteMemberScreen() {
           icon="paper-plane"
           label={t('members.account.sendInvitation')}
           isLoading={inviteMember.isPending}
-          onPress={handleSubmit((values) => inviteMember.submit(values, submitCallbacks))}
+          onPress={handleSubmit((values) => inviteMember.submitRequest(values, submitCallbacks))}
         />
       }
     >

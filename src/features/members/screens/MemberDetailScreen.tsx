@@ -29,7 +29,7 @@ function MemberDetails({ member, isSuperadmin }: { member: User; isSuperadmin: b
   };
 
   function saveTags(tagIds: string[], closePicker: () => void) {
-    updateMember.submit(
+    updateMember.submitRequest(
       { tagIds },
       {
         onSuccess() {

@@ -41,7 +41,7 @@ export function MemberEditorScreen({ route }: ScreenProps<'MemberEditor'>) {
       role: dirtyFields.role ? values.role : undefined,
       endDate: dirtyFields.endDate ? values.endDate : undefined,
     };
-    updateMember.submit(changes, submitCallbacks);
+    updateMember.submitRequest(changes, submitCallbacks);
   }
 
   return (

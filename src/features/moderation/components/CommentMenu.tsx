@@ -25,7 +25,7 @@ export function CommentMenu({ comment }: { comment: Comment }) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      blockAuthor.submit();
+      blockAuthor.submitRequest();
     }
   }
 

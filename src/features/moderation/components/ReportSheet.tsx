@@ -34,7 +34,9 @@ export function ReportSheet({ comment, isOpen, onClose }: ReportSheetProps) {
           label={t('moderation.report.send')}
           isDisabled={!reason}
           isLoading={reportComment.isPending}
-          onPress={() => reason && reportComment.submit({ reason, shouldBlock }, { onSuccess: onClose })}
+          onPress={() =>
+            reason && reportComment.submitRequest({ reason, shouldBlock }, { onSuccess: onClose })
+          }
         />
       }
     >

@@ -72,7 +72,7 @@ export function ReportedCommentCard({ item: { comment, postTitle, reasons } }: {
           accessibilityLabel={t('moderation.queue.dismissLabel', { name })}
           isLoading={dismissReports.isPending}
           isDisabled={isRemoving}
-          onPress={() => dismissReports.submit()}
+          onPress={() => dismissReports.submitRequest()}
         />
         <Button
           isCompact

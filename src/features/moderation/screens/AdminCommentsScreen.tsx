@@ -57,7 +57,7 @@ export function AdminCommentsScreen({ route }: ScreenProps<'AdminComments'>) {
                 </Text>
                 <CommentsSwitch
                   value={pendingValue ?? post.areCommentsEnabled}
-                  onChange={(value) => setCommentsEnabled.submit(value)}
+                  onChange={(value) => setCommentsEnabled.submitRequest(value)}
                 />
               </Column>
             }

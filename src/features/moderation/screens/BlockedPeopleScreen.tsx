@@ -23,7 +23,7 @@ function BlockedPersonRow({ person }: { person: Schemas['Person'] }) {
           label={t('moderation.blockedPeople.unblock')}
           accessibilityLabel={t('moderation.blockedPeople.unblockPerson', { name: person.name })}
           isLoading={unblockPerson.isPending}
-          onPress={() => unblockPerson.submit()}
+          onPress={() => unblockPerson.submitRequest()}
         />
       }
     />

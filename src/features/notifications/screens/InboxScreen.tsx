@@ -22,7 +22,7 @@ function UnreadHeader({ unreadCount }: { unreadCount: number }) {
           ? t('notifications.inbox.manyUnread')
           : t('notifications.inbox.unreadCount', { count: unreadCount })
       }
-      action={{ label: t('notifications.inbox.markAllRead'), onPress: () => markAllRead.submit() }}
+      action={{ label: t('notifications.inbox.markAllRead'), onPress: () => markAllRead.submitRequest() }}
     />
   );
 }

@@ -24,10 +24,13 @@ const TOPIC_GROUPS = [
 
 function SettingsForm({ settings }: { settings: NotificationSettings }) {
   const { t } = useTranslation();
-  const { submit } = useUpdateNotificationSettings();
+  const { submitRequest } = useUpdateNotificationSettings();
   return (
     <>
-      <QuietHoursCard quietHours={settings.quietHours} onChange={(quietHours) => submit({ quietHours })} />
+      <QuietHoursCard
+        quietHours={settings.quietHours}
+        onChange={(quietHours) => submitRequest({ quietHours })}
+      />
       {TOPIC_GROUPS.map(({ name, topics }) => (
         <Column key={name} style={styles.group}>
           <SectionHeader title={t(`notifications.settings.groups.${name}`)} />
@@ -39,7 +42,7 @@ function SettingsForm({ settings }: { settings: NotificationSettings }) {
                 title={t(`notifications.topics.${topic}.title`)}
                 subtitle={t(`notifications.topics.${topic}.description`)}
                 value={settings.topics.some((entry) => entry.topic === topic && entry.isEnabled)}
-                onChange={(isEnabled) => submit({ topics: [{ topic, isEnabled }] })}
+                onChange={(isEnabled) => submitRequest({ topics: [{ topic, isEnabled }] })}
               />
             ))}
           </RowGroup>

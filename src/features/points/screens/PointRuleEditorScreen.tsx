@@ -38,7 +38,7 @@ export function PointRuleEditorScreen({ route }: ScreenProps<'PointRuleEditor'>)
   const updateRule = useUpdatePointRule();
 
   function submitForm(values: RuleFormValues) {
-    updateRule.submit(
+    updateRule.submitRequest(
       {
         reason: rule.reason,
         amount: Number(values.amount),

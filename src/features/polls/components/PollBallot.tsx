@@ -32,7 +32,7 @@ export function PollBallot({ poll }: { poll: Poll }) {
         <Button
           label={poll.votePoints > 0 ? t('polls.voteForPoints', { count: poll.votePoints }) : t('polls.vote')}
           isLoading={castVote.isPending}
-          onPress={() => castVote.submit(selectedOption.id)}
+          onPress={() => castVote.submitRequest(selectedOption.id)}
         />
       )}
       <Text variant="caption" tone="muted" isCentered={Boolean(selectedOption)}>

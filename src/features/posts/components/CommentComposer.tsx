@@ -30,7 +30,7 @@ export function CommentComposer({ postId, areCommentsEnabled, inputRef, onSent }
   useDiscardGuard(length > 0);
 
   function sendComment() {
-    createComment.submit(text, {
+    createComment.submitRequest(text, {
       onSuccess({ id }) {
         // Keeps what was typed while the request was in progress.
         setText((currentText) =>

@@ -17,7 +17,7 @@ export function DeleteCommentButton({ comment }: { comment: Comment }) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      deleteComment.submit();
+      deleteComment.submitRequest();
     }
   }
 

@@ -17,7 +17,7 @@ export function LinkForm({ onAdd }: { onAdd: (url: string, card: LinkCard) => vo
   function handleSubmit() {
     setHasSubmitted(true);
     if (url) {
-      fetchLinkCard.submit(url, {
+      fetchLinkCard.submitRequest(url, {
         onSuccess: (card) => onAdd(url, card),
         onError: () => onAdd(url, { title: null, image: null }),
       });

@@ -22,19 +22,19 @@ export function PostMenu({ post, onRemoved }: PostMenuProps) {
 
   async function handleArchive() {
     if (await confirmArchiving()) {
-      savePost.submit({ status: 'archived' }, { onSuccess: onRemoved });
+      savePost.submitRequest({ status: 'archived' }, { onSuccess: onRemoved });
     }
   }
 
   async function handleRestore() {
     if (await confirmAudience(post)) {
-      savePost.submit({ status: 'published' });
+      savePost.submitRequest({ status: 'published' });
     }
   }
 
   async function handleDelete() {
     if (await confirmPostDeletion()) {
-      deletePost.submit(post.id, { onSuccess: onRemoved });
+      deletePost.submitRequest(post.id, { onSuccess: onRemoved });
     }
   }
 
@@ -60,7 +60,7 @@ export function PostMenu({ post, onRemoved }: PostMenuProps) {
         post.pinnedUntil !== null && {
           icon: 'pin-outline',
           label: t('reach.pin.unpin'),
-          onPress: () => savePost.submit({ pinnedUntil: null }),
+          onPress: () => savePost.submitRequest({ pinnedUntil: null }),
         },
         post.status === 'published' && {
           icon: 'archive-outline',

@@ -41,7 +41,7 @@ export function CompanySection({ settings }: { settings: CompanySettings }) {
               isCompact
               label={t('privacy.terms.acceptNow')}
               isLoading={saveProfile.isPending}
-              onPress={() => saveProfile.submit({ isTermsAccepted: true })}
+              onPress={() => saveProfile.submitRequest({ isTermsAccepted: true })}
             />
           }
         />

@@ -47,7 +47,7 @@ export function CompanySettingsEditorScreen({ route }: ScreenProps<'CompanySetti
       privacyPolicyUrl: parseLinkUrl(privacyPolicyUrl) ?? null,
       contactEmail: contactEmail.trim() || null,
     };
-    saveSettings.submit(changes, { onSuccess: finishEditing });
+    saveSettings.submitRequest(changes, { onSuccess: finishEditing });
   }
 
   return (

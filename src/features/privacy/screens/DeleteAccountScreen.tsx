@@ -21,7 +21,7 @@ export function DeleteAccountScreen() {
       isDestructive: true,
     });
     if (isConfirmed) {
-      deleteAccount.submit();
+      deleteAccount.submitRequest();
     }
   }
 
@@ -51,7 +51,7 @@ export function DeleteAccountScreen() {
             icon="download-outline"
             label={t('privacy.deletion.own.exportFirst')}
             isLoading={exportData.isPending}
-            onPress={() => exportData.submit()}
+            onPress={() => exportData.submitRequest()}
           />
         </DeletionSummary>
       </ScrollContent>

@@ -31,7 +31,7 @@ export function DeleteMemberScreen({ route }: ScreenProps<'DeleteMember'>) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      deleteMember.submit(member.id, { onSuccess: finishDeletion });
+      deleteMember.submitRequest(member.id, { onSuccess: finishDeletion });
     }
   }
 

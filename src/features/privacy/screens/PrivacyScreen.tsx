@@ -31,7 +31,7 @@ export function PrivacyScreen() {
       isDestructive: true,
     });
     if (isConfirmed) {
-      signOutEverywhere.submit();
+      signOutEverywhere.submitRequest();
     }
   }
 
@@ -48,7 +48,7 @@ export function PrivacyScreen() {
             title={t('privacy.export.title')}
             subtitle={t(exportData.isPending ? 'privacy.export.inProgress' : 'privacy.export.hint')}
             trailing={exportData.isPending ? spinner : undefined}
-            onPress={() => exportData.submit()}
+            onPress={() => exportData.submitRequest()}
           />
           <ListRow
             icon="phone-portrait"

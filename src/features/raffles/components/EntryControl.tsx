@@ -55,7 +55,7 @@ export function EntryControl({ raffle }: { raffle: Raffle }) {
       label={label}
       accessibilityLabel={t('raffles.actionFor', { action: label, title: raffle.title })}
       isLoading={enterRaffle.isPending}
-      onPress={() => enterRaffle.submit()}
+      onPress={() => enterRaffle.submitRequest()}
     />
   );
 }

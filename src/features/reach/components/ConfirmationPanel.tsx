@@ -28,7 +28,7 @@ export function ConfirmationPanel({ postId, mustRead }: { postId: string; mustRe
             icon="checkmark"
             label={t('reach.mustRead.confirm')}
             isLoading={confirmPost.isPending}
-            onPress={() => confirmPost.submit(mustRead.revision)}
+            onPress={() => confirmPost.submitRequest(mustRead.revision)}
           />
         </Card>
       )}

@@ -20,7 +20,7 @@ export function ReminderButton({ report: { post, total, nextReminderAt } }: { re
       confirmLabel: t('reach.reminder.confirm'),
     });
     if (isConfirmed) {
-      sendReminder.submit();
+      sendReminder.submitRequest();
     }
   }
 

@@ -33,7 +33,7 @@ export function TagForm({ tag }: { tag?: AdminTag }) {
   }
 
   function submitForm(values: TagInput) {
-    saveTag.submit(values, {
+    saveTag.submitRequest(values, {
       onSuccess: () => finishEditing(t(tag ? 'common.saved' : 'tags.created')),
       onError: (error) =>
         hasErrorCode(error, 'tag_exists') && setError('name', { message: t('errors.tag_exists') }),
@@ -48,7 +48,7 @@ export function TagForm({ tag }: { tag?: AdminTag }) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      deleteTag.submit(id, { onSuccess: () => finishEditing(t('tags.deleted')) });
+      deleteTag.submitRequest(id, { onSuccess: () => finishEditing(t('tags.deleted')) });
     }
   }
 
