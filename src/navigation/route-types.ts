@@ -5,7 +5,7 @@ import type { CourseRoutes } from '@/features/courses/routes';
 import type { FileRoutes, FileAdminRoutes } from '@/features/files/routes';
 import type { ImportAdminRoutes } from '@/features/imports/routes';
 import type { MediaRoutes } from '@/features/media/routes';
-import type { MemberRoutes, MemberAdminRoutes } from '@/features/members/routes';
+import type { MemberRoutes, MemberAdminRoutes, MemberSectionRoutes } from '@/features/members/routes';
 import type { ModerationRoutes, ModerationAdminRoutes } from '@/features/moderation/routes';
 import type { NotificationRoutes } from '@/features/notifications/routes';
 import type { PointRoutes, PointAdminRoutes } from '@/features/points/routes';
@@ -22,7 +22,8 @@ import type { shell } from '@/i18n/en/shell';
 export type TabRoutes = Record<keyof typeof shell.tabs, undefined>;
 
 export type AdminSectionName = keyof typeof shell.adminSections;
-export type AdminSectionRoutes = Record<AdminSectionName, undefined>;
+export type AdminSectionRoutes = Record<Exclude<AdminSectionName, keyof MemberSectionRoutes>, undefined> &
+  MemberSectionRoutes;
 
 type ShellRoutes = {
   SignIn: undefined;

@@ -1,5 +1,6 @@
 import type { ScreenMap } from '@/lib/screen-types';
 import type { User } from '@/stores/session-store';
+import type { MemberFilters } from './member-filters';
 import { InviteMemberScreen } from './screens/InviteMemberScreen';
 import { MemberDetailScreen } from './screens/MemberDetailScreen';
 import { MemberEditorScreen } from './screens/MemberEditorScreen';
@@ -14,6 +15,10 @@ export type MemberRoutes = {
 export const memberScreens: ScreenMap<MemberRoutes> = {
   Profile: ProfileScreen,
   ProfileEditor: ProfileEditorScreen,
+};
+
+export type MemberSectionRoutes = {
+  AdminMembers: Pick<MemberFilters, 'status'> | undefined;
 };
 
 export type MemberAdminRoutes = {

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
@@ -17,13 +16,14 @@ import { SelectionHeader } from '../components/SelectionHeader';
 import { buildMembersQuery, NO_FILTERS } from '../member-filters';
 import { useMemberCounts, useMembers } from '../queries';
 import { useBulkActions } from '../use-bulk-actions';
+import { useMemberFilters } from '../use-member-filters';
 import { useMemberSelection } from '../use-member-selection';
 
 export function AdminMembersScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSuperadmin = useCurrentUser().role === 'superadmin';
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const [filters, setFilters] = useMemberFilters();
   const searchText = useDebouncedValue(filters.searchText);
   const filterQuery = buildMembersQuery({ ...filters, searchText });
   const membersQuery = useMembers(filterQuery);
