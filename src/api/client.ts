@@ -14,7 +14,10 @@ import type {
 
 const TIMEOUT_MS = 15_000;
 
-export const httpClient = axios.create({ timeout: TIMEOUT_MS, transitional: { clarifyTimeoutError: true } });
+/** For a request that processes up to `LIMITS.importRowCount` rows. It equals the read timeout of a file upload. */
+export const BULK_TIMEOUT_MS = 60_000;
+
+export const httpClient = axios.create({ transitional: { clarifyTimeoutError: true } });
 
 httpClient.interceptors.request.use(
   (config) => {
@@ -70,13 +73,14 @@ interface RequestOptions<Method extends HttpMethod, Path extends ApiPath<Method>
   query?: RequestQuery<Method, Path>;
   body?: RequestBody<Method, Path>;
   idempotencyKey?: string;
+  timeoutMs?: number;
 }
 
 /** Sends a request whose path, parameters, body and response are typed by the OpenAPI file. Rejects with an ApiError. */
 export async function requestApi<Method extends HttpMethod, Path extends ApiPath<Method>>(
   method: Method,
   path: Path,
-  { params, query, body, idempotencyKey }: RequestOptions<Method, Path> = {},
+  { params, query, body, idempotencyKey, timeoutMs = TIMEOUT_MS }: RequestOptions<Method, Path> = {},
 ): Promise<ResponseBody<Method, Path>> {
   const { token } = useSessionStore.getState();
   const isSameSession = () => useSessionStore.getState().token === token;
@@ -92,6 +96,7 @@ export async function requestApi<Method extends HttpMethod, Path extends ApiPath
       params: query,
       data: body,
       headers: { 'Idempotency-Key': idempotencyKey },
+      timeout: timeoutMs,
     })
     .catch((error: unknown) => {
       const apiError = convertToApiError(error);

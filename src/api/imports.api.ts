@@ -1,5 +1,5 @@
 import type { FileTransfer, LocalFile, TransferOptions } from '@/services/file-transfer';
-import { requestApi } from './client';
+import { BULK_TIMEOUT_MS, requestApi } from './client';
 import { sendFile } from './media.api';
 import type { Schemas } from './types';
 
@@ -28,11 +28,15 @@ export function getImport(id: string) {
 }
 
 export function setDateOrder(id: string, dateOrder: DateOrder) {
-  return requestApi('patch', '/admin/imports/{id}', { params: { id }, body: { dateOrder } });
+  return requestApi('patch', '/admin/imports/{id}', {
+    params: { id },
+    body: { dateOrder },
+    timeoutMs: BULK_TIMEOUT_MS,
+  });
 }
 
 export function discardImport(id: string) {
-  return requestApi('delete', '/admin/imports/{id}', { params: { id } });
+  return requestApi('delete', '/admin/imports/{id}', { params: { id }, timeoutMs: BULK_TIMEOUT_MS });
 }
 
 export function listImportRows(id: string, outcome: ImportOutcome, cursor: string) {
@@ -48,9 +52,10 @@ export function confirmImport(id: string, deactivateUserIds: string[], idempoten
     params: { id },
     body: { deactivateUserIds },
     idempotencyKey,
+    timeoutMs: BULK_TIMEOUT_MS,
   });
 }
 
 export function inviteImportedMembers(id: string) {
-  return requestApi('post', '/admin/imports/{id}/invite', { params: { id } });
+  return requestApi('post', '/admin/imports/{id}/invite', { params: { id }, timeoutMs: BULK_TIMEOUT_MS });
 }

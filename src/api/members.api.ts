@@ -1,4 +1,4 @@
-import { requestApi } from './client';
+import { BULK_TIMEOUT_MS, requestApi } from './client';
 import type { RequestBody, RequestQuery } from './types';
 
 export type ProfileChanges = RequestBody<'patch', '/me'>;
@@ -34,7 +34,7 @@ export function listMemberIds(query: MembersQuery) {
 }
 
 export function runBulkAction({ name, ...body }: BulkAction, idempotencyKey: string) {
-  return requestApi('post', BULK_ACTION_PATHS[name], { body, idempotencyKey });
+  return requestApi('post', BULK_ACTION_PATHS[name], { body, idempotencyKey, timeoutMs: BULK_TIMEOUT_MS });
 }
 
 export function getMemberCounts() {
