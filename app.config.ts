@@ -86,7 +86,11 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
           microphonePermission: false,
         },
       ],
-      ['expo-notifications', { icon: './assets/notification-icon.png', color: PRIMARY_COLOR }],
+      // Signing out creates `defaultChannel` as a blocked channel: see src/services/native/push-notifications.ts.
+      [
+        'expo-notifications',
+        { icon: './assets/notification-icon.png', color: PRIMARY_COLOR, defaultChannel: 'signed-out' },
+      ],
       ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
       'expo-font',
       'expo-localization',

@@ -22,6 +22,13 @@ describe('app configuration', () => {
     expect(createConfig).toThrow('expected an https:// address');
   });
 
+  it("makes the channel that signing out blocks FCM's default", () => {
+    expect(createConfig().plugins).toContainEqual([
+      'expo-notifications',
+      expect.objectContaining({ defaultChannel: 'signed-out' }),
+    ]);
+  });
+
   it('passes the API address to the app without a trailing slash', () => {
     setEnvironment({ NODE_ENV: 'production', API_URL: 'https://api.example.com/' });
 

@@ -1,6 +1,7 @@
 export const notifications = {
   title: 'Notifications',
   channelName: 'News and updates',
+  blockedChannelName: 'While signed out',
   inbox: {
     unreadCount: '{{count, number}} unread',
     manyUnread: '99+ unread',

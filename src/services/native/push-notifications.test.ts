@@ -6,10 +6,11 @@ import { pushNotifications } from './push-notifications';
 
 jest.mock('./firebase');
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { NONE: 2, HIGH: 6 },
   addNotificationResponseReceivedListener: jest.fn(),
   addPushTokenListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  deleteNotificationChannelAsync: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
@@ -109,6 +110,22 @@ describe('reset', () => {
     await pushNotifications.reset();
 
     expect(library.unregisterForNotificationsAsync).toHaveBeenCalled();
+  });
+
+  it("deletes the server's channel on Android when unregistering fails", async () => {
+    library.unregisterForNotificationsAsync.mockRejectedValue(new Error('offline'));
+
+    await pushNotifications.reset();
+
+    expect(library.deleteNotificationChannelAsync.mock.calls).toEqual(isAndroid ? [['updates']] : []);
+  });
+
+  it("blocks the manifest's default channel on Android", async () => {
+    await pushNotifications.reset();
+
+    expect(library.setNotificationChannelAsync.mock.calls).toEqual(
+      isAndroid ? [['signed-out', { name: 'While signed out', importance: 2 }]] : [],
+    );
   });
 
   it('removes delivered notifications when unregistering fails', async () => {

@@ -7,6 +7,8 @@ import { hasFirebase } from './firebase';
 
 // The server names this channel in each FCM message.
 const ANDROID_CHANNEL_ID = 'updates';
+// The `defaultChannel` of app.config.ts, which FCM uses for a message whose own channel does not exist.
+const ANDROID_BLOCKED_CHANNEL_ID = 'signed-out';
 
 async function createAndroidChannel(): Promise<void> {
   if (Platform.OS === 'android') {
@@ -14,6 +16,17 @@ async function createAndroidChannel(): Promise<void> {
       name: t('notifications.channelName'),
       importance: Notifications.AndroidImportance.HIGH,
     });
+  }
+}
+
+/** Needs no connection. Android restores the member's settings for the deleted channel when it is created again. */
+async function blockAndroidPushes(): Promise<void> {
+  if (Platform.OS === 'android') {
+    await Notifications.setNotificationChannelAsync(ANDROID_BLOCKED_CHANNEL_ID, {
+      name: t('notifications.blockedChannelName'),
+      importance: Notifications.AndroidImportance.NONE,
+    });
+    await Notifications.deleteNotificationChannelAsync(ANDROID_CHANNEL_ID);
   }
 }
 
@@ -100,6 +113,7 @@ export const pushNotifications: PushNotifications = {
   async reset() {
     // Unregistering fails on an offline Android phone, which must not keep the other steps from running.
     await Promise.allSettled([
+      blockAndroidPushes(),
       Notifications.unregisterForNotificationsAsync(),
       Notifications.dismissAllNotificationsAsync(),
       Notifications.setBadgeCountAsync(0),
