@@ -1,8 +1,13 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { ScrollView } from 'react-native';
+import { httpClient } from '@/api/client';
 import type { Post } from '@/api/posts.api';
 import { getRequests, mockApi, mockApiError, mockNetworkError } from '../../../test/api-mock';
+import { buildMedia } from '../../../test/fixtures/media';
 import { buildPost } from '../../../test/fixtures/posts';
 import { relaunchApp, renderApp } from '../../../test/render-app';
+import { videoPlayers } from '../../../test/video-mock';
 
 const mockOnCardRender = jest.fn();
 
@@ -43,11 +48,11 @@ async function pressButton(name: string) {
   await userEvent.press(await findButton(name));
 }
 
-/** Launches the app once, so that `POST` is saved on the phone, and returns what a relaunch needs. */
-async function cacheFeed() {
-  mockFeed([POST]);
+/** Launches the app once, so that `post` is saved on the phone, and returns what a relaunch needs. */
+async function cacheFeed(post = POST) {
+  mockFeed([post]);
   const services = await renderApp();
-  await screen.findByText(POST.body);
+  await screen.findByText(post.body);
   return services;
 }
 
@@ -137,14 +142,85 @@ describe('likes', () => {
   });
 });
 
+describe('a feed of 1,000 videos', () => {
+  // The height that the FlashList mock measures for every row.
+  const ROW_HEIGHT = 120;
+
+  beforeEach(async () => {
+    const media = [buildMedia({ kind: 'video' })];
+    mockFeed(
+      Array.from({ length: 1_000 }, (_, index) =>
+        buildPost({ id: `post-${index}`, type: 'video', body: `Video ${index}`, media }),
+      ),
+    );
+    await renderApp();
+    await screen.findByText('Video 0');
+  });
+
+  async function scrollToRow(index: number) {
+    fireEvent.scroll(screen.UNSAFE_getByType(ScrollView), {
+      nativeEvent: {
+        contentOffset: { x: 0, y: index * ROW_HEIGHT },
+        contentSize: { width: 390, height: 1_000 * ROW_HEIGHT },
+        layoutMeasurement: { width: 390, height: 844 },
+      },
+    });
+    await screen.findByText(`Video ${index}`);
+  }
+
+  it('mounts the same number of rows at every scroll offset', async () => {
+    const rowCounts = [];
+
+    for (const index of [100, 500, 980]) {
+      await scrollToRow(index);
+      rowCounts.push(screen.getAllByText(/^Video \d+$/).length);
+    }
+
+    expect(rowCounts).toEqual([12, 12, 12]);
+  });
+
+  it('creates no video player while it scrolls', async () => {
+    await scrollToRow(980);
+
+    expect(videoPlayers).toEqual([]);
+  });
+});
+
 describe('the cached page', () => {
+  let interceptorId: number;
+  afterEach(() => httpClient.interceptors.request.eject(interceptorId));
+
+  function suspendRequests() {
+    interceptorId = httpClient.interceptors.request.use(() => new Promise(() => undefined));
+  }
+
   it('is shown at launch while no request has been answered', async () => {
     const services = await cacheFeed();
-    mockApi('get', '/feed', deferResponse({ items: [], nextCursor: null }).getResponse);
+    suspendRequests();
 
     await relaunchApp(services);
 
     expect(await screen.findByText(POST.body)).toBeOnTheScreen();
+  });
+
+  it("keeps a picture's source when the refreshed page has a new link for it", async () => {
+    const services = await cacheFeed({ ...POST, type: 'photo', media: [buildMedia()] });
+    const media = [buildMedia({ url: '/media/picture?signature=second' })];
+    const feed = deferResponse({
+      items: [buildPost({ type: 'photo', body: 'Refreshed', media })],
+      nextCursor: null,
+    });
+    mockApi('get', '/feed', feed.getResponse);
+    await relaunchApp(services);
+    await screen.findByText(POST.body);
+
+    await feed.respond();
+
+    await screen.findByText('Refreshed');
+    expect(screen.UNSAFE_getByType(Image).props.source).toEqual({
+      uri: 'https://api.example.com/media/picture?signature=first&variant=display',
+      cacheKey: 'picture.display',
+    });
   });
 
   it('has the Offline banner when the server cannot be reached', async () => {
