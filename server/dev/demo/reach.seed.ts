@@ -64,6 +64,14 @@ const ANNOUNCEMENTS: DemoAnnouncement[] = [
     pinDayOffset: 16,
   },
   {
+    title: 'Approving overtime',
+    body: "From this month, managers approve their team's overtime by noon on Monday. Anything later is paid with the following month's salary.",
+    dayOffset: -12.4,
+    tagNames: ['Manager'],
+    pinDayOffset: 4,
+    unconfirmedUsernames: [],
+  },
+  {
     title: 'Payday moves to Thursday this month',
     body: 'Friday is a bank holiday, so salaries arrive a day early. Please hand in your overtime by Monday noon.',
     dayOffset: -0.4,

@@ -4,7 +4,7 @@ import type { Tag } from '@/api/tags.api';
 import { checkOnline, showErrorToast } from '@/api/use-api-mutation';
 import { requestConfirmation } from '@/components/ui/Confirmation';
 
-export const EVERYONE: Audience = { tagIds: [], isEmployeesOnly: false };
+const EVERYONE: Audience = { tagIds: [], isEmployeesOnly: false };
 
 /** Returns only the audience fields of an item. A new item, which is undefined, starts with everyone. */
 export function getAudience(item: Audience | null | undefined): Audience {

@@ -19,6 +19,7 @@ import { useApiMutation } from '@/api/use-api-mutation';
 import { usePagedQuery } from '@/api/use-paged-query';
 import { feedKeys, removeFeedItem, replaceFeedItem } from '@/features/feed/feed-cache';
 import { summaryKeys } from '@/features/shell/queries';
+import { tagKeys } from '@/features/tags/queries';
 import { useHasPassed } from '@/lib/use-has-passed';
 
 const pollKeys = {
@@ -105,8 +106,9 @@ function useAdminPollMutation<Result, Variables = void>(
   return useApiMutation({
     mutationFn,
     onSettled() {
-      void queryClient.invalidateQueries({ queryKey: pollKeys.all });
-      void queryClient.invalidateQueries({ queryKey: feedKeys.all });
+      for (const queryKey of [pollKeys.all, feedKeys.all, tagKeys.all]) {
+        void queryClient.invalidateQueries({ queryKey });
+      }
     },
   });
 }

@@ -1,11 +1,13 @@
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useWatch, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Audience } from '@/api/audience.api';
 import { LIMITS } from '@/api/limits';
 import type { AdminPoll } from '@/api/polls.api';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
-import { confirmAudience, EVERYONE } from '@/features/content/audience';
+import { confirmAudience, getAudience } from '@/features/content/audience';
 import { getDefaultDeadline } from '@/features/content/components/DeadlineField';
+import { showTimeError } from '@/features/content/show-time-error';
+import { useAudienceChanges } from '@/features/content/use-audience-changes';
 import { formatDateTime } from '@/lib/format';
 import { showToast } from '@/lib/toast';
 import { useCreatePoll, useUpdatePoll } from './queries';
@@ -26,16 +28,21 @@ function getInitialValues(poll: AdminPoll | undefined): PollFormValues {
       poll?.options.map(({ label }) => ({ label })) ??
       Array.from({ length: LIMITS.minPollOptionCount }, () => ({ label: '' })),
     closesAt: poll ? new Date(poll.closesAt) : getDefaultDeadline(),
-    audience: poll ? { tagIds: poll.tagIds, isEmployeesOnly: poll.isEmployeesOnly } : EVERYONE,
+    audience: getAudience(poll),
     shouldNotify: poll?.schedule?.shouldNotify ?? true,
     scheduledAt: poll?.schedule ? new Date(poll.schedule.publishAt) : null,
   };
+}
+
+function showTimeErrors(errors: FieldErrors<PollFormValues>): void {
+  showTimeError(errors.closesAt ?? errors.scheduledAt);
 }
 
 export function usePollForm(poll: AdminPoll | undefined) {
   const { t } = useTranslation();
   const { control, getValues, handleSubmit, formState } = useForm({ defaultValues: getInitialValues(poll) });
   const leaveScreen = useDiscardGuard(formState.isDirty);
+  const getAudienceChanges = useAudienceChanges(poll);
   const createPoll = useCreatePoll();
   const updatePoll = useUpdatePoll();
   const mutation = poll ? updatePoll : createPoll;
@@ -48,7 +55,13 @@ export function usePollForm(poll: AdminPoll | undefined) {
     // Saving as a draft cancels a schedule.
     const scheduledAt =
       status === 'published' && values.scheduledAt ? values.scheduledAt.toISOString() : null;
-    const fields = { question, status, shouldNotify, ...(isDraft && { scheduledAt }), ...audience };
+    const fields = {
+      question,
+      status,
+      shouldNotify,
+      ...(isDraft && { scheduledAt }),
+      ...getAudienceChanges(audience),
+    };
     const options = values.options.map(({ label }) => label);
     const closesAt = values.closesAt.toISOString();
     function finishEditing() {
@@ -75,7 +88,7 @@ export function usePollForm(poll: AdminPoll | undefined) {
     isScheduled,
     isSavingDraft: mutation.isPending && mutation.variables?.status === 'draft',
     isPublishing: mutation.isPending && mutation.variables?.status !== 'draft',
-    saveDraft: handleSubmit((values) => savePoll(values, 'draft', t('polls.draftSaved'))),
+    saveDraft: handleSubmit((values) => savePoll(values, 'draft', t('polls.draftSaved')), showTimeErrors),
     publishPoll: handleSubmit(async (values) => {
       if (await confirmAudience(values.audience)) {
         const message = values.scheduledAt
@@ -83,11 +96,11 @@ export function usePollForm(poll: AdminPoll | undefined) {
           : t('polls.published');
         savePoll(values, 'published', message);
       }
-    }),
+    }, showTimeErrors),
     saveChanges: handleSubmit(async (values) => {
       if (await confirmAudience(values.audience, poll)) {
         savePoll(values, undefined, t('common.saved'));
       }
-    }),
+    }, showTimeErrors),
   };
 }

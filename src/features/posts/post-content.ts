@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import type { Post } from '@/api/posts.api';
+import type { MustRead } from '@/api/reach.api';
 
 const EXCERPT_LENGTH = 240;
 const EXCERPT_LINE_COUNT = 5;
@@ -17,7 +18,7 @@ export type PostContent = Pick<
   | 'tagIds'
   | 'isEmployeesOnly'
   | 'publishedAt'
->;
+> & { mustRead: Pick<MustRead, 'isUrgent'> | null };
 
 /** Returns the start of a text that is too long for a card, or undefined when all of it fits. */
 export function findExcerpt(text: string): string | undefined {

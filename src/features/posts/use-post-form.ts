@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useWatch, type FieldErrors } from 'react-hook-form';
 import type { Audience } from '@/api/audience.api';
 import type { Media } from '@/api/media.api';
 import type { Post, PostChanges, PostStatus } from '@/api/posts.api';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
-import { confirmAudience, EVERYONE } from '@/features/content/audience';
+import { confirmAudience, getAudience } from '@/features/content/audience';
+import { showTimeError } from '@/features/content/show-time-error';
+import { useAudienceChanges } from '@/features/content/use-audience-changes';
 import { useUploads } from '@/features/media/use-uploads';
 import { useCurrentUser } from '@/stores/current-user';
 import { useDeletePost, useSavePost } from './admin-queries';
@@ -26,24 +28,20 @@ export interface PostFormValues {
   scheduledAt: Date | null;
 }
 
-function getDefaultValues(post: Post | undefined): PostFormValues {
+function getInitialValues(post: Post | undefined): PostFormValues {
   return {
     title: post?.title ?? '',
     body: post?.body ?? '',
     linkUrl: post?.linkUrl ?? '',
     linkTitle: post?.linkTitle ?? '',
     areCommentsEnabled: post?.areCommentsEnabled ?? true,
-    audience: post ? { tagIds: post.tagIds, isEmployeesOnly: post.isEmployeesOnly } : EVERYONE,
+    audience: getAudience(post),
     shouldNotify: post?.schedule?.shouldNotify ?? true,
     isMustRead: Boolean(post?.mustRead),
     isUrgent: post?.mustRead?.isUrgent ?? false,
     pinnedUntil: post?.pinnedUntil ? new Date(post.pinnedUntil) : null,
     scheduledAt: post?.schedule ? new Date(post.schedule.publishAt) : null,
   };
-}
-
-function isSameAudience(first: Audience, second: Audience): boolean {
-  return first.isEmployeesOnly === second.isEmployeesOnly && first.tagIds.join() === second.tagIds.join();
 }
 
 function getPostType(linkUrl: string, [firstMedia, secondMedia]: Media[]): Post['type'] {
@@ -93,14 +91,19 @@ function isConfirmedContentChanged(post: Post, changes: PostChanges): boolean {
   );
 }
 
+function showTimeErrors(errors: FieldErrors<PostFormValues>): void {
+  showTimeError(errors.pinnedUntil ?? errors.scheduledAt);
+}
+
 /** The state and the actions of the post editor. `post` is undefined for a new post. */
 export function usePostForm(post: Post | undefined) {
   const navigation = useNavigation();
   const { id, name, photoFileId, photoUrl } = useCurrentUser();
-  const form = useForm({ defaultValues: getDefaultValues(post) });
+  const form = useForm({ defaultValues: getInitialValues(post) });
   const { isDirty } = form.formState;
   const uploads = useUploads(post?.media);
   const leaveScreen = useDiscardGuard(isDirty || uploads.isDirty);
+  const getAudienceChanges = useAudienceChanges(post);
   const savePost = useSavePost(post?.id);
   const deletePost = useDeletePost();
   const hasAttachment =
@@ -141,8 +144,7 @@ export function usePostForm(post: Post | undefined) {
     if (uploads.checkComplete() && (await confirmStatus(values.audience, status))) {
       const changes = {
         ...buildContentFields(values, uploads.media),
-        // An untouched audience is not sent, so that it cannot undo another admin's change.
-        ...(!(post && isSameAudience(post, values.audience)) && values.audience),
+        ...getAudienceChanges(values.audience),
         ...(values.areCommentsEnabled !== (post?.areCommentsEnabled ?? true) && {
           areCommentsEnabled: values.areCommentsEnabled,
         }),
@@ -168,6 +170,7 @@ export function usePostForm(post: Post | undefined) {
           media: uploads.media,
           author: post?.author ?? { id, name, photoFileId, photoUrl },
           publishedAt: post?.publishedAt ?? null,
+          mustRead: values.isMustRead ? { isUrgent: values.isUrgent } : null,
         },
       });
     }
@@ -186,9 +189,10 @@ export function usePostForm(post: Post | undefined) {
         savePost.submitRequest({ ...pendingChanges, shouldAskAgain }, { onSuccess: leaveScreen }),
     },
     /** Without `status` the post keeps its own. */
-    submitForm: (status?: PostStatus) => form.handleSubmit((values) => saveValues(values, status))(),
+    submitForm: (status?: PostStatus) =>
+      form.handleSubmit((values) => saveValues(values, status), showTimeErrors)(),
     isSavingAs: (status?: PostStatus) => savePost.isPending && savePost.variables?.status === status,
-    openPreview: () => form.handleSubmit(showPreview)(),
+    openPreview: () => form.handleSubmit(showPreview, showTimeErrors)(),
     isDeleting: deletePost.isPending,
     async confirmAndDelete() {
       if (post && (await confirmPostDeletion())) {

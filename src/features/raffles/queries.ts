@@ -20,6 +20,7 @@ import {
 import { useApiMutation } from '@/api/use-api-mutation';
 import { mapPagedItems, usePagedQuery, type PagedData } from '@/api/use-paged-query';
 import { summaryKeys } from '@/features/shell/queries';
+import { tagKeys } from '@/features/tags/queries';
 import { useHasPassed } from '@/lib/use-has-passed';
 
 const DRAW_POLLING_INTERVAL_MS = 4_000;
@@ -105,7 +106,10 @@ function useAdminRaffleMutation<Result, Variables>(
   const queryClient = useQueryClient();
   return useApiMutation({
     mutationFn,
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: raffleKeys.all }),
+    onSettled() {
+      void queryClient.invalidateQueries({ queryKey: raffleKeys.all });
+      void queryClient.invalidateQueries({ queryKey: tagKeys.all });
+    },
   });
 }
 

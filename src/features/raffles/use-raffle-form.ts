@@ -5,6 +5,8 @@ import type { AdminRaffle } from '@/api/raffles.api';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { confirmAudience, getAudience } from '@/features/content/audience';
 import { getDefaultDeadline } from '@/features/content/components/DeadlineField';
+import { showTimeError } from '@/features/content/show-time-error';
+import { useAudienceChanges } from '@/features/content/use-audience-changes';
 import { useUploads } from '@/features/media/use-uploads';
 import { showToast } from '@/lib/toast';
 import { useSaveRaffle } from './queries';
@@ -34,6 +36,7 @@ export function useRaffleForm(raffle: AdminRaffle | undefined) {
   const { control, handleSubmit, formState } = useForm({ defaultValues: getInitialValues(raffle) });
   const uploads = useUploads(raffle?.image ? [raffle.image] : []);
   const leaveScreen = useDiscardGuard(formState.isDirty || uploads.isDirty);
+  const getAudienceChanges = useAudienceChanges(raffle);
   const saveRaffle = useSaveRaffle(raffle?.id);
 
   function finishEditing() {
@@ -44,11 +47,21 @@ export function useRaffleForm(raffle: AdminRaffle | undefined) {
   async function submitValues({ audience, drawAt, ...fields }: RaffleFormValues) {
     if (uploads.checkComplete() && (await confirmAudience(audience, raffle))) {
       saveRaffle.submitRequest(
-        { ...fields, ...audience, drawAt: drawAt.toISOString(), imageFileId: uploads.fileIds[0] ?? null },
+        {
+          ...fields,
+          ...getAudienceChanges(audience),
+          drawAt: drawAt.toISOString(),
+          imageFileId: uploads.fileIds[0] ?? null,
+        },
         { onSuccess: finishEditing },
       );
     }
   }
 
-  return { control, uploads, isSaving: saveRaffle.isPending, submitForm: handleSubmit(submitValues) };
+  return {
+    control,
+    uploads,
+    isSaving: saveRaffle.isPending,
+    submitForm: handleSubmit(submitValues, (errors) => showTimeError(errors.drawAt)),
+  };
 }

@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { t } from 'i18next';
+import { AccessibilityInfo } from 'react-native';
 import { getAdminPost, type Post } from '@/api/posts.api';
 import {
   confirmPost,
@@ -41,6 +42,7 @@ export function useConfirmPost(postId: string) {
     mutationFn: (revision: number) => confirmPost(postId, revision),
     onSuccess({ mustRead }) {
       patchPost(queryClient, postId, { mustRead });
+      AccessibilityInfo.announceForAccessibility(t('reach.mustRead.confirmedNotice'));
       void notificationAsync(NotificationFeedbackType.Success);
       void queryClient.invalidateQueries({ queryKey: reachKeys.all });
       void queryClient.invalidateQueries({ queryKey: notificationKeys.inbox });
@@ -49,9 +51,11 @@ export function useConfirmPost(postId: string) {
   });
 }
 
+/** Reloaded on each visit, like the names, so that the counts agree with the list beside them. */
 export function useReachReport(postId: string) {
   return useQuery({
     queryKey: reachKeys.report(postId),
+    staleTime: 0,
     async queryFn(): Promise<ReachReport> {
       const [post, reach] = await Promise.all([getAdminPost(postId), getPostReach(postId)]);
       return { ...reach, post };
@@ -63,6 +67,7 @@ export function useConfirmations(postId: string, filter: ConfirmationFilter) {
   return usePagedQuery({
     queryKey: reachKeys.confirmations(postId, filter),
     getPage: (cursor) => listConfirmations(postId, filter, cursor),
+    staleTime: 0,
   });
 }
 

@@ -44,7 +44,7 @@ export const polls = {
   continueEditing: 'Continue editing',
   archive: 'Archive',
   archived: 'Poll archived',
-  restore: 'Restore to the feed',
+  restore: 'Publish again',
   restored: 'Poll restored',
   deleteTitle: 'Delete this poll?',
   deleteMessage: 'Its votes and results are deleted for good. Members keep the points they earned.',

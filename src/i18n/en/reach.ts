@@ -36,7 +36,9 @@ export const reach = {
     pinEndsTooEarly: 'Choose a time after the post is published',
     askAgainTitle: 'Ask people to confirm again?',
     askAgain: 'Save and ask everyone again',
+    askAgainHint: 'Clears the confirmations so far and sends a new notification',
     keepConfirmations: 'Save and keep the confirmations',
+    keepConfirmationsHint: 'For a small correction. Nobody is notified',
   },
   report: {
     title: 'Reach',

@@ -24,7 +24,9 @@ export function FeedScreen() {
   const isAdmin = useCurrentUser().role !== 'member';
   const feedQuery = useFeed();
   const summaryQuery = useSummary();
-  const hasShortcuts = Boolean(feedQuery.data?.length) && !summaryQuery.isLoadingError;
+  const hasOpenRaffles = Boolean(summaryQuery.data?.openRaffleCount);
+  const hasShortcuts =
+    feedQuery.data && (feedQuery.data.length > 0 || hasOpenRaffles) && !summaryQuery.isLoadingError;
 
   const emptyAction = isAdmin
     ? { label: t('feed.writePost'), onPress: () => navigation.navigate('PostEditor') }

@@ -5,6 +5,7 @@ import { MediaVideo } from '@/components/media/MediaVideo';
 import { YoutubeVideo } from '@/components/media/YoutubeVideo';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { MustReadChip } from '@/features/reach/components/MustReadChip';
 import { findYoutubeVideoId } from '@/lib/youtube';
 import { radii } from '@/theme/tokens';
 import type { PostContent } from '../post-content';
@@ -55,6 +56,11 @@ export function PostDetail({ post, knownTags, shouldAutoplay, menu }: PostDetail
         {menu}
       </Row>
       <DetailMedia post={post} shouldAutoplay={shouldAutoplay} />
+      {post.mustRead && (
+        <Row>
+          <MustReadChip {...post.mustRead} />
+        </Row>
+      )}
       {post.title ? (
         <Text selectable role="heading" variant="section">
           {post.title}

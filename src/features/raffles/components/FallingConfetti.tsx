@@ -59,7 +59,7 @@ function Piece({ index, left, top }: { index: number; left: number; top: number 
   );
 }
 
-/** Falls into place once over its parent, and stays as decoration. */
+/** Animates once on mount, over its parent, and then stays static. */
 export function FallingConfetti() {
   return (
     <View aria-hidden style={styles.layer}>

@@ -4,25 +4,20 @@ import type { MustRead } from '@/api/reach.api';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/theme/tokens';
 import { useConfirmPost } from '../queries';
-import { MustReadChip } from './MustReadChip';
 
 /** It follows the post's text, so a member reaches the end before confirming. */
 export function ConfirmationPanel({ postId, mustRead }: { postId: string; mustRead: MustRead }) {
   const { t } = useTranslation();
   const confirmPost = useConfirmPost(postId);
   return (
-    <View aria-live="polite" style={styles.panel}>
+    <View style={styles.panel}>
       {mustRead.isConfirmed ? (
         <Notice tone="success" icon="checkmark-circle" message={t('reach.mustRead.confirmedNotice')} />
       ) : (
         <Card>
-          <Row>
-            <MustReadChip isUrgent={mustRead.isUrgent} />
-          </Row>
           <Text tone="secondary">{t('reach.mustRead.confirmHint')}</Text>
           <Button
             icon="checkmark"
