@@ -3,18 +3,18 @@ import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { formatNumber } from '@/lib/format';
-import { en } from './en';
+import { resources } from './resources';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: typeof resources.en;
   }
 }
 
 export async function initializeI18n(): Promise<void> {
   await i18next.use(initReactI18next).init({
     lng: 'en',
-    resources: { en: { translation: en } },
+    resources,
     // React Native renders text, not markup.
     interpolation: { escapeValue: false },
   });

@@ -1,0 +1,75 @@
+import type * as en from '../en';
+
+export const notifications: typeof en.notifications = {
+  title: 'Notificaciones',
+  channelName: 'Noticias y novedades',
+  blockedChannelName: 'Sin sesión iniciada',
+  inbox: {
+    unreadCount: '{{count, number}} sin leer',
+    manyUnread: '99+ sin leer',
+    unread: 'Sin leer',
+    markAllRead: 'Marcar como leídas',
+    emptyTitle: 'Aún no hay notificaciones',
+    emptyMessage: 'Aquí aparecerán noticias de tu equipo, respuestas y recompensas.',
+    emptyAction: 'Elegir notificaciones',
+  },
+  headlines: {
+    post: '{{name}} publicó',
+    comment_one: '{{name}} comentó',
+    comment_other: '{{count, number}} comentarios nuevos, el último de {{name}}',
+    poll: 'Nueva encuesta',
+    raffle: 'Nuevo sorteo',
+    raffle_win: '¡Ganaste un sorteo!',
+    course: 'Nuevo curso',
+    must_read: 'Lee y confirma',
+    course_due: 'Un curso vence pronto',
+    event_moved: 'Evento reprogramado',
+    event_cancelled: 'Evento cancelado',
+    redemption_approved: 'Canje aprobado',
+    redemption_delivered: 'Recompensa entregada',
+    redemption_rejected: 'Canje rechazado',
+  },
+  permission: {
+    explanationTitle: 'Entérate de todo',
+    explanation:
+      'Recibe una notificación cuando haya noticias de tu equipo, una respuesta a tu comentario, una recompensa en camino o un evento con recordatorio. Tú eliges cuáles y cuándo silenciarlas.',
+    promptTitle: 'Activa las notificaciones',
+    prompt: 'Recibe al momento noticias de tu equipo, respuestas y recordatorios de eventos.',
+    deniedTitle: 'Notificaciones desactivadas',
+    denied:
+      'Permite las notificaciones de Crewglow en los ajustes del teléfono para recibir noticias y recordatorios de eventos.',
+    allow: 'Activar',
+    notNow: 'Ahora no',
+    openSettings: 'Abrir ajustes',
+  },
+  settings: {
+    title: 'Ajustes de avisos',
+    inboxNote:
+      'Estas opciones solo afectan las notificaciones en tu teléfono. Tu bandeja siempre muestra todo.',
+    groups: { news: 'Noticias', learning: 'Cursos y eventos', rewards: 'Recompensas' },
+  },
+  topics: {
+    post: { title: 'Nuevas publicaciones', description: 'Noticias de tu equipo' },
+    comment: { title: 'Comentarios', description: 'En publicaciones donde participaste' },
+    poll: { title: 'Nuevas encuestas', description: 'Cuando puedes votar' },
+    course: { title: 'Nuevos cursos', description: 'Cuando hay capacitación para ti' },
+    must_read: {
+      title: 'Lecturas obligatorias',
+      description: 'Las urgentes llegan incluso en horas de silencio',
+    },
+    course_due: { title: 'Plazos', description: 'Tres días antes de que venza un curso' },
+    event: { title: 'Cambios en eventos', description: 'Eventos reprogramados o cancelados' },
+    raffle: { title: 'Nuevos sorteos', description: 'Cuando puedes participar' },
+    raffle_win: { title: 'Sorteos ganados', description: 'Cuando sale tu nombre' },
+    redemption: { title: 'Canjes', description: 'Aprobados, entregados o rechazados' },
+  },
+  quietHours: {
+    title: 'Horas de silencio',
+    description: 'Las notificaciones esperan y llegan en una sola',
+    start: 'Desde',
+    end: 'Hasta',
+    note: 'Todos los días, en tu hora local. Los recordatorios de eventos siguen llegando.',
+    sameTime: 'El inicio y el fin no pueden ser iguales',
+  },
+  errors: {},
+};

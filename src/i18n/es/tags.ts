@@ -1,0 +1,30 @@
+import type * as en from '../en';
+
+export const tags: typeof en.tags = {
+  dimensions: { sector: 'Sector', region: 'Región', role: 'Puesto', project: 'Proyecto' },
+  newTag: 'Nueva etiqueta',
+  editTag: 'Editar etiqueta',
+  name: 'Nombre',
+  namePlaceholder: 'Región Sur',
+  dimension: 'Representa',
+  create: 'Crear etiqueta',
+  created: 'Etiqueta creada',
+  deleted: 'Etiqueta eliminada',
+  deleteTag: 'Eliminar etiqueta',
+  deleteTitle: '¿Eliminar “{{name}}”?',
+  deleteMessage: 'Se les quita a todos los que la tienen.',
+  inUse: 'Hay contenido con esta etiqueta, así que no se puede eliminar: ese contenido llegaría a todos.',
+  memberCount_one: '{{count, number}} persona',
+  memberCount_other: '{{count, number}} personas',
+  emptyTitle: 'Aún no hay etiquetas',
+  emptyMessage: 'Las etiquetas representan un sector, región, puesto o proyecto y definen quién ve qué.',
+  search: 'Buscar etiquetas',
+  noMatch: 'Ninguna etiqueta tiene este nombre',
+  noneToPick: 'Aún no hay etiquetas. Créalas en Etiquetas, en el menú de admin.',
+  tooMany: 'Elige como máximo {{limit}} etiquetas',
+  errors: {
+    tag_exists: 'Esta etiqueta ya existe',
+    tag_in_use: 'Aún hay contenido con esta etiqueta',
+    unknown_tag: 'Se eliminó una de las etiquetas. Vuelve a elegirlas.',
+  },
+};

@@ -1,0 +1,30 @@
+import type * as en from '../en';
+
+export const tags: typeof en.tags = {
+  dimensions: { sector: 'Setor', region: 'Região', role: 'Cargo', project: 'Projeto' },
+  newTag: 'Nova tag',
+  editTag: 'Editar tag',
+  name: 'Nome',
+  namePlaceholder: 'Região Sul',
+  dimension: 'Representa',
+  create: 'Criar tag',
+  created: 'Tag criada',
+  deleted: 'Tag excluída',
+  deleteTag: 'Excluir tag',
+  deleteTitle: 'Excluir “{{name}}”?',
+  deleteMessage: 'Ela é retirada de todos que a têm.',
+  inUse: 'Há conteúdo com esta tag, então ela não pode ser excluída: esse conteúdo chegaria a todos.',
+  memberCount_one: '{{count, number}} pessoa',
+  memberCount_other: '{{count, number}} pessoas',
+  emptyTitle: 'Nenhuma tag ainda',
+  emptyMessage: 'Tags representam um setor, região, cargo ou projeto e definem quem vê o quê.',
+  search: 'Buscar tags',
+  noMatch: 'Nenhuma tag tem este nome',
+  noneToPick: 'Ainda não há tags. Crie-as em Tags, no menu de admin.',
+  tooMany: 'Escolha no máximo {{limit}} tags',
+  errors: {
+    tag_exists: 'Esta tag já existe',
+    tag_in_use: 'Ainda há conteúdo com esta tag',
+    unknown_tag: 'Uma das tags foi excluída. Escolha as tags de novo.',
+  },
+};
