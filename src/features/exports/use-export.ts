@@ -2,7 +2,9 @@ import { getLocales } from 'expo-localization';
 import { createConnectionError, resolveApiUrl } from '@/api/client';
 import { createExport, type ExportSource } from '@/api/exports.api';
 import { useApiMutation } from '@/api/use-api-mutation';
+import { useAbortController } from '@/lib/use-abort-controller';
 import { useServices } from '@/services/services';
+import { shareStoredFile } from './share-stored-file';
 
 const DIRECTORY_NAME = 'exports';
 
@@ -11,25 +13,24 @@ function getDelimiter() {
   return getLocales()[0].decimalSeparator === ',' ? ';' : ',';
 }
 
-/** Downloads a CSV file and opens the share sheet with it. */
+/** Downloads a CSV file and opens the share sheet with it. Closing the screen or signing out aborts the download. */
 export function useExport() {
-  const { fileStore, sharing } = useServices();
+  const services = useServices();
+  const { createSignal, isAborted } = useAbortController();
 
   async function shareExport(source: ExportSource): Promise<void> {
+    const signal = createSignal();
     const { url, fileName } = await createExport({ source, delimiter: getDelimiter() });
-    const path = [DIRECTORY_NAME, fileName];
-    // The receiving app may read the file after the sheet has closed, so it is deleted only by the next export.
-    await fileStore.deleteDirectory([DIRECTORY_NAME]);
-    await fileStore.downloadFile(resolveApiUrl(url), path).catch((error: unknown) => {
-      throw createConnectionError(error);
-    });
-
-    const uri = await fileStore.getFileUri(path);
-    if (!uri) {
-      throw new Error(`file ${fileName} is missing after its download`);
+    await services.fileStore.deleteDirectory([DIRECTORY_NAME]);
+    await services.fileStore
+      .downloadFile(resolveApiUrl(url), [DIRECTORY_NAME, fileName], { signal })
+      .catch((error: unknown) => {
+        throw createConnectionError(error);
+      });
+    if (!signal.aborted) {
+      await shareStoredFile(services, [DIRECTORY_NAME, fileName], 'text/csv');
     }
-    await sharing.shareFile(uri, { mimeType: 'text/csv', title: fileName });
   }
 
-  return useApiMutation({ mutationFn: shareExport });
+  return useApiMutation({ mutationFn: shareExport, isErrorShownInline: isAborted });
 }
