@@ -29,6 +29,13 @@ export function isDuplicateEmailError(error: Error): boolean {
   return hasErrorCode(error, 'email_exists');
 }
 
+/** For a write to many accounts, which can include the admin's own. */
+export function invalidateMembers(queryClient: QueryClient): void {
+  for (const queryKey of [memberKeys.lists, memberKeys.counts, tagKeys.all, accountKeys.all]) {
+    void queryClient.invalidateQueries({ queryKey });
+  }
+}
+
 /** Puts a member that a write returned wherever the app shows them. */
 async function storeMember(queryClient: QueryClient, member: User): Promise<void> {
   queryClient.setQueryData(memberKeys.detail(member.id), member);
@@ -95,12 +102,8 @@ export function useBulkAction() {
   const queryClient = useQueryClient();
   return useApiMutation({
     mutationFn: runBulkAction,
-    onSuccess() {
-      // The admin may have changed their own tags.
-      for (const queryKey of [memberKeys.lists, memberKeys.counts, tagKeys.all, accountKeys.all]) {
-        void queryClient.invalidateQueries({ queryKey });
-      }
-    },
+    // A request that timed out may have been applied.
+    onSettled: () => invalidateMembers(queryClient),
   });
 }
 

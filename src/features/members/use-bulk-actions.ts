@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import { useState } from 'react';
 import type { BulkAction } from '@/api/members.api';
 import { requestConfirmation } from '@/components/ui/Confirmation';
+import { joinCaption } from '@/lib/format';
 import { showToast } from '@/lib/toast';
 import { useBulkAction } from './queries';
 
@@ -22,10 +23,12 @@ export function useBulkActions(selectedIds: ReadonlySet<string> | null, onDone: 
           showToast('error', t(`members.bulk.${action.name}.noChange`));
           return;
         }
-        const result = t(`members.bulk.${action.name}.done`, { count: changedCount });
         showToast(
           'success',
-          skippedCount > 0 ? t('members.bulk.withSkipped', { result, count: skippedCount }) : result,
+          joinCaption([
+            t(`members.bulk.${action.name}.done`, { count: changedCount }),
+            skippedCount > 0 && t('members.bulk.skippedCount', { count: skippedCount }),
+          ]),
         );
         onDone();
       },

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { showErrorToast } from '@/api/use-api-mutation';
 import { useCompanySettings } from './queries';
 
 export type TermsAcceptanceState = ReturnType<typeof useTermsAcceptance>;
@@ -9,8 +10,12 @@ export function useTermsAcceptance() {
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const isAcceptanceMissing = Boolean(query.data?.termsUrl) && !isAccepted;
 
-  /** Returns false, and shows the error, when the company has terms that the member has not accepted. */
+  /** Returns false, and shows the error, when the company's terms are not accepted or failed to load. */
   function checkAcceptance(): boolean {
+    if (!query.data) {
+      void query.refetch().then(({ error }) => error && showErrorToast(error));
+      return false;
+    }
     setHasSubmitted(true);
     return !isAcceptanceMissing;
   }

@@ -56,6 +56,7 @@ export const members = {
     any: 'Any',
     until: 'Until {{date}}',
     deletedTag: 'Deleted tag',
+    status: 'Status',
     statusWithCount: '{{name}} {{count, number}}',
     statuses: { all: 'All', neverSignedIn: 'Never signed in', deactivated: 'Deactivated' },
     emptyTitle: 'Nobody found',
@@ -69,7 +70,8 @@ export const members = {
     selectAll: 'Select all',
     selectNone: 'Clear',
     selectedCount: '{{count, number}} selected',
-    withSkipped: '{{result}}, {{count, number}} skipped',
+    skippedCount_one: '{{count, number}} skipped',
+    skippedCount_other: '{{count, number}} skipped',
     addTag: {
       label: 'Add tag',
       title_one: 'Add a tag to {{count, number}} member',

@@ -63,6 +63,7 @@ export function MemberFilterBar({ filters, counts, onChange }: MemberFilterBarPr
       <ScrollView
         horizontal
         role="radiogroup"
+        aria-label={t('members.list.status')}
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         style={styles.statuses}

@@ -25,8 +25,7 @@ export function ProfileSetupScreen() {
           <TermsCheckbox terms={terms} />
           <Button
             label={t('members.form.continue')}
-            isLoading={form.isSaving}
-            isDisabled={!terms.query.data}
+            isLoading={form.isSaving || terms.query.isLoading}
             onPress={() => terms.checkAcceptance() && form.submitForm()}
           />
         </>

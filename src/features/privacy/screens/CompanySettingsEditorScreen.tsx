@@ -25,7 +25,8 @@ export function CompanySettingsEditorScreen({ route }: ScreenProps<'CompanySetti
       contactEmail: settings.contactEmail ?? '',
     },
   });
-  const leaveScreen = useDiscardGuard(formState.isDirty);
+  const { isDirty, dirtyFields } = formState;
+  const leaveScreen = useDiscardGuard(isDirty);
   const urlFieldProps = {
     control,
     isOptional: true,
@@ -42,10 +43,11 @@ export function CompanySettingsEditorScreen({ route }: ScreenProps<'CompanySetti
   }
 
   function saveValues({ termsUrl, privacyPolicyUrl, contactEmail }: SettingsValues) {
+    // An unchanged field is omitted, so that it cannot overwrite another super admin's edit.
     const changes = {
-      termsUrl: parseLinkUrl(termsUrl) ?? null,
-      privacyPolicyUrl: parseLinkUrl(privacyPolicyUrl) ?? null,
-      contactEmail: contactEmail.trim() || null,
+      termsUrl: dirtyFields.termsUrl ? (parseLinkUrl(termsUrl) ?? null) : undefined,
+      privacyPolicyUrl: dirtyFields.privacyPolicyUrl ? (parseLinkUrl(privacyPolicyUrl) ?? null) : undefined,
+      contactEmail: dirtyFields.contactEmail ? contactEmail.trim() || null : undefined,
     };
     saveSettings.submitRequest(changes, { onSuccess: finishEditing });
   }
