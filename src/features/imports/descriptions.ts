@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { ApiError, getErrorMessage } from '@/api/api-error';
+import { ApiError, getErrorMessage, hasErrorCode } from '@/api/api-error';
 import type { ImportOutcome, ImportRow } from '@/api/imports.api';
 import { LIMITS } from '@/api/limits';
 import type { IconName } from '@/components/ui/Icon';
@@ -19,8 +19,11 @@ function isKeyOf<Strings extends object>(strings: Strings, key: PropertyKey): ke
   return key in strings;
 }
 
-/** Says why a whole file was refused, and how to fix it. */
-export function describeRefusal(error: Error): string {
+/** Says why an upload failed or its whole file was refused, and what to do. */
+export function describeUploadError(error: Error): string {
+  if (hasErrorCode(error, 'network')) {
+    return t('imports.connectionLost');
+  }
   if (!(error instanceof ApiError) || !isKeyOf(imports.refusals, error.code)) {
     return getErrorMessage(error);
   }

@@ -8,14 +8,16 @@ import {
   listImports,
   listMissingMembers,
   setDateOrder,
+  uploadImport,
   type DateOrder,
   type ImportOutcome,
   type MemberImport,
 } from '@/api/imports.api';
 import { useApiMutation } from '@/api/use-api-mutation';
 import { usePagedQuery } from '@/api/use-paged-query';
-import { memberKeys } from '@/features/members/queries';
-import { tagKeys } from '@/features/tags/queries';
+import { invalidateMembers } from '@/features/members/queries';
+import type { LocalFile, TransferOptions } from '@/services/file-transfer';
+import { useServices } from '@/services/services';
 
 const PROGRESS_POLL_INTERVAL_MS = 1_000;
 
@@ -27,20 +29,15 @@ const importKeys = {
   missingMembers: (id: string) => ['imports', 'missingMembers', id] as const,
 };
 
-export function storeImport(queryClient: QueryClient, memberImport: MemberImport): void {
+function storeImport(queryClient: QueryClient, memberImport: MemberImport): void {
   queryClient.setQueryData(importKeys.detail(memberImport.id), memberImport);
   void queryClient.invalidateQueries({ queryKey: importKeys.list });
   void queryClient.resetQueries({ queryKey: importKeys.allRows(memberImport.id) });
 }
 
-function invalidateImportedData(queryClient: QueryClient): void {
-  for (const queryKey of [importKeys.list, memberKeys.lists, memberKeys.counts, tagKeys.all]) {
-    void queryClient.invalidateQueries({ queryKey });
-  }
-}
-
+/** Reloaded on each visit, since a job changes an import's status. */
 export function useImports() {
-  return usePagedQuery({ queryKey: importKeys.list, getPage: listImports });
+  return usePagedQuery({ queryKey: importKeys.list, getPage: listImports, staleTime: 0 });
 }
 
 /** Polls while the job runs, and reloads what the job changed once it has finished. */
@@ -51,9 +48,9 @@ export function useImport(id: string) {
     queryKey,
     async queryFn() {
       const memberImport = await getImport(id);
-      const wasApplying = queryClient.getQueryData<MemberImport>(queryKey)?.status === 'applying';
-      if (wasApplying && memberImport.status === 'completed') {
-        invalidateImportedData(queryClient);
+      const previousStatus = queryClient.getQueryData<MemberImport>(queryKey)?.status;
+      if (memberImport.status === 'completed' && previousStatus !== 'completed') {
+        invalidateMembers(queryClient);
       }
       return memberImport;
     },
@@ -72,6 +69,19 @@ export function useMissingMembers(id: string) {
   return usePagedQuery({
     queryKey: importKeys.missingMembers(id),
     getPage: (cursor) => listMissingMembers(id, cursor),
+  });
+}
+
+export function useUploadImport() {
+  const queryClient = useQueryClient();
+  const { fileTransfer } = useServices();
+  return useApiMutation({
+    mutationFn: ({ file, ...options }: TransferOptions & { file: LocalFile }) =>
+      uploadImport(fileTransfer, file, options),
+    isErrorShownInline: () => true,
+    onSuccess: (memberImport) => storeImport(queryClient, memberImport),
+    // The server completes the preview of a file that it has received, also when the response is lost.
+    onError: () => void queryClient.invalidateQueries({ queryKey: importKeys.list }),
   });
 }
 
@@ -109,6 +119,7 @@ export function useDiscardImport(id: string) {
   const queryClient = useQueryClient();
   return useApiMutation({
     mutationFn: () => discardImport(id),
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: importKeys.list }),
+    onSuccess: () => void queryClient.invalidateQueries({ queryKey: importKeys.list }),
+    onError: () => void queryClient.invalidateQueries({ queryKey: importKeys.detail(id) }),
   });
 }

@@ -3,13 +3,13 @@ import { t } from 'i18next';
 import { hasErrorCode } from '@/api/api-error';
 import type { MemberImport } from '@/api/imports.api';
 import { requestConfirmation } from '@/components/ui/Confirmation';
+import { setDeactivationIds, useDeactivationIds } from './deactivation-selection';
 import { useConfirmImport, useDiscardImport, useSetDateOrder } from './queries';
-import { setTickedMemberIds, useTickedMemberIds } from './ticked-members';
 
 /** The decisions that an admin makes on a preview. */
 export function useImportReview({ id, preview }: MemberImport) {
   const navigation = useNavigation();
-  const tickedIds = useTickedMemberIds(id);
+  const deactivationIds = useDeactivationIds(id);
   const dateOrderMutation = useSetDateOrder(id);
   const confirmMutation = useConfirmImport(id);
   const discardMutation = useDiscardImport(id);
@@ -19,7 +19,7 @@ export function useImportReview({ id, preview }: MemberImport) {
     const counts = [
       ['create', rowCounts.create],
       ['update', rowCounts.update],
-      ['deactivate', tickedIds.length],
+      ['deactivate', deactivationIds.length],
       ['newTags', newTags.length],
       ['invalid', rowCounts.invalid],
     ] as const;
@@ -30,14 +30,15 @@ export function useImportReview({ id, preview }: MemberImport) {
       title: t('imports.confirm.title'),
       message: [...sentences, t('imports.confirm.noMail')].join('\n'),
       confirmLabel: t('imports.confirm.apply'),
-      isDestructive: tickedIds.length > 0,
+      isDestructive: deactivationIds.length > 0,
     });
     if (isConfirmed) {
-      confirmMutation.submitRequest(tickedIds, {
+      confirmMutation.submitRequest(deactivationIds, {
+        onSuccess: () => setDeactivationIds(id, []),
         onError(error) {
-          // The member who caused the refusal is no longer listed, so their tick could not be removed.
+          // The member who caused the refusal is no longer listed, so they could not be deselected.
           if (hasErrorCode(error, 'import_deactivation_refused')) {
-            setTickedMemberIds(id, []);
+            setDeactivationIds(id, []);
           }
         },
       });
@@ -52,8 +53,23 @@ export function useImportReview({ id, preview }: MemberImport) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      discardMutation.submitRequest(undefined, { onSuccess: () => navigation.goBack() });
+      discardMutation.submitRequest(undefined, {
+        onSuccess() {
+          setDeactivationIds(id, []);
+          navigation.goBack();
+        },
+      });
     }
+  }
+
+  function getPendingRequestName(): 'dateOrder' | 'discard' | 'confirm' | undefined {
+    if (dateOrderMutation.isPending) {
+      return 'dateOrder';
+    }
+    if (discardMutation.isPending) {
+      return 'discard';
+    }
+    return confirmMutation.isPending ? 'confirm' : undefined;
   }
 
   return {
@@ -61,10 +77,9 @@ export function useImportReview({ id, preview }: MemberImport) {
     discardImport,
     setDateOrder: dateOrderMutation.submitRequest,
     dateOrder: (dateOrderMutation.isPending ? dateOrderMutation.variables : undefined) ?? preview.dateOrder,
-    tickedCount: tickedIds.length,
+    deactivationCount: deactivationIds.length,
     isDateOrderMissing: preview.ambiguousDate !== null && preview.dateOrder === null,
-    hasChanges: rowCounts.create + rowCounts.update + tickedIds.length > 0,
-    isRecomputing: dateOrderMutation.isPending,
-    isConfirming: confirmMutation.isPending,
+    hasChanges: rowCounts.create + rowCounts.update + deactivationIds.length > 0,
+    pendingRequestName: getPendingRequestName(),
   };
 }

@@ -1,36 +1,41 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
-import { t } from 'i18next';
-import { useRef, useState } from 'react';
-import { uploadImport } from '@/api/imports.api';
-import { checkOnline, useApiMutation } from '@/api/use-api-mutation';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { checkOnline } from '@/api/use-api-mutation';
+import { useDiscardGuard } from '@/components/forms/use-discard-guard';
+import { requestConfirmation } from '@/components/ui/Confirmation';
 import { showToast } from '@/lib/toast';
-import type { LocalFile } from '@/services/file-transfer';
+import { useAbortController } from '@/lib/use-abort-controller';
 import { useServices } from '@/services/services';
-import { storeImport } from './queries';
-
-export type ImportUpload = ReturnType<typeof useImportUpload>;
+import { describeUploadError } from './descriptions';
+import { useUploadImport } from './queries';
 
 /** Picks a file, uploads it and opens its preview. */
 export function useImportUpload() {
+  const { t } = useTranslation();
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
-  const { documents, fileTransfer } = useServices();
-  const [fraction, setFraction] = useState(0);
-  const [isCancelled, setIsCancelled] = useState(false);
-  const abortController = useRef<AbortController>(null);
-
-  const mutation = useApiMutation({
-    mutationFn(file: LocalFile) {
-      abortController.current = new AbortController();
-      return uploadImport(fileTransfer, file, {
-        onProgress: setFraction,
-        signal: abortController.current.signal,
-      });
-    },
-    isErrorShownInline: () => true,
-    onSuccess: (memberImport) => storeImport(queryClient, memberImport),
+  const { documents } = useServices();
+  const [sentFraction, setSentFraction] = useState(0);
+  const { createSignal, abortTransfer, isAborted } = useAbortController();
+  const uploadImport = useUploadImport();
+  useDiscardGuard(uploadImport.isPending, {
+    title: t('imports.stop.title'),
+    message: t('imports.stop.message'),
+    confirmLabel: t('imports.stop.confirm'),
+    cancelLabel: t('imports.stop.cancel'),
   });
+
+  async function showUploadError(error: Error): Promise<void> {
+    const isRetryRequested = await requestConfirmation({
+      title: t('imports.notImported'),
+      message: describeUploadError(error),
+      confirmLabel: t('imports.chooseAgain'),
+      cancelLabel: t('common.close'),
+    });
+    if (isRetryRequested) {
+      await pickFile();
+    }
+  }
 
   async function pickFile(): Promise<void> {
     if (!checkOnline()) {
@@ -41,25 +46,22 @@ export function useImportUpload() {
       return [];
     });
     if (file) {
-      setFraction(0);
-      setIsCancelled(false);
-      mutation.submitRequest(file, {
-        onSuccess: ({ id }) => navigation.navigate('MemberImport', { importId: id }),
-      });
+      setSentFraction(0);
+      uploadImport.submitRequest(
+        { file, signal: createSignal(), onProgress: setSentFraction },
+        {
+          onSuccess: ({ id }) => navigation.navigate('MemberImport', { importId: id }),
+          onError: (error) => !isAborted() && showUploadError(error),
+        },
+      );
     }
-  }
-
-  function cancelUpload(): void {
-    setIsCancelled(true);
-    abortController.current?.abort();
   }
 
   return {
     pickFile,
-    cancelUpload,
-    fraction,
-    fileName: mutation.variables?.fileName ?? '',
-    isPending: mutation.isPending,
-    error: isCancelled ? null : mutation.error,
+    cancelUpload: abortTransfer,
+    sentFraction,
+    /** Undefined unless an upload is in progress. */
+    fileName: uploadImport.isPending ? uploadImport.variables?.file.fileName : undefined,
   };
 }

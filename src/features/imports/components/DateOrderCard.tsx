@@ -23,13 +23,14 @@ export function DateOrderCard({ date: { first, second }, value, isDisabled, onCh
     month_first: { day: second, month: first },
   };
   const example = [first, second].map((part) => String(part).padStart(2, '0')).join('/');
+  const title = t('imports.dateOrder.title', { example });
   return (
     <Card>
-      <SectionHeader variant="cardTitle" title={t('imports.dateOrder.title', { example })} />
+      <SectionHeader variant="cardTitle" title={title} />
       <Text variant="caption" tone="muted">
         {t('imports.dateOrder.message')}
       </Text>
-      <Column gap="sm" role="radiogroup">
+      <Column gap="sm" role="radiogroup" aria-label={title}>
         {DATE_ORDERS.map((dateOrder) => (
           <OptionRow
             key={dateOrder}

@@ -18,6 +18,7 @@ import { OUTCOME_APPEARANCE } from '../descriptions';
 import { useInviteImportedMembers, type useImport } from '../queries';
 import { CountRow } from './CountRow';
 import { InvitationCard } from './InvitationCard';
+import { PendingRequestCard } from './PendingRequestCard';
 
 export interface ImportResultProps {
   memberImport: MemberImport;
@@ -37,7 +38,7 @@ function StatusCard({ memberImport }: Pick<ImportResultProps, 'memberImport'>) {
           tone={isCompleted ? 'success' : 'accent'}
           size={64}
         />
-        <Text role="heading" variant="title" isCentered>
+        <Text role="heading" aria-live="polite" variant="title" isCentered>
           {title}
         </Text>
         <Text variant="caption" tone="muted" isCentered>
@@ -80,13 +81,16 @@ export function ImportResult({ memberImport, query }: ImportResultProps) {
     <Screen
       header={<Header title={t('imports.result.title')} />}
       footer={
-        uninvitedCount > 0 && (
-          <Button
-            icon="mail"
-            label={t('imports.invitations.invite', { count: uninvitedCount })}
-            isLoading={inviteMutation.isPending}
-            onPress={inviteMembers}
-          />
+        inviteMutation.isPending ? (
+          <PendingRequestCard title={t('imports.pending.invite')} />
+        ) : (
+          uninvitedCount > 0 && (
+            <Button
+              icon="mail"
+              label={t('imports.invitations.invite', { count: uninvitedCount })}
+              onPress={inviteMembers}
+            />
+          )
         )
       }
     >

@@ -8,6 +8,7 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useImportReview } from '../use-import-review';
 import { DateOrderCard } from './DateOrderCard';
+import { PendingRequestCard } from './PendingRequestCard';
 import { PreviewSummary } from './PreviewSummary';
 
 export function ImportReview({ memberImport }: { memberImport: MemberImport }) {
@@ -20,24 +21,29 @@ export function ImportReview({ memberImport }: { memberImport: MemberImport }) {
     <Screen
       header={
         <Header title={t('imports.preview.title')}>
-          <HeaderButton
-            icon="trash-outline"
-            label={t('imports.discard.label')}
-            onPress={review.discardImport}
-          />
+          {!review.pendingRequestName && (
+            <HeaderButton
+              icon="trash-outline"
+              label={t('imports.discard.label')}
+              onPress={review.discardImport}
+            />
+          )}
         </Header>
       }
       footer={
-        <Button
-          label={t(
-            review.hasChanges || review.isDateOrderMissing
-              ? 'imports.preview.apply'
-              : 'imports.preview.nothingToApply',
-          )}
-          isDisabled={review.isDateOrderMissing || !review.hasChanges}
-          isLoading={review.isConfirming || review.isRecomputing}
-          onPress={review.confirmImport}
-        />
+        review.pendingRequestName ? (
+          <PendingRequestCard title={t(`imports.pending.${review.pendingRequestName}`)} />
+        ) : (
+          <Button
+            label={t(
+              review.hasChanges || review.isDateOrderMissing
+                ? 'imports.preview.apply'
+                : 'imports.preview.nothingToApply',
+            )}
+            isDisabled={review.isDateOrderMissing || !review.hasChanges}
+            onPress={review.confirmImport}
+          />
+        )
       }
     >
       <ScrollContent>
@@ -51,12 +57,12 @@ export function ImportReview({ memberImport }: { memberImport: MemberImport }) {
           <DateOrderCard
             date={ambiguousDate}
             value={review.dateOrder}
-            isDisabled={review.isRecomputing}
+            isDisabled={review.pendingRequestName !== undefined}
             onChange={review.setDateOrder}
           />
         )}
         {!review.isDateOrderMissing && (
-          <PreviewSummary memberImport={memberImport} tickedCount={review.tickedCount} />
+          <PreviewSummary memberImport={memberImport} deactivationCount={review.deactivationCount} />
         )}
       </ScrollContent>
     </Screen>

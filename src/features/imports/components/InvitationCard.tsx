@@ -31,7 +31,7 @@ export function InvitationCard({ memberImport }: { memberImport: MemberImport })
           icon="mail"
           tone="warning"
           title={t('imports.invitations.waiting', { count: uninvitedCount })}
-          subtitle={t('imports.invitations.pace', { count: invitationsPerMinute })}
+          subtitle={t('imports.invitations.rate', { count: invitationsPerMinute })}
         />
       )}
       {lastInvitationAt ? <QueuedInvitationsRow lastInvitationAt={lastInvitationAt} /> : null}

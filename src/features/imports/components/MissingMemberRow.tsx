@@ -8,11 +8,11 @@ import { joinCaption } from '@/lib/format';
 
 export interface MissingMemberRowProps {
   member: MissingMember;
-  isTicked: boolean;
+  isSelected: boolean;
   onToggle: () => void;
 }
 
-export function MissingMemberRow({ member, isTicked, onToggle }: MissingMemberRowProps) {
+export function MissingMemberRow({ member, isSelected, onToggle }: MissingMemberRowProps) {
   const { t } = useTranslation();
   const { name, email, role, kind } = member;
   const isLocked = role === 'superadmin';
@@ -21,13 +21,13 @@ export function MissingMemberRow({ member, isTicked, onToggle }: MissingMemberRo
     role !== 'member' && t(`common.roles.${role}`),
     kind === 'partner' && t('common.kinds.partner'),
   ]);
-  const checkboxIcon = isTicked ? 'checkbox' : 'square-outline';
+  const checkboxIcon = isSelected ? 'checkbox' : 'square-outline';
   return (
     <Touchable
       role="checkbox"
       aria-label={name}
       accessibilityHint={subtitle}
-      aria-checked={isTicked}
+      aria-checked={isSelected}
       disabled={isLocked}
       onPress={onToggle}
     >
@@ -39,7 +39,7 @@ export function MissingMemberRow({ member, isTicked, onToggle }: MissingMemberRo
           <Icon
             name={isLocked ? 'lock-closed' : checkboxIcon}
             size={24}
-            tone={isTicked ? 'accent' : 'muted'}
+            tone={isSelected ? 'accent' : 'muted'}
           />
         }
       />

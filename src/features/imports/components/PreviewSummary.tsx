@@ -15,12 +15,12 @@ const OUTCOMES: ImportOutcome[] = ['create', 'update', 'unchanged', 'invalid'];
 
 export interface PreviewSummaryProps {
   memberImport: MemberImport;
-  tickedCount: number;
+  deactivationCount: number;
 }
 
 export function PreviewSummary({
   memberImport: { id: importId, preview },
-  tickedCount,
+  deactivationCount,
 }: PreviewSummaryProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -50,8 +50,8 @@ export function PreviewSummary({
           tone="warning"
           title={t('imports.missing.title')}
           subtitle={
-            tickedCount > 0
-              ? t('imports.missing.tickedCount', { count: tickedCount })
+            deactivationCount > 0
+              ? t('imports.missing.deactivationCount', { count: deactivationCount })
               : t('imports.missing.subtitle')
           }
           count={missingMemberCount}

@@ -8,28 +8,24 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { ImportIntroduction } from '../components/ImportIntroduction';
 import { ImportListRow } from '../components/ImportListRow';
-import { UploadStatus } from '../components/UploadStatus';
+import { UploadProgress } from '../components/UploadProgress';
 import { useImports } from '../queries';
 import { useImportUpload } from '../use-import-upload';
 
 export function MemberImportsScreen() {
   const { t } = useTranslation();
   const importsQuery = useImports();
-  const upload = useImportUpload();
+  const { fileName, sentFraction, pickFile, cancelUpload } = useImportUpload();
 
   return (
     <Screen
       header={<Header title={t('imports.title')} />}
       footer={
-        <>
-          <UploadStatus upload={upload} />
-          <Button
-            icon="cloud-upload"
-            label={t('imports.chooseFile')}
-            isDisabled={upload.isPending}
-            onPress={upload.pickFile}
-          />
-        </>
+        fileName ? (
+          <UploadProgress fileName={fileName} sentFraction={sentFraction} onCancel={cancelUpload} />
+        ) : (
+          <Button icon="cloud-upload" label={t('imports.chooseFile')} onPress={pickFile} />
+        )
       }
     >
       <PagedList

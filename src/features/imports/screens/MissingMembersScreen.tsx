@@ -8,30 +8,29 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import type { ScreenProps } from '@/lib/screen-types';
 import { MissingMemberRow } from '../components/MissingMemberRow';
+import { setDeactivationIds, useDeactivationIds } from '../deactivation-selection';
 import { useMissingMembers } from '../queries';
-import { setTickedMemberIds, useTickedMemberIds } from '../ticked-members';
 
 export function MissingMembersScreen({ route }: ScreenProps<'MissingMembers'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { importId } = route.params;
   const membersQuery = useMissingMembers(importId);
-  const tickedIds = useTickedMemberIds(importId);
+  const deactivationIds = useDeactivationIds(importId);
   const members = membersQuery.data ?? [];
-  const tickableIds = members.filter(({ role }) => role !== 'superadmin').map(({ id }) => id);
+  const selectableIds = members.filter(({ role }) => role !== 'superadmin').map(({ id }) => id);
 
   function toggleMember(userId: string): void {
-    const otherIds = tickedIds.filter((id) => id !== userId);
-    setTickedMemberIds(importId, tickedIds.includes(userId) ? otherIds : [...tickedIds, userId]);
+    const otherIds = deactivationIds.filter((id) => id !== userId);
+    setDeactivationIds(importId, deactivationIds.includes(userId) ? otherIds : [...deactivationIds, userId]);
   }
 
-  const bulkAction =
-    tickedIds.length > 0
-      ? { label: t('imports.missing.untickAll'), onPress: () => setTickedMemberIds(importId, []) }
-      : {
-          label: t('imports.missing.tickLoaded', { count: tickableIds.length }),
-          onPress: () => setTickedMemberIds(importId, tickableIds),
-        };
+  const bulkAction = selectableIds.every((id) => deactivationIds.includes(id))
+    ? { label: t('imports.missing.deselectAll'), onPress: () => setDeactivationIds(importId, []) }
+    : {
+        label: t('imports.missing.selectLoaded', { count: selectableIds.length }),
+        onPress: () => setDeactivationIds(importId, [...new Set([...deactivationIds, ...selectableIds])]),
+      };
 
   return (
     <Screen
@@ -47,8 +46,8 @@ export function MissingMembersScreen({ route }: ScreenProps<'MissingMembers'>) {
               <Text tone="secondary">{t('imports.missing.note')}</Text>
               <SectionHeader
                 variant="cardTitle"
-                title={t('imports.missing.tickedCount', { count: tickedIds.length })}
-                action={tickableIds.length > 0 ? bulkAction : undefined}
+                title={t('imports.missing.deactivationCount', { count: deactivationIds.length })}
+                action={selectableIds.length > 0 ? bulkAction : undefined}
               />
             </>
           )
@@ -56,7 +55,7 @@ export function MissingMembersScreen({ route }: ScreenProps<'MissingMembers'>) {
         renderItem={(member) => (
           <MissingMemberRow
             member={member}
-            isTicked={tickedIds.includes(member.id)}
+            isSelected={deactivationIds.includes(member.id)}
             onToggle={() => toggleMember(member.id)}
           />
         )}
