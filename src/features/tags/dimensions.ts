@@ -11,9 +11,19 @@ export const DIMENSION_APPEARANCE: Record<TagDimension, { icon: IconName; tone: 
   project: { icon: 'flag', tone: 'like' },
 };
 
+/** Removes case and accents, as the server's member search does. */
+function normalizeText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .trim()
+    .toLowerCase();
+}
+
 /** Returns the dimensions that have a tag whose name contains `searchText`, each with those tags. */
 export function groupTagsByDimension<Item extends Tag>(tags: Item[], searchText: string) {
-  const matchingTags = tags.filter((tag) => tag.name.toLowerCase().includes(searchText.trim().toLowerCase()));
+  const normalizedText = normalizeText(searchText);
+  const matchingTags = tags.filter((tag) => normalizeText(tag.name).includes(normalizedText));
   return TAG_DIMENSIONS.map((dimension) => ({
     dimension,
     tags: matchingTags.filter((tag) => tag.dimension === dimension),

@@ -24,7 +24,8 @@ export function useSaveTag(id: string | undefined) {
     mutationFn: (input: TagInput, idempotencyKey) =>
       id ? updateTag(id, input) : createTag(input, idempotencyKey),
     isErrorShownInline: (error) => hasErrorCode(error, 'tag_exists'),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: tagKeys.all }),
+    // An existing tag's name also appears in accounts and on content.
+    onSuccess: () => void queryClient.invalidateQueries({ queryKey: id ? undefined : tagKeys.all }),
   });
 }
 
@@ -32,6 +33,7 @@ export function useDeleteTag() {
   const queryClient = useQueryClient();
   return useApiMutation({
     mutationFn: deleteTag,
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: tagKeys.all }),
+    // The tag is also removed from every account that had it.
+    onSettled: () => void queryClient.invalidateQueries(),
   });
 }

@@ -1,5 +1,11 @@
 export const tags = {
   dimensions: { sector: 'Sector', region: 'Region', role: 'Job role', project: 'Project' },
+  dimensionHints: {
+    sector: 'A department or line of business',
+    region: 'A site, city or area',
+    role: 'What someone does',
+    project: 'A team with a shared goal',
+  },
   newTag: 'New tag',
   editTag: 'Edit tag',
   name: 'Name',
