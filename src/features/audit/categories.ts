@@ -2,7 +2,7 @@ import type { AuditCategory } from '@/api/audit.api';
 import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/theme/colors';
 
-export const CATEGORY_APPEARANCES: Record<AuditCategory, { icon: IconName; tone: Tone }> = {
+const CATEGORY_APPEARANCE: Record<AuditCategory, { icon: IconName; tone: Tone }> = {
   roles: { icon: 'key', tone: 'warning' },
   accounts: { icon: 'person', tone: 'accent' },
   tags: { icon: 'pricetag', tone: 'accent' },
@@ -16,4 +16,9 @@ export const CATEGORY_APPEARANCES: Record<AuditCategory, { icon: IconName; tone:
 };
 
 // Object.keys widens the keys to string.
-export const CATEGORIES = Object.keys(CATEGORY_APPEARANCES) as AuditCategory[];
+export const CATEGORIES = Object.keys(CATEGORY_APPEARANCE) as AuditCategory[];
+
+/** A newer server can send a category that this version does not have. */
+export function getCategoryAppearance(category: AuditCategory) {
+  return CATEGORY_APPEARANCE[CATEGORIES.includes(category) ? category : 'settings'];
+}

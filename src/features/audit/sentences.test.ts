@@ -46,11 +46,11 @@ describe('getSentenceParts', () => {
       { action: 'content_archived', contentKind: 'event', title: 'Picnic' },
       '*Alex* cancelled the event *Picnic*',
     ],
-  ])('words %j', (details, expectedSentence) => {
+  ])('formats %j', (details, expectedSentence) => {
     expect(formatSentence(details)).toBe(expectedSentence);
   });
 
-  it('words a timed draw without entries', () => {
+  it('formats a timed draw without entries', () => {
     const details = { action: 'raffle_drawn', title: 'Bike', entryCount: 0 } as const;
 
     expect(formatSentence(details, { actor: null, member: null })).toBe(
@@ -62,7 +62,7 @@ describe('getSentenceParts', () => {
     const title = '<b>{{actor}}</b> $t(common.back) $&';
 
     expect(formatSentence({ action: 'content_published', contentKind: 'post', title })).toBe(
-      '*Alex* published the post *<b>{{actor}}</b> $t(common.back) $&*',
+      '*Alex* published *<b>{{actor}}</b> $t(common.back) $&*',
     );
   });
 });

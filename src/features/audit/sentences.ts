@@ -23,13 +23,11 @@ function formatRule(amount: number, dailyCap: number | null): string {
 }
 
 function getCommonValues({ actor, member, details }: AuditEvent) {
-  const title = 'title' in details ? isolateText(details.title ?? t('audit.untitled')) : undefined;
   return {
     ...details,
     actor: isolateText(actor?.name ?? t('audit.automaticActor')),
     member: member && isolateText(member.name),
-    title,
-    item: 'contentKind' in details ? t(`audit.items.${details.contentKind}`, { title }) : undefined,
+    title: 'title' in details ? isolateText(details.title ?? t('audit.untitled')) : undefined,
     tagName: 'tagName' in details ? isolateText(details.tagName) : undefined,
     role: 'role' in details ? t(`common.roles.${details.role}`) : undefined,
     count: 'memberCount' in details ? details.memberCount : undefined,
@@ -104,7 +102,7 @@ function getSentence({ actor, member, details }: AuditEvent): Sentence {
   }
 }
 
-/** Words an entry as a sentence, split so that names and titles can be emphasised. */
+/** Returns an event's sentence, split so that names and titles can be emphasised. */
 export function getSentenceParts(event: AuditEvent): { text: string; isEmphasized: boolean }[] {
   const { key, values } = getSentence(event);
   // A newer server can send an action that this version has no sentence for.

@@ -2,7 +2,12 @@ import type { NotificationKind, PushTopic } from '@/api/notifications.api';
 import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/theme/colors';
 
-export const APPEARANCES: Record<NotificationKind | PushTopic, { icon: IconName; tone: Tone }> = {
+interface Appearance {
+  icon: IconName;
+  tone: Tone;
+}
+
+const APPEARANCE_BY_KIND: Partial<Record<string, Appearance>> = {
   post: { icon: 'newspaper', tone: 'accent' },
   comment: { icon: 'chatbubble', tone: 'success' },
   poll: { icon: 'stats-chart', tone: 'accent' },
@@ -18,4 +23,9 @@ export const APPEARANCES: Record<NotificationKind | PushTopic, { icon: IconName;
   redemption_approved: { icon: 'bag-check', tone: 'accent' },
   redemption_delivered: { icon: 'gift', tone: 'success' },
   redemption_rejected: { icon: 'arrow-undo', tone: 'danger' },
-};
+} satisfies Record<NotificationKind | PushTopic, Appearance>;
+
+/** `kind` is a `NotificationKind`, a `PushTopic`, or a kind from a newer server. */
+export function getNotificationAppearance(kind: string): Appearance {
+  return APPEARANCE_BY_KIND[kind] ?? { icon: 'notifications', tone: 'accent' };
+}

@@ -1,4 +1,5 @@
 export const audit = {
+  category: 'Category',
   categories: {
     all: 'All',
     roles: 'Roles',
@@ -40,13 +41,13 @@ export const audit = {
   automaticActor: 'Crewglow',
   automatic: 'Automatic',
   untitled: '(no title)',
-  items: {
-    post: 'the post {{title}}',
-    poll: 'the poll {{title}}',
-    raffle: 'the raffle {{title}}',
-    course: 'the course {{title}}',
-    event: 'the event {{title}}',
-    file_item: 'the file {{title}}',
+  contentKinds: {
+    post: 'Post',
+    poll: 'Poll',
+    raffle: 'Raffle',
+    course: 'Course',
+    event: 'Event',
+    file_item: 'File',
   },
   sentences: {
     unknown: '{{actor}} made a change. Update the app to see what it was.',
@@ -96,13 +97,13 @@ export const audit = {
       '{{actor}} rejected the redemption of {{title}} by {{member}} and refunded {{count, number}} point',
     redemption_rejected_other:
       '{{actor}} rejected the redemption of {{title}} by {{member}} and refunded {{count, number}} points',
-    content_drafted: '{{actor}} saved {{item}} as a draft',
-    content_scheduled: '{{actor}} scheduled {{item}}',
-    content_published: '{{actor}} published {{item}}',
-    content_edited: '{{actor}} edited {{item}}',
-    content_archived: '{{actor}} archived {{item}}',
-    event_cancelled: '{{actor}} cancelled {{item}}',
-    content_deleted: '{{actor}} deleted {{item}}',
+    content_drafted: '{{actor}} saved {{title}} as a draft',
+    content_scheduled: '{{actor}} scheduled {{title}}',
+    content_published: '{{actor}} published {{title}}',
+    content_edited: '{{actor}} edited {{title}}',
+    content_archived: '{{actor}} archived {{title}}',
+    event_cancelled: '{{actor}} cancelled the event {{title}}',
+    content_deleted: '{{actor}} deleted {{title}}',
     poll_closed: '{{actor}} closed the poll {{title}}',
     directory_renamed: '{{actor}} renamed the folder {{previousTitle}} to {{title}}',
     must_read_reminded_one: '{{actor}} reminded {{count, number}} member to read {{title}}',

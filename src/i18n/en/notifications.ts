@@ -7,11 +7,13 @@ export const notifications = {
     manyUnread: '99+ unread',
     unread: 'Unread',
     markAllRead: 'Mark all as read',
+    markingAllRead: 'Marking…',
     emptyTitle: 'No notifications yet',
     emptyMessage: 'News for your team, replies and rewards will show up here.',
     emptyAction: 'Choose your notifications',
   },
   headlines: {
+    unknown: 'Something new for you',
     post: '{{name}} posted',
     comment_one: '{{name}} commented',
     comment_other: '{{count, number}} new comments, latest from {{name}}',

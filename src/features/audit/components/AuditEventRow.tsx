@@ -6,7 +6,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatDay, formatTime, joinCaption } from '@/lib/format';
 import { spacing } from '@/theme/tokens';
-import { CATEGORY_APPEARANCES } from '../categories';
+import { getCategoryAppearance } from '../categories';
 import { getSentenceParts } from '../sentences';
 
 export interface AuditEventRowProps {
@@ -16,7 +16,7 @@ export interface AuditEventRowProps {
 
 export function AuditEventRow({ event, isFirstOfDay }: AuditEventRowProps) {
   const { t } = useTranslation();
-  const { icon, tone } = CATEGORY_APPEARANCES[event.category];
+  const { icon, tone } = getCategoryAppearance(event.category);
   return (
     <Column style={styles.row}>
       {isFirstOfDay && (
@@ -41,7 +41,9 @@ export function AuditEventRow({ event, isFirstOfDay }: AuditEventRowProps) {
           <Text variant="caption" tone="muted">
             {joinCaption([
               formatTime(event.createdAt),
-              t(`audit.categories.${event.category}`),
+              'contentKind' in event.details
+                ? t(`audit.contentKinds.${event.details.contentKind}`)
+                : t(`audit.categories.${event.category}`, ''),
               !event.actor && t('audit.automatic'),
             ])}
           </Text>

@@ -41,6 +41,7 @@ export function AuditFilterBar({ filters, onChange }: AuditFilterBarProps) {
       <ScrollView
         horizontal
         role="radiogroup"
+        aria-label={t('audit.category')}
         showsHorizontalScrollIndicator={false}
         style={styles.categories}
         contentContainerStyle={styles.categoriesContent}

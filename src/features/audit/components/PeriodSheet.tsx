@@ -43,7 +43,7 @@ export function PeriodSheet({ isOpen, onClose, period: { startDay, endDay }, onC
       title={t('audit.period.title')}
       footer={<Button label={t('common.done')} onPress={onClose} />}
     >
-      <Row role="radiogroup" gap="sm" isWrapping>
+      <Row role="radiogroup" aria-label={t('audit.period.title')} gap="sm" isWrapping>
         {presets.map(({ label, day }) => (
           <ChoiceChip
             key={label}

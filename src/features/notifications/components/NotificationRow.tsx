@@ -10,13 +10,13 @@ import { Touchable } from '@/components/ui/Touchable';
 import { formatTimeAgo } from '@/lib/format';
 import { createThemedStyles } from '@/theme/theme';
 import { radii, spacing } from '@/theme/tokens';
-import { APPEARANCES } from '../appearance';
+import { getNotificationAppearance } from '../appearance';
 
 const PICTURE_SIZE = 44;
 
 function NotificationPicture({ kind, person }: Pick<Notification, 'kind' | 'person'>) {
   const styles = useStyles();
-  const { icon, tone } = APPEARANCES[kind];
+  const { icon, tone } = getNotificationAppearance(kind);
   if (!person) {
     return <IconCircle name={icon} tone={tone} size={PICTURE_SIZE} />;
   }
@@ -39,7 +39,10 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
   const { t } = useTranslation();
   const styles = useStyles();
   const { kind, person, subject, commentCount, isRead, createdAt } = notification;
-  const headline = t(`notifications.headlines.${kind}`, { name: person?.name, count: commentCount });
+  const headline = t([`notifications.headlines.${kind}`, 'notifications.headlines.unknown'], {
+    name: person?.name,
+    count: commentCount,
+  });
   const time = formatTimeAgo(createdAt);
   const label = [!isRead && t('notifications.inbox.unread'), headline, subject, time]
     .filter(Boolean)

@@ -22,7 +22,12 @@ function UnreadHeader({ unreadCount }: { unreadCount: number }) {
           ? t('notifications.inbox.manyUnread')
           : t('notifications.inbox.unreadCount', { count: unreadCount })
       }
-      action={{ label: t('notifications.inbox.markAllRead'), onPress: () => markAllRead.submitRequest() }}
+      action={{
+        label: t(
+          markAllRead.isPending ? 'notifications.inbox.markingAllRead' : 'notifications.inbox.markAllRead',
+        ),
+        onPress: () => markAllRead.submitRequest(),
+      }}
     />
   );
 }

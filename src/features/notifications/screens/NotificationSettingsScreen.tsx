@@ -11,7 +11,7 @@ import { Column } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/theme/tokens';
-import { APPEARANCES } from '../appearance';
+import { getNotificationAppearance } from '../appearance';
 import { PermissionPrompt } from '../components/PermissionPrompt';
 import { QuietHoursCard } from '../components/QuietHoursCard';
 import { useNotificationSettings, useUpdateNotificationSettings } from '../queries';
@@ -38,7 +38,7 @@ function SettingsForm({ settings }: { settings: NotificationSettings }) {
             {topics.map((topic) => (
               <SwitchRow
                 key={topic}
-                {...APPEARANCES[topic]}
+                {...getNotificationAppearance(topic)}
                 title={t(`notifications.topics.${topic}.title`)}
                 subtitle={t(`notifications.topics.${topic}.description`)}
                 value={settings.topics.some((entry) => entry.topic === topic && entry.isEnabled)}
