@@ -4,8 +4,8 @@ import supertest from 'supertest';
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 import { requireSuccess } from './client.ts';
 import { createJpeg } from './factories/media.ts';
+import type { ReceivedMail } from './mocks/smtp.ts';
 import { createProductionEnvironment, runScript, startProductionServer } from './production-server.ts';
-import type { ReceivedMail } from './smtp-server.ts';
 
 const BUILD_TIMEOUT_MS = 300_000;
 
