@@ -1,6 +1,7 @@
 import type * as en from '../en';
 
 export const audit: typeof en.audit = {
+  category: 'Categoría',
   categories: {
     all: 'Todo',
     roles: 'Roles',
@@ -42,13 +43,13 @@ export const audit: typeof en.audit = {
   automaticActor: 'Crewglow',
   automatic: 'Automático',
   untitled: '(sin título)',
-  items: {
-    post: 'la publicación {{title}}',
-    poll: 'la encuesta {{title}}',
-    raffle: 'el sorteo {{title}}',
-    course: 'el curso {{title}}',
-    event: 'el evento {{title}}',
-    file_item: 'el archivo {{title}}',
+  contentKinds: {
+    post: 'Publicación',
+    poll: 'Encuesta',
+    raffle: 'Sorteo',
+    course: 'Curso',
+    event: 'Evento',
+    file_item: 'Archivo',
   },
   sentences: {
     unknown: '{{actor}} hizo un cambio. Actualiza la app para ver cuál fue.',
@@ -97,13 +98,13 @@ export const audit: typeof en.audit = {
       '{{actor}} rechazó el canje de {{title}} hecho por {{member}} y devolvió {{count, number}} punto',
     redemption_rejected_other:
       '{{actor}} rechazó el canje de {{title}} hecho por {{member}} y devolvió {{count, number}} puntos',
-    content_drafted: '{{actor}} guardó {{item}} como borrador',
-    content_scheduled: '{{actor}} programó {{item}}',
-    content_published: '{{actor}} publicó {{item}}',
-    content_edited: '{{actor}} editó {{item}}',
-    content_archived: '{{actor}} archivó {{item}}',
-    event_cancelled: '{{actor}} canceló {{item}}',
-    content_deleted: '{{actor}} eliminó {{item}}',
+    content_drafted: '{{actor}} guardó {{title}} como borrador',
+    content_scheduled: '{{actor}} programó {{title}}',
+    content_published: '{{actor}} publicó {{title}}',
+    content_edited: '{{actor}} editó {{title}}',
+    content_archived: '{{actor}} archivó {{title}}',
+    event_cancelled: '{{actor}} canceló el evento {{title}}',
+    content_deleted: '{{actor}} eliminó {{title}}',
     poll_closed: '{{actor}} cerró la encuesta {{title}}',
     directory_renamed: '{{actor}} cambió el nombre de la carpeta {{previousTitle}} a {{title}}',
     must_read_reminded_one: '{{actor}} pidió de nuevo a {{count, number}} miembro que leyera {{title}}',

@@ -58,6 +58,7 @@ export const members: typeof en.members = {
     any: 'Todos',
     until: 'Hasta el {{date}}',
     deletedTag: 'Etiqueta eliminada',
+    status: 'Estado',
     statusWithCount: '{{name}} {{count, number}}',
     statuses: { all: 'Todos', neverSignedIn: 'Nunca entró', deactivated: 'Desactivado' },
     emptyTitle: 'No se encontró a nadie',
@@ -71,7 +72,8 @@ export const members: typeof en.members = {
     selectAll: 'Marcar todos',
     selectNone: 'Limpiar',
     selectedCount: 'Selección: {{count, number}}',
-    withSkipped: '{{result}}, omitidos: {{count, number}}',
+    skippedCount_one: '{{count, number}} omitido',
+    skippedCount_other: '{{count, number}} omitidos',
     addTag: {
       label: 'Etiquetar',
       title_one: 'Agregar una etiqueta a {{count, number}} miembro',

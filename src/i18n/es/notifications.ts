@@ -9,11 +9,13 @@ export const notifications: typeof en.notifications = {
     manyUnread: '99+ sin leer',
     unread: 'Sin leer',
     markAllRead: 'Marcar como leídas',
+    markingAllRead: 'Marcando…',
     emptyTitle: 'Aún no hay notificaciones',
     emptyMessage: 'Aquí aparecerán noticias de tu equipo, respuestas y recompensas.',
     emptyAction: 'Elegir notificaciones',
   },
   headlines: {
+    unknown: 'Una novedad para ti',
     post: '{{name}} publicó',
     comment_one: '{{name}} comentó',
     comment_other: '{{count, number}} comentarios nuevos, el último de {{name}}',

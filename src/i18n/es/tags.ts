@@ -2,6 +2,12 @@ import type * as en from '../en';
 
 export const tags: typeof en.tags = {
   dimensions: { sector: 'Sector', region: 'Región', role: 'Puesto', project: 'Proyecto' },
+  dimensionHints: {
+    sector: 'Un departamento o área de negocio',
+    region: 'Una sede, ciudad o zona',
+    role: 'Lo que hace la persona',
+    project: 'Un equipo con un objetivo común',
+  },
   newTag: 'Nueva etiqueta',
   editTag: 'Editar etiqueta',
   name: 'Nombre',

@@ -1,6 +1,7 @@
 import type * as en from '../en';
 
 export const audit: typeof en.audit = {
+  category: 'Categoria',
   categories: {
     all: 'Tudo',
     roles: 'Papéis',
@@ -42,13 +43,13 @@ export const audit: typeof en.audit = {
   automaticActor: 'Crewglow',
   automatic: 'Automático',
   untitled: '(sem título)',
-  items: {
-    post: 'o post {{title}}',
-    poll: 'a enquete {{title}}',
-    raffle: 'o sorteio {{title}}',
-    course: 'o curso {{title}}',
-    event: 'o evento {{title}}',
-    file_item: 'o arquivo {{title}}',
+  contentKinds: {
+    post: 'Post',
+    poll: 'Enquete',
+    raffle: 'Sorteio',
+    course: 'Curso',
+    event: 'Evento',
+    file_item: 'Arquivo',
   },
   sentences: {
     unknown: '{{actor}} fez uma alteração. Atualize o app para ver qual foi.',
@@ -98,13 +99,13 @@ export const audit: typeof en.audit = {
       '{{actor}} recusou o resgate de {{title}} feito por {{member}} e devolveu {{count, number}} ponto',
     redemption_rejected_other:
       '{{actor}} recusou o resgate de {{title}} feito por {{member}} e devolveu {{count, number}} pontos',
-    content_drafted: '{{actor}} salvou {{item}} como rascunho',
-    content_scheduled: '{{actor}} agendou {{item}}',
-    content_published: '{{actor}} publicou {{item}}',
-    content_edited: '{{actor}} editou {{item}}',
-    content_archived: '{{actor}} arquivou {{item}}',
-    event_cancelled: '{{actor}} cancelou {{item}}',
-    content_deleted: '{{actor}} excluiu {{item}}',
+    content_drafted: '{{actor}} salvou {{title}} como rascunho',
+    content_scheduled: '{{actor}} agendou {{title}}',
+    content_published: '{{actor}} publicou {{title}}',
+    content_edited: '{{actor}} editou {{title}}',
+    content_archived: '{{actor}} arquivou {{title}}',
+    event_cancelled: '{{actor}} cancelou o evento {{title}}',
+    content_deleted: '{{actor}} excluiu {{title}}',
     poll_closed: '{{actor}} encerrou a enquete {{title}}',
     directory_renamed: '{{actor}} renomeou a pasta {{previousTitle}} para {{title}}',
     must_read_reminded_one: '{{actor}} lembrou {{count, number}} membro de ler {{title}}',

@@ -58,6 +58,7 @@ export const members: typeof en.members = {
     any: 'Todos',
     until: 'Até {{date}}',
     deletedTag: 'Tag excluída',
+    status: 'Situação',
     statusWithCount: '{{name}} {{count, number}}',
     statuses: { all: 'Todos', neverSignedIn: 'Nunca entrou', deactivated: 'Desativado' },
     emptyTitle: 'Ninguém encontrado',
@@ -71,7 +72,8 @@ export const members: typeof en.members = {
     selectAll: 'Marcar todos',
     selectNone: 'Limpar',
     selectedCount: 'Seleção: {{count, number}}',
-    withSkipped: '{{result}}, ignorados: {{count, number}}',
+    skippedCount_one: '{{count, number}} ignorado',
+    skippedCount_other: '{{count, number}} ignorados',
     addTag: {
       label: 'Pôr tag',
       title_one: 'Adicionar uma tag a {{count, number}} membro',

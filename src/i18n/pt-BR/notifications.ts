@@ -9,11 +9,13 @@ export const notifications: typeof en.notifications = {
     manyUnread: '99+ por ler',
     unread: 'Não lida',
     markAllRead: 'Marcar como lidas',
+    markingAllRead: 'Marcando…',
     emptyTitle: 'Nenhuma notificação ainda',
     emptyMessage: 'Notícias da sua equipe, respostas e recompensas vão aparecer aqui.',
     emptyAction: 'Escolher notificações',
   },
   headlines: {
+    unknown: 'Uma novidade para você',
     post: '{{name}} publicou',
     comment_one: '{{name}} comentou',
     comment_other: '{{count, number}} novos comentários, o último de {{name}}',

@@ -2,6 +2,12 @@ import type * as en from '../en';
 
 export const tags: typeof en.tags = {
   dimensions: { sector: 'Setor', region: 'Região', role: 'Cargo', project: 'Projeto' },
+  dimensionHints: {
+    sector: 'Um departamento ou área de negócio',
+    region: 'Uma unidade, cidade ou área',
+    role: 'O que a pessoa faz',
+    project: 'Uma equipe com um objetivo comum',
+  },
   newTag: 'Nova tag',
   editTag: 'Editar tag',
   name: 'Nome',
