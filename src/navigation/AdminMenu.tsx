@@ -81,7 +81,7 @@ export function AdminMenu({ state, navigation, isInitiallyOpen }: AdminMenuProps
               <Touchable
                 key={name}
                 role="link"
-                aria-selected={isSelected}
+                accessibilityState={{ selected: isSelected }}
                 onPress={() => openSection(name)}
                 style={[styles.section, isSelected && styles.selectedSection]}
               >

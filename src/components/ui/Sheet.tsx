@@ -47,6 +47,11 @@ function Background({ style }: BottomSheetBackgroundProps) {
   return <Glass radius={radii.sheet} style={[style, { bottom: -radii.sheet, pointerEvents: 'none' }]} />;
 }
 
+/** Decorative: the library's own announces itself in English, as a slider. Screen readers close with the backdrop. */
+function Handle() {
+  return <View style={useStyles().handle} />;
+}
+
 function SheetContent({ title, children, footer }: Pick<SheetProps, 'title' | 'children' | 'footer'>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -80,7 +85,6 @@ function SheetContent({ title, children, footer }: Pick<SheetProps, 'title' | 'c
 }
 
 export function Sheet({ isOpen, onClose, title, children, footer }: SheetProps) {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -122,12 +126,14 @@ export function Sheet({ isOpen, onClose, title, children, footer }: SheetProps) 
       ref={modalRef}
       // As one accessible element the sheet would hide its controls from VoiceOver.
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       stackBehavior="push"
       animationConfigs={ANIMATION_CONFIG}
       maxDynamicContentSize={height - insets.top - spacing.md}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
-      handleIndicatorStyle={styles.handle}
+      handleComponent={Handle}
       onDismiss={handleDismiss}
     >
       <SheetContent title={title} footer={footer}>
@@ -138,7 +144,14 @@ export function Sheet({ isOpen, onClose, title, children, footer }: SheetProps) 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  handle: { width: 40, backgroundColor: colors.inputBorder },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: radii.pill,
+    backgroundColor: colors.inputBorder,
+  },
   dialog: { flex: 1 },
   footer: {
     position: 'absolute',
