@@ -1,7 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { API_PORT, API_URL, findChromium, PREVIEW_URL } from './e2e/support/environment';
-
-const PHONE = { width: 390, height: 844 };
+import { API_PORT, API_URL, findChromium, PHONE_VIEWPORT, PREVIEW_URL } from './e2e/support/environment';
 
 export default defineConfig({
   workers: 2,
@@ -12,7 +10,7 @@ export default defineConfig({
   retries: process.env.CI ? 1 : 0,
   use: {
     baseURL: PREVIEW_URL,
-    viewport: PHONE,
+    viewport: PHONE_VIEWPORT,
     locale: 'en-GB',
     timezoneId: 'UTC',
     actionTimeout: 15_000,
@@ -26,6 +24,8 @@ export default defineConfig({
   projects: [
     { name: 'acceptance', testDir: 'e2e/acceptance' },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
+    // A filtered run does not match this project's one test, so only a full run checks the routes.
+    { name: 'route-coverage', testDir: 'e2e/route-coverage', dependencies: ['screenshots'] },
   ],
   webServer: {
     command: 'npx tsx dev/main.ts --e2e',

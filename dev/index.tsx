@@ -2,6 +2,8 @@ import { App } from '@/App';
 import { registerRootComponent } from 'expo';
 import { useWindowDimensions } from 'react-native';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { FontScaleContext, installFontScaling } from './font-scale';
+import { installRouteInspector } from './route-inspector';
 import { createPreviewServices } from './services/preview-services';
 
 const NOTCH_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
@@ -19,15 +21,20 @@ document.addEventListener(
 );
 document.getElementById('root')?.setAttribute('style', 'position: fixed; inset: 0; overflow: clip');
 
+installFontScaling();
+installRouteInspector();
+
 const services = createPreviewServices();
 
 /** The app in a browser, with the safe-area insets of a phone of the window's height. */
 function Preview() {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   return (
     <SafeAreaFrameContext value={{ x: 0, y: 0, width, height }}>
       <SafeAreaInsetsContext value={height > 700 ? NOTCH_INSETS : STATUS_BAR_INSETS}>
-        <App services={services} />
+        <FontScaleContext value={fontScale}>
+          <App services={services} />
+        </FontScaleContext>
       </SafeAreaInsetsContext>
     </SafeAreaFrameContext>
   );

@@ -7,6 +7,8 @@ export const API_URL = `http://127.0.0.1:${API_PORT}`;
 /** Nothing listens here: each test's browser context answers these requests from the exported preview. */
 export const PREVIEW_URL = 'http://localhost:8090';
 
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromium(): string {

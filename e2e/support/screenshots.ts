@@ -1,21 +1,64 @@
 import path from 'node:path';
-import type { Page, Route } from '@playwright/test';
-import { API_URL } from './environment';
+import { test, type Page, type Route } from '@playwright/test';
+import { checkAccessibility } from './accessibility';
+import { API_URL, PHONE_VIEWPORT } from './environment';
+import { deferLongTimeouts, saveScrollPositions, setFontScale, waitUntilSettled } from './page-state';
+import { recordFocusedRoute } from './route-coverage';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
-// Longer than the app's animations.
-const SETTLE_DURATION_MS = 400;
+const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
+const LARGE_FONT_SCALE = 2;
+// Leaves time for the response to the test's last action.
+const INITIAL_QUIET_DURATION_MS = 300;
+// Added to the test's timeout for each capture.
+const CAPTURE_TIMEOUT_MS = 45_000;
 
-/** Saves the current screen in both themes as screenshots/<theme>/<name>.png. */
+/**
+ * Saves the current state as screenshots/<variant>/<name>.png in five variants and checks it with axe. It starts from,
+ * and returns to, the light theme on the standard phone. The order of the variants needs the fewest layout changes.
+ */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  for (const colorScheme of ['light', 'dark'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await page.waitForFunction(() =>
-      [...document.images].every((image) => image.complete || image.loading === 'lazy'),
-    );
-    await page.waitForTimeout(SETTLE_DURATION_MS);
-    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, colorScheme, `${name}.png`) });
+  test.setTimeout(test.info().timeout + CAPTURE_TIMEOUT_MS);
+  const runDeferredTimeouts = await deferLongTimeouts(page);
+  await waitUntilSettled(page, INITIAL_QUIET_DURATION_MS);
+  const restoreScrollPositions = await saveScrollPositions(page);
+
+  async function settleLayout() {
+    await waitUntilSettled(page);
+    await restoreScrollPositions();
   }
+
+  async function setTheme(colorScheme: 'light' | 'dark') {
+    await page.emulateMedia({ colorScheme });
+    await waitUntilSettled(page, 0);
+  }
+
+  async function saveVariant(variant: string) {
+    const filePath = path.join(OUTPUT_DIRECTORY, variant, `${name}.png`);
+    await page.screenshot({ path: filePath, animations: 'disabled', timeout: CAPTURE_TIMEOUT_MS });
+  }
+
+  await saveVariant('light');
+  await setTheme('dark');
+  await saveVariant('dark');
+  await checkAccessibility(page, `dark/${name}`, 'contrast');
+
+  await setFontScale(page, LARGE_FONT_SCALE);
+  await settleLayout();
+  await saveVariant('large-text');
+
+  await setFontScale(page, 1);
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+  await settleLayout();
+  await saveVariant('small-dark');
+  await setTheme('light');
+  await saveVariant('small-light');
+
+  await page.setViewportSize(PHONE_VIEWPORT);
+  await settleLayout();
+  await checkAccessibility(page, `light/${name}`, 'all');
+  await recordFocusedRoute(page);
+  await runDeferredTimeouts();
 }
 
 /** Scrolls the content in the middle of the screen. */

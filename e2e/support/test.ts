@@ -3,6 +3,7 @@ import path from 'node:path';
 import { test as baseTest, expect, type BrowserContext, type Locator, type Page } from '@playwright/test';
 import type { Session } from './api';
 import { API_URL, PREVIEW_URL } from './environment';
+import { installTimeoutDeferral } from './page-state';
 
 const PREVIEW_DIRECTORY = path.join(__dirname, '../../dev/dist');
 
@@ -24,6 +25,7 @@ async function servePreview(context: BrowserContext): Promise<void> {
 export const test = baseTest.extend({
   async page({ context, page }, runTest) {
     await servePreview(context);
+    await installTimeoutDeferral(context);
     const uncaughtErrors: Error[] = [];
     page.on('pageerror', (error) => uncaughtErrors.push(error));
     await runTest(page);
