@@ -1,6 +1,6 @@
 const sharedConfig = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@shared/(.*)$': '<rootDir>/server/src/shared/$1' },
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/native-module-mocks.ts'],
   transformIgnorePatterns: [
     'node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@shopify|@gorhom|standard-navigation))',

@@ -82,7 +82,7 @@ describe('lesson', () => {
     expect(await screen.findByRole('button', { name: 'Next step' })).toBeOnTheScreen();
   });
 
-  it('does not call a lesson removed while only an older copy of its course is at hand', async () => {
+  it('does not report a lesson as removed while only an offline copy of its course is loaded', async () => {
     const services = await openLesson();
     await waitFor(() => expect(services.fileStore.files.size).toBe(1));
     mockApiError('get', '/courses/{id}', 500, 'internal_error');
@@ -93,7 +93,7 @@ describe('lesson', () => {
     expect(await screen.findByText("Couldn't load this")).toBeOnTheScreen();
   });
 
-  it('deletes the offline copy when the course answers 404', async () => {
+  it('deletes the offline copy when the course request returns 404', async () => {
     const services = await openLesson();
     await waitFor(() => expect(services.fileStore.files.size).toBe(1));
     mockApiError('get', '/me/course-ids', 500, 'internal_error');
@@ -124,7 +124,7 @@ describe('quiz', () => {
 });
 
 describe('certificate', () => {
-  it('hands the captured PNG to the share sheet', async () => {
+  it('passes the captured PNG to the share sheet', async () => {
     jest.mocked(captureRef).mockResolvedValue('file:///cache/capture.png');
     const { sharing } = await openCertificate();
 
@@ -136,7 +136,7 @@ describe('certificate', () => {
     });
   });
 
-  it('says so when the capture fails', async () => {
+  it('shows an error when the capture fails', async () => {
     jest.mocked(captureRef).mockRejectedValue(new Error('out of memory'));
     await openCertificate();
 

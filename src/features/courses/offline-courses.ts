@@ -55,7 +55,7 @@ export async function saveOfflineCourse(fileStore: FileStore, course: Course): P
   for (const { fileId, url } of images) {
     const path = getImagePath(course.id, fileId);
     if (!(await fileStore.getFileUri(path))) {
-      // An image that fails is downloaded with the next save, and does not hold back the others.
+      // An image that fails is downloaded with the next save, and does not block the others.
       await fileStore.downloadFile(resolveMediaUrl(url, 'display'), path).catch(() => undefined);
     }
     // The member may have signed out or lost access during the download.

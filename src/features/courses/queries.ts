@@ -46,7 +46,7 @@ export function findDetailCourseId([feature, scope, id]: QueryKey): string | und
   return feature === 'courses' && scope === 'detail' && typeof id === 'string' ? id : undefined;
 }
 
-/** The member's courses. While they cannot be loaded, the opened ones take their place. */
+/** The member's courses. While they cannot be loaded, their offline copies are returned instead. */
 export function useCourses(): PagedQuery<CourseSummary> {
   const { fileStore } = useServices();
   const query = usePagedQuery({ queryKey: courseKeys.list, getPage: listCourses });
@@ -122,7 +122,7 @@ function storeStepResult(
   { progress, certificate }: StepResult,
 ): void {
   const detailKey = courseKeys.detail(course.id);
-  // A read that started before the write would bring the old progress back.
+  // A read that started before the write would restore the previous progress.
   void queryClient.cancelQueries({ queryKey: detailKey });
   if (!queryClient.setQueryData<Course>(detailKey, (data) => data && { ...data, progress, certificate })) {
     void queryClient.invalidateQueries({ queryKey: detailKey });
@@ -134,8 +134,8 @@ function storeStepResult(
   void queryClient.invalidateQueries({ queryKey: courseKeys.list, refetchType: 'none' });
 }
 
-/** A refusal means that the screen shows an outdated course or quiz. */
-function reloadAfterRefusal(queryClient: QueryClient, error: Error): void {
+/** An error response means that the screen shows an outdated course or quiz. */
+function reloadAfterErrorResponse(queryClient: QueryClient, error: Error): void {
   if (!isConnectionError(error)) {
     void queryClient.invalidateQueries({ queryKey: courseKeys.all });
   }
@@ -147,7 +147,7 @@ export function useCompleteLesson(course: Course) {
     mutationFn: completeLesson,
     meta: { isPointsToastHidden: true },
     onSuccess: (result) => storeStepResult(queryClient, course, result),
-    onError: (error) => reloadAfterRefusal(queryClient, error),
+    onError: (error) => reloadAfterErrorResponse(queryClient, error),
   });
 }
 
@@ -169,7 +169,7 @@ export function useSubmitQuiz(course: Course, quizId: string) {
         (quiz) => quiz && { ...quiz, remainingAttemptCount: result.remainingAttemptCount },
       );
     },
-    onError: (error) => reloadAfterRefusal(queryClient, error),
+    onError: (error) => reloadAfterErrorResponse(queryClient, error),
   });
 }
 

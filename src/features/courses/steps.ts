@@ -1,10 +1,18 @@
 import { t } from 'i18next';
 import type { CourseModuleSummary, CourseProgress, LessonKind } from '@/api/courses.api';
+import type { IconName } from '@/components/ui/Icon';
 
 /** A lesson or a quiz. */
 export type Step = { id: string; title: string; moduleId: string } & (
   { kind: LessonKind } | { kind: 'quiz'; questionCount: number }
 );
+
+export const STEP_ICONS: Record<Step['kind'], IconName> = {
+  text: 'document-text',
+  image: 'image',
+  video: 'play',
+  quiz: 'help',
+};
 
 interface TrackedCourse {
   modules: CourseModuleSummary[];

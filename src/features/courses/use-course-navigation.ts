@@ -19,7 +19,7 @@ export function useCourseNavigation({ id: courseId, modules }: Pick<CourseSummar
     navigation.dispatch(CommonActions.navigate(name, params));
   }
 
-  /** Takes the current screen's place when the course was not opened through its outline. */
+  /** Replaces the current screen when the course was not opened through its outline. */
   function returnToCourse() {
     navigation.dispatch(StackActions.popTo('Course', { courseId }));
   }
@@ -45,12 +45,17 @@ export function useCourseNavigation({ id: courseId, modules }: Pick<CourseSummar
   return { openStep, moveToStep, continueAfterStep, returnToCourse };
 }
 
-/** The certificate is handed to its screen through the cache, so it opens at once and offline. */
+/** The certificate is passed to its screen through the cache, so it opens at once and offline. */
 export function useOpenCertificate() {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
-  return function openCertificate(certificate: Certificate, actionName: 'push' | 'replace' = 'push') {
+  return function openCertificate(certificate: Certificate, { isReplacing = false } = {}) {
     queryClient.setQueryData(courseKeys.certificate(certificate.id), certificate);
-    navigation.dispatch(StackActions[actionName]('Certificate', { certificateId: certificate.id }));
+    const params = { certificateId: certificate.id };
+    navigation.dispatch(
+      isReplacing
+        ? StackActions.replace('Certificate', params)
+        : CommonActions.navigate('Certificate', params),
+    );
   };
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { instantPageQuerySchema } from '../../http/pagination.ts';
 import { defineNullableText, defineText, idSchema, titleSchema } from '../../lib/schemas.ts';
 import { LIMITS } from '../../limits.ts';
+import { PUBLISH_BLOCKER_CODES } from '../../shared/publish-rules.ts';
 import {
   audienceFields,
   contentStatusSchema,
@@ -31,24 +32,10 @@ const adminModuleSchema = z
 
 const publishBlockerSchema = z
   .object({
-    code: z.enum([
-      'no_lesson',
-      'module_title_missing',
-      'lesson_title_missing',
-      'lesson_text_missing',
-      'lesson_image_missing',
-      'lesson_video_missing',
-      'youtube_url_invalid',
-      'no_question',
-      'prompt_missing',
-      'too_few_choices',
-      'choice_text_missing',
-      'correct_choice_missing',
-    ]),
+    code: z.enum(PUBLISH_BLOCKER_CODES),
     path: z.string().meta({ description: 'The field in the request, such as `modules.0.lessons.2.title`.' }),
   })
   .meta({ id: 'PublishBlocker' });
-export type PublishBlocker = z.output<typeof publishBlockerSchema>;
 
 export const adminCourseSummarySchema = z
   .object({

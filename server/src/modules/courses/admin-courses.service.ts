@@ -2,6 +2,7 @@ import type { ActorContext, Context } from '../../context.ts';
 import { ConflictError, requireFound } from '../../http/errors.ts';
 import { buildPage, mapPage, type Page } from '../../http/pagination.ts';
 import { enqueueJob } from '../../jobs/job.ts';
+import { findPublishBlockers } from '../../shared/publish-rules.ts';
 import { presentAdminAudience } from '../content/content.presenter.ts';
 import { createContent, lockContent, updateContent } from '../content/content.service.ts';
 import { presentMedia } from '../media/media.presenter.ts';
@@ -26,7 +27,7 @@ import { assignModuleIds } from './module-ids.ts';
 import { replaceModules, selectAdminModules, type StoredModule } from './modules.repository.ts';
 import { saveReachedPasses } from './progress.repository.ts';
 import { completeFinishedMembersJobType } from './progress.service.ts';
-import { assertPublishable, findPublishBlockers } from './publish-blockers.ts';
+import { assertPublishable } from './publish-blockers.ts';
 
 function presentAdminCourse(context: Context, row: AdminCourseRow): AdminCourseSummary {
   return { ...row, ...presentAdminAudience(row), cover: row.cover && presentMedia(context, row.cover) };

@@ -13,7 +13,7 @@ import {
 } from '../../../test/factories/courses.ts';
 import { uploadImage, uploadVideo } from '../../../test/factories/media.ts';
 import { createAdmin, createMember, createTag, getPointBalance } from '../../../test/factories/members.ts';
-import { isYoutubeVideoUrl } from './youtube.ts';
+import { isYoutubeVideoUrl } from '../../shared/publish-rules.ts';
 
 const YOUTUBE_URL = 'https://youtu.be/R1vskiVDwl4';
 

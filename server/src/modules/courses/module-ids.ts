@@ -1,9 +1,9 @@
 import { InvalidInputError } from '../../http/errors.ts';
 import { createId } from '../../lib/ids.ts';
 import { idSchema } from '../../lib/schemas.ts';
+import { isYoutubeVideoUrl } from '../../shared/publish-rules.ts';
 import type { LessonInput, ModuleInput } from './admin-courses.schemas.ts';
 import type { StoredLesson, StoredModule } from './modules.repository.ts';
-import { isYoutubeVideoUrl } from './youtube.ts';
 
 /** Returns a function that accepts each id of `records` once, and creates an id when none is given. */
 function createIdResolver(recordName: string, records: { id: string }[]) {

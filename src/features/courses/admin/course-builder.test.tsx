@@ -71,7 +71,7 @@ describe('course builder', () => {
     expect(fileStore.files.size).toBe(0);
   });
 
-  it('says so when the phone cannot store the draft', async () => {
+  it('shows an error when the phone cannot store the draft', async () => {
     const { fileStore } = await storeDescription('First');
     fileStore.writeText = () => Promise.reject(new Error('no space left on device'));
 

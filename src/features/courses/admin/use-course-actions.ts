@@ -14,6 +14,10 @@ export function useCourseActions() {
   const deleteMutation = useDeleteCourse();
 
   return {
+    isPending: (courseId: string) =>
+      (statusMutation.isPending && statusMutation.variables?.course.id === courseId) ||
+      (deleteMutation.isPending && deleteMutation.variables === courseId),
+
     async archiveCourse(course: AdminCourseSummary) {
       const isConfirmed = await requestConfirmation({
         title: t('courseAdmin.list.archiveTitle', { title: course.title }),

@@ -29,7 +29,7 @@ export function useCourseBuilder(builderId: string, draft: CourseDraft) {
   const coverUploads = useDraftUpload(fields.cover, (cover) => updateFields(builderId, { cover }));
   const saveCourse = useSaveCourse(builderId);
 
-  /** Shows what is in the way and returns false when the draft cannot be sent. */
+  /** Shows the draft's problems and returns false when the draft cannot be sent. */
   function checkDraft({ mustBeComplete = false, isPublishing = false }): boolean {
     Keyboard.dismiss();
     const problems = findCourseProblems(fields, mustBeComplete);

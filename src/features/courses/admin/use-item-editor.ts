@@ -3,13 +3,12 @@ import { useEffect, useEffectEvent } from 'react';
 
 interface ItemEditorOptions {
   isPresent: boolean;
-  /** True for an item that was added for this editor and is still blank. */
-  isAbandoned: boolean;
+  isNewAndBlank: boolean;
   removeItem: () => void;
 }
 
-/** Closes a lesson's or question's editor once its item is deleted, and deletes an abandoned item when it closes. */
-export function useItemEditor({ isPresent, isAbandoned, removeItem }: ItemEditorOptions): void {
+/** Closes a lesson's or question's editor once its item is deleted, and deletes a new, blank item when it closes. */
+export function useItemEditor({ isPresent, isNewAndBlank, removeItem }: ItemEditorOptions): void {
   const navigation = useNavigation();
   useEffect(() => {
     if (!isPresent) {
@@ -17,10 +16,10 @@ export function useItemEditor({ isPresent, isAbandoned, removeItem }: ItemEditor
     }
   }, [isPresent, navigation]);
 
-  const removeAbandonedItem = useEffectEvent(() => {
-    if (isAbandoned) {
+  const removeBlankItem = useEffectEvent(() => {
+    if (isNewAndBlank) {
       removeItem();
     }
   });
-  useEffect(() => () => removeAbandonedItem(), []);
+  useEffect(() => () => removeBlankItem(), []);
 }

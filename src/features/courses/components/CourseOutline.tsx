@@ -1,20 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import type { CourseModuleSummary, CourseProgress } from '@/api/courses.api';
 import { Chip } from '@/components/ui/Chip';
-import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { joinCaption } from '@/lib/format';
-import { findNextStep, isStepCompleted, listSteps, type Step } from '../steps';
-
-const STEP_ICONS: Record<Step['kind'], IconName> = {
-  text: 'document-text',
-  image: 'image',
-  video: 'play',
-  quiz: 'help',
-};
+import { findNextStep, isStepCompleted, listSteps, STEP_ICONS, type Step } from '../steps';
 
 export interface CourseOutlineProps {
   modules: CourseModuleSummary[];

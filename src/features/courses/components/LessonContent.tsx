@@ -17,7 +17,7 @@ import { LessonMarkdown } from './LessonMarkdown';
 
 export interface LessonContentProps {
   lesson: Omit<Lesson, 'id'>;
-  /** Shown in place of a YouTube video until it is started. */
+  /** Shown instead of a YouTube video until it is started. */
   youtubePoster?: Media;
 }
 

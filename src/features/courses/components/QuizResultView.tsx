@@ -1,5 +1,6 @@
-import { t } from 'i18next';
+import type { TFunction } from 'i18next';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import type { Course, Quiz, QuizResult } from '@/api/courses.api';
 import { Header } from '@/components/layout/Header';
@@ -23,7 +24,7 @@ export interface QuizResultViewProps {
   onRetry: () => void;
 }
 
-function getMessage({ course, quiz, result }: QuizResultViewProps): string {
+function getResultMessage(t: TFunction, { course, quiz, result }: QuizResultViewProps): string {
   const { isPassed, isCertificateNew, remainingAttemptCount, progress } = result;
   if (isCertificateNew) {
     return t('courses.quiz.passedCourseMessage');
@@ -41,6 +42,7 @@ function getMessage({ course, quiz, result }: QuizResultViewProps): string {
 }
 
 function ResultActions({ course, quiz, result, onRetry }: QuizResultViewProps) {
+  const { t } = useTranslation();
   const { continueAfterStep, moveToStep } = useCourseNavigation(course);
   if (isStepCompleted(result.progress, quiz.id)) {
     return <Button label={t('courses.quiz.continue')} onPress={() => continueAfterStep(quiz.id, result)} />;
@@ -64,6 +66,7 @@ function ResultActions({ course, quiz, result, onRetry }: QuizResultViewProps) {
 }
 
 export function QuizResultView(props: QuizResultViewProps) {
+  const { t } = useTranslation();
   const { title, quiz, result } = props;
   const { score, isPassed, remainingAttemptCount, progress } = result;
   const outcome = t(isPassed ? 'courses.quiz.passed' : 'courses.quiz.failed');
@@ -71,7 +74,7 @@ export function QuizResultView(props: QuizResultViewProps) {
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(joinCaption([outcome, t('common.percent', { value: score })]));
-  }, [outcome, score]);
+  }, [outcome, score, t]);
 
   return (
     <Screen header={<Header title={title} />} footer={<ResultActions {...props} />}>
@@ -83,7 +86,7 @@ export function QuizResultView(props: QuizResultViewProps) {
               {outcome}
             </Text>
             <Text tone="secondary" isCentered>
-              {getMessage(props)}
+              {getResultMessage(t, props)}
             </Text>
           </Column>
           <Row isWrapping gap="sm" justify="center">

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio, useWindowDimensions, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import type { Certificate } from '@/api/courses.api';
 import { Header } from '@/components/layout/Header';
@@ -14,16 +14,14 @@ import { Text } from '@/components/ui/Text';
 import type { ScreenProps } from '@/lib/screen-types';
 import { showToast } from '@/lib/toast';
 import { useServices } from '@/services/services';
-import { applyOpacity } from '@/theme/colors';
-import { createThemedStyles } from '@/theme/theme';
-import { radii, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
+import { CertificateCard } from '../components/CertificateCard';
 import { CertificateView } from '../components/CertificateView';
 import { CompletionHeading } from '../components/CompletionHeading';
 import { TrophyBadge } from '../components/TrophyBadge';
 import { useCertificate } from '../queries';
 
 const IMAGE_WIDTH_PIXELS = 1_800;
-const MAX_SCREEN_WIDTH = 520;
 
 function useImageSharing(title: string) {
   const { t } = useTranslation();
@@ -47,8 +45,6 @@ function useImageSharing(title: string) {
 
 function CertificateDetails({ certificate }: { certificate: Certificate }) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { width } = useWindowDimensions();
   const title = t('courses.certificate.title');
   const { viewRef, isSharing, shareImage } = useImageSharing(title);
 
@@ -76,12 +72,7 @@ function CertificateDetails({ certificate }: { certificate: Certificate }) {
           <Column align="center" gap="lg" style={styles.content}>
             <TrophyBadge size={72} />
             <CompletionHeading name={certificate.recipientName} />
-            <View style={styles.paper}>
-              <CertificateView
-                certificate={certificate}
-                width={Math.min(width - 2 * spacing.lg, MAX_SCREEN_WIDTH)}
-              />
-            </View>
+            <CertificateCard certificate={certificate} />
             <Text variant="caption" tone="muted" isCentered>
               {t('courses.certificate.verification')}
             </Text>
@@ -106,14 +97,8 @@ export function CertificateScreen({ route }: ScreenProps<'Certificate'>) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
   imageSource: { position: 'absolute', top: 0, left: 0 },
   content: { paddingTop: spacing.md },
-  paper: {
-    overflow: 'hidden',
-    marginTop: spacing.sm,
-    borderRadius: radii.control,
-    boxShadow: `0 12px 44px ${applyOpacity(colors.primary, 0.35)}`,
-  },
-}));
+});

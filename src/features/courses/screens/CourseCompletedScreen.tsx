@@ -34,7 +34,7 @@ export function CourseCompletedScreen({ route }: ScreenProps<'CourseCompleted'>)
           <Button
             icon="ribbon"
             label={t('courses.viewCertificate')}
-            onPress={() => openCertificate(certificate, 'replace')}
+            onPress={() => openCertificate(certificate, { isReplacing: true })}
           />
         )
       }

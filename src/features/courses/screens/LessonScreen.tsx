@@ -37,7 +37,7 @@ function LessonActions({ course, lessonId }: LessonProps) {
   const followingStep = steps[steps.findIndex((step) => step.id === lessonId) + 1];
 
   function handleCompleted(result: StepResult) {
-    // The celebration shows the course's points itself.
+    // `CourseCompletedScreen` shows the course's points itself.
     if (result.pointsDelta > 0 && !result.isCertificateNew) {
       showToast('points', t('common.pointsEarned', { count: result.pointsDelta }));
     }
@@ -119,7 +119,7 @@ export function LessonScreen({ route }: ScreenProps<'Lesson'>) {
   const { courseId, lessonId } = route.params;
   const { t } = useTranslation();
   const courseQuery = useCourse(courseId);
-  // A lesson that the saved copy lacks may be new, so it is not called removed before the server has answered.
+  // A lesson that the saved copy lacks may be new, so it is not reported as removed before the server responds.
   const hasLesson = listSteps(courseQuery.data?.modules ?? []).some((step) => step.id === lessonId);
   const isAwaitingLesson = !hasLesson && (courseQuery.isFetching || courseQuery.error !== null);
   const query = isAwaitingLesson ? { ...courseQuery, data: undefined } : courseQuery;

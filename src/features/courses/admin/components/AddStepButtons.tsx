@@ -7,10 +7,10 @@ import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
 import { spacing } from '@/theme/tokens';
+import { STEP_ICONS } from '../../steps';
 import type { DraftModule } from '../draft/draft';
 import { canReceiveLesson } from '../draft/list-edits';
 import { addLesson, addQuestion, type ModuleAddress } from '../draft/open-drafts';
-import { LESSON_ICONS } from '../lesson-icons';
 
 const LESSON_KINDS: LessonKind[] = ['text', 'image', 'video'];
 
@@ -59,7 +59,7 @@ export function AddStepButtons({ address, module, moduleNumber: number }: AddSte
         onClose={() => setIsSheetOpen(false)}
         title={t('courseAdmin.lesson.chooseKind')}
         actions={LESSON_KINDS.map((kind) => ({
-          icon: LESSON_ICONS[kind],
+          icon: STEP_ICONS[kind],
           label: t(`courses.lessonKinds.${kind}`),
           onPress: () =>
             navigation.navigate('LessonEditor', {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { AdminCourseSummary } from '@/api/admin-courses.api';
 import { Thumbnail } from '@/components/media/Thumbnail';
 import { ActionMenu } from '@/components/ui/ActionSheet';
@@ -12,7 +12,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import { formatAudience } from '@/features/content/audience';
 import { useTags } from '@/features/tags/queries';
 import { joinCaption } from '@/lib/format';
-import { spacing } from '@/theme/tokens';
+import { useColors } from '@/theme/theme';
+import { sizes, spacing } from '@/theme/tokens';
 import { formatStepCounts } from '../captions';
 import type { CourseActions } from '../use-course-actions';
 import { CourseStatusChip } from './CourseStatusChip';
@@ -24,6 +25,7 @@ export interface AdminCourseCardProps {
 
 export function AdminCourseCard({ course, actions }: AdminCourseCardProps) {
   const { t } = useTranslation();
+  const colors = useColors();
   const navigation = useNavigation();
   const { data: tags } = useTags();
   const { id: courseId, title, status, certificateCount } = course;
@@ -52,35 +54,39 @@ export function AdminCourseCard({ course, actions }: AdminCourseCardProps) {
           </Row>
         </Column>
       </Touchable>
-      <ActionMenu
-        key={courseId}
-        title={title}
-        label={t('courseAdmin.list.actions', { title })}
-        actions={[
-          { icon: 'create', label: t('common.edit'), onPress: openBuilder },
-          course.publishedAt !== null && {
-            icon: 'stats-chart',
-            label: t('courseAdmin.report.title'),
-            onPress: () => navigation.navigate('CourseReport', { courseId }),
-          },
-          status === 'published' && {
-            icon: 'archive',
-            label: t('courseAdmin.list.archive'),
-            onPress: () => actions.archiveCourse(course),
-          },
-          status === 'archived' && {
-            icon: 'arrow-undo',
-            label: t('courseAdmin.list.republish'),
-            onPress: () => actions.republishCourse(course),
-          },
-          {
-            icon: 'trash',
-            tone: 'danger',
-            label: t('common.delete'),
-            onPress: () => actions.deleteCourse(course),
-          },
-        ]}
-      />
+      {actions.isPending(courseId) ? (
+        <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} style={styles.spinner} />
+      ) : (
+        <ActionMenu
+          key={courseId}
+          title={title}
+          label={t('courseAdmin.list.actions', { title })}
+          actions={[
+            { icon: 'create', label: t('common.edit'), onPress: openBuilder },
+            course.publishedAt !== null && {
+              icon: 'stats-chart',
+              label: t('courseAdmin.report.title'),
+              onPress: () => navigation.navigate('CourseReport', { courseId }),
+            },
+            status === 'published' && {
+              icon: 'archive',
+              label: t('courseAdmin.list.archive'),
+              onPress: () => actions.archiveCourse(course),
+            },
+            status === 'archived' && {
+              icon: 'arrow-undo',
+              label: t('courseAdmin.list.republish'),
+              onPress: () => actions.republishCourse(course),
+            },
+            {
+              icon: 'trash',
+              tone: 'danger',
+              label: t('common.delete'),
+              onPress: () => actions.deleteCourse(course),
+            },
+          ]}
+        />
+      )}
     </Card>
   );
 }
@@ -95,4 +101,5 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     paddingRight: 0,
   },
+  spinner: { width: sizes.touchTarget },
 });

@@ -11,9 +11,9 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { sizes, spacing } from '@/theme/tokens';
+import { MIN_CHOICE_COUNT } from '@shared/publish-rules';
 import type { DraftQuestion } from '../draft/draft';
 import { removeChoice } from '../draft/list-edits';
-import { MIN_CHOICE_COUNT } from '../draft/problems';
 
 export interface ChoiceListProps {
   question: DraftQuestion;
@@ -24,7 +24,7 @@ export interface ChoiceListProps {
 export function ChoiceList({ question, onChange, findError }: ChoiceListProps) {
   const { t } = useTranslation();
   const { choices, correctIndex } = question;
-  const error = findError('choices');
+  const error = findError('choices') ?? findError('correctIndex');
 
   function renderChoice(choice: string, index: number) {
     const number = index + 1;

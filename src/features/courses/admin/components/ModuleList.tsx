@@ -47,8 +47,8 @@ export function ModuleList({ builderId, modules, isChecked }: ModuleListProps) {
           module={module}
           moduleNumber={index + 1}
           isLast={index === modules.length - 1}
-          canPassLessonUp={canReceiveLesson(modules[index - 1])}
-          canPassLessonDown={canReceiveLesson(modules[index + 1])}
+          canMoveToPreviousModule={canReceiveLesson(modules[index - 1])}
+          canMoveToNextModule={canReceiveLesson(modules[index + 1])}
           isReordering={isReordering}
           isChecked={isChecked}
         />

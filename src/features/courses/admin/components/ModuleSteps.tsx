@@ -5,21 +5,21 @@ import { Divider } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
 import { joinCaption } from '@/lib/format';
 import { spacing } from '@/theme/tokens';
+import { STEP_ICONS } from '../../steps';
 import type { DraftLesson, DraftModule } from '../draft/draft';
 import { moveLesson } from '../draft/list-edits';
 import { updateModules } from '../draft/open-drafts';
 import { findLessonProblems, findQuestionProblems } from '../draft/problems';
-import { LESSON_ICONS } from '../lesson-icons';
 import { MoveButtons } from './Reorder';
 
 export interface ModuleStepsProps {
   builderId: string;
   module: DraftModule;
   moduleNumber: number;
-  /** Whether the previous module exists and has room for this module's first lesson. */
-  canPassLessonUp: boolean;
-  /** Whether the next module exists and has room for this module's last lesson. */
-  canPassLessonDown: boolean;
+  /** Whether the previous module exists and can receive this module's first lesson. */
+  canMoveToPreviousModule: boolean;
+  /** Whether the next module exists and can receive this module's last lesson. */
+  canMoveToNextModule: boolean;
   isReordering: boolean;
 }
 
@@ -27,8 +27,8 @@ export function ModuleSteps({
   builderId,
   module: { id: moduleId, lessons, questions },
   moduleNumber,
-  canPassLessonUp,
-  canPassLessonDown,
+  canMoveToPreviousModule,
+  canMoveToNextModule,
   isReordering,
 }: ModuleStepsProps) {
   const { t } = useTranslation();
@@ -44,7 +44,7 @@ export function ModuleSteps({
       <Fragment key={lesson.id}>
         {index > 0 && <Divider inset={spacing.lg} />}
         <ListRow
-          icon={problem ? 'alert' : LESSON_ICONS[lesson.kind]}
+          icon={problem ? 'alert' : STEP_ICONS[lesson.kind]}
           tone={problem ? 'warning' : 'accent'}
           title={title}
           subtitle={joinCaption([t(`courses.lessonKinds.${lesson.kind}`), problem?.message])}
@@ -53,8 +53,8 @@ export function ModuleSteps({
             isReordering && (
               <MoveButtons
                 name={title}
-                canMoveUp={index > 0 || canPassLessonUp}
-                canMoveDown={index < lessons.length - 1 || canPassLessonDown}
+                canMoveUp={index > 0 || canMoveToPreviousModule}
+                canMoveDown={index < lessons.length - 1 || canMoveToNextModule}
                 onMove={(offset) =>
                   updateModules(builderId, (modules) => moveLesson(modules, lesson.id, offset))
                 }
@@ -72,7 +72,7 @@ export function ModuleSteps({
       {questions.length > 0 && lessons.length > 0 && <Divider inset={spacing.lg} />}
       {questions.length > 0 && (
         <ListRow
-          icon={hasQuizProblem ? 'alert' : 'help'}
+          icon={hasQuizProblem ? 'alert' : STEP_ICONS.quiz}
           tone={hasQuizProblem ? 'warning' : 'accent'}
           title={t('courses.outline.quiz', { number: moduleNumber })}
           subtitle={joinCaption([

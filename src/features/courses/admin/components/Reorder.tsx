@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Row } from '@/components/ui/Stack';
@@ -25,6 +26,14 @@ export interface MoveButtonsProps {
 
 export function MoveButtons({ name, canMoveUp, canMoveDown, onMove }: MoveButtonsProps) {
   const { t } = useTranslation();
+
+  function moveItem(offset: MoveOffset) {
+    onMove(offset);
+    AccessibilityInfo.announceForAccessibility(
+      t(offset === -1 ? 'courseAdmin.movedUp' : 'courseAdmin.movedDown'),
+    );
+  }
+
   return (
     <Row gap="none">
       <IconButton
@@ -32,14 +41,14 @@ export function MoveButtons({ name, canMoveUp, canMoveDown, onMove }: MoveButton
         tone="accent"
         label={t('courseAdmin.moveUp', { name })}
         isDisabled={!canMoveUp}
-        onPress={() => onMove(-1)}
+        onPress={() => moveItem(-1)}
       />
       <IconButton
         icon="arrow-down"
         tone="accent"
         label={t('courseAdmin.moveDown', { name })}
         isDisabled={!canMoveDown}
-        onPress={() => onMove(1)}
+        onPress={() => moveItem(1)}
       />
     </Row>
   );

@@ -48,7 +48,7 @@ export function ReportStateFilter({ report, value, onChange }: ReportStateFilter
     { state: 'completed', count: report.completedCount },
   ];
   return (
-    <Row role="radiogroup" gap="sm" isWrapping>
+    <Row role="radiogroup" aria-label={t('courseAdmin.report.filterByState')} gap="sm" isWrapping>
       {options.map(({ state, count }) => (
         <ChoiceChip
           key={state ?? 'all'}

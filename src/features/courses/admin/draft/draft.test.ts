@@ -132,13 +132,16 @@ describe('findCourseProblems', () => {
     expect(listMessages(draft)).toEqual([expectedMessage]);
   });
 
-  it('refuses a video link to another site', () => {
-    const lesson = { ...createLesson('video'), title: 'New', youtubeUrl: 'https://example.com/video' };
+  it.each(['https://example.com/video', 'https://youtu.be/abcdefghijk watch this'])(
+    'refuses the video link %s',
+    (youtubeUrl) => {
+      const lesson = { ...createLesson('video'), title: 'New', youtubeUrl };
 
-    expect(listMessages(buildDraftWithModule({ lessons: [lesson] }))).toEqual([
-      "This isn't a link to a YouTube video",
-    ]);
-  });
+      expect(listMessages(buildDraftWithModule({ lessons: [lesson] }))).toEqual([
+        "This isn't a link to a YouTube video",
+      ]);
+    },
+  );
 
   it('lists everything that a blank question lacks', () => {
     expect(listMessages(buildDraftWithModule({ questions: [createQuestion()] }))).toEqual([

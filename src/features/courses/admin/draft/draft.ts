@@ -105,6 +105,14 @@ export function listItemIds({ modules }: CourseFields): string[] {
   return modules.flatMap((module) => [module, ...module.lessons, ...module.questions]).map(({ id }) => id);
 }
 
+export function buildLessonInput({ title, kind, content, media, youtubeUrl }: DraftLesson) {
+  return { title, kind, content, fileId: media?.fileId ?? null, youtubeUrl: youtubeUrl.trim() || null };
+}
+
+export function buildQuizInput<Question>(questions: Question[]): { questions: Question[] } | null {
+  return questions.length > 0 ? { questions } : null;
+}
+
 /** Sends only the ids that `draft.course` has: they keep their progress, and the server refuses any other. */
 export function buildCourseInput({ course, fields }: CourseDraft): CourseInput {
   const savedIds = new Set(listItemIds(buildCourseFields(course)));
@@ -119,16 +127,8 @@ export function buildCourseInput({ course, fields }: CourseDraft): CourseInput {
     modules: fields.modules.map(({ id, title, lessons, questions }) => ({
       id: findSavedId(id),
       title,
-      lessons: lessons.map(({ media, youtubeUrl, ...lesson }) => ({
-        ...lesson,
-        id: findSavedId(lesson.id),
-        fileId: media?.fileId ?? null,
-        youtubeUrl: youtubeUrl.trim() || null,
-      })),
-      quiz:
-        questions.length > 0
-          ? { questions: questions.map((question) => ({ ...question, id: findSavedId(question.id) })) }
-          : null,
+      lessons: lessons.map((lesson) => ({ ...buildLessonInput(lesson), id: findSavedId(lesson.id) })),
+      quiz: buildQuizInput(questions.map((question) => ({ ...question, id: findSavedId(question.id) }))),
     })),
   };
 }

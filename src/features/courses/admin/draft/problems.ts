@@ -1,15 +1,22 @@
 import { t } from 'i18next';
 import { LIMITS } from '@/api/limits';
-import type { Schemas } from '@/api/types';
 import { joinCaption } from '@/lib/format';
 import { countCharacters } from '@/lib/text';
-import { findYoutubeVideoId } from '@/lib/youtube';
-import type { CourseFields, DraftLesson, DraftModule, DraftQuestion } from './draft';
-
-export const MIN_CHOICE_COUNT = 2;
-
-/** A draft cannot have a quiz without questions, so `no_question` never applies. */
-type BlockerCode = Exclude<Schemas['PublishBlocker']['code'], 'no_question'>;
+import {
+  findCourseBlockers,
+  findLessonBlockers,
+  findModuleBlockers,
+  findQuestionBlockers,
+  type PublishBlocker,
+} from '@shared/publish-rules';
+import {
+  buildLessonInput,
+  buildQuizInput,
+  type CourseFields,
+  type DraftLesson,
+  type DraftModule,
+  type DraftQuestion,
+} from './draft';
 
 export interface FieldProblem {
   field: string;
@@ -28,15 +35,9 @@ export interface CourseProblem extends FieldProblem {
   target: ProblemTarget;
 }
 
-function reportMissing(
-  isMissing: boolean,
-  field: string,
-  code: BlockerCode,
-  number?: number,
-): FieldProblem[] {
-  return isMissing
-    ? [{ field, severity: 'missing', message: t(`courseAdmin.problems.${code}`, { number }) }]
-    : [];
+function describeBlocker({ code, path, choiceIndex = 0 }: PublishBlocker): FieldProblem {
+  const message = t(`courseAdmin.problems.${code}`, { number: choiceIndex + 1 });
+  return { field: path, severity: 'missing', message };
 }
 
 function reportInvalid(isInvalid: boolean, field: string, getMessage: () => string): FieldProblem[] {
@@ -44,7 +45,7 @@ function reportInvalid(isInvalid: boolean, field: string, getMessage: () => stri
 }
 
 function checkLength(text: string, field: string, limit: number): FieldProblem[] {
-  // A text has no more code points than UTF-16 units, which spares counting a long lesson on every keystroke.
+  // A text has no more code points than UTF-16 units, so a text within the limit is not counted on every keystroke.
   const isTooLong = text.length > limit && countCharacters(text) > limit;
   return reportInvalid(isTooLong, field, () => t('forms.tooLong', { limit }));
 }
@@ -64,37 +65,29 @@ export function findDetailProblems({ title, description, passScore, dueDayCount 
   ];
 }
 
-export function findModuleProblems({ title }: DraftModule): FieldProblem[] {
+export function findModuleProblems({ title, questions }: DraftModule): FieldProblem[] {
   return [
-    ...reportMissing(!title.trim(), 'title', 'module_title_missing'),
+    ...findModuleBlockers({ title, quiz: buildQuizInput(questions) }).map(describeBlocker),
     ...checkLength(title, 'title', LIMITS.titleLength),
   ];
 }
 
-export function findLessonProblems({ title, kind, content, media, youtubeUrl }: DraftLesson): FieldProblem[] {
-  const hasYoutubeUrl = youtubeUrl.trim() !== '';
+export function findLessonProblems(lesson: DraftLesson): FieldProblem[] {
   return [
-    ...reportMissing(!title.trim(), 'title', 'lesson_title_missing'),
-    ...checkLength(title, 'title', LIMITS.titleLength),
-    ...reportMissing(kind === 'text' && !content.trim(), 'content', 'lesson_text_missing'),
-    ...checkLength(content, 'content', LIMITS.lessonTextLength),
-    ...reportMissing(kind === 'image' && !media, 'media', 'lesson_image_missing'),
-    ...reportMissing(kind === 'video' && !media && !hasYoutubeUrl, 'media', 'lesson_video_missing'),
-    ...reportMissing(hasYoutubeUrl && !findYoutubeVideoId(youtubeUrl), 'youtubeUrl', 'youtube_url_invalid'),
-    ...checkLength(youtubeUrl, 'youtubeUrl', LIMITS.urlLength),
+    ...findLessonBlockers(buildLessonInput(lesson)).map(describeBlocker),
+    ...checkLength(lesson.title, 'title', LIMITS.titleLength),
+    ...checkLength(lesson.content, 'content', LIMITS.lessonTextLength),
+    ...checkLength(lesson.youtubeUrl, 'youtubeUrl', LIMITS.urlLength),
   ];
 }
 
-export function findQuestionProblems({ prompt, choices, correctIndex }: DraftQuestion): FieldProblem[] {
+export function findQuestionProblems(question: DraftQuestion): FieldProblem[] {
   return [
-    ...reportMissing(!prompt.trim(), 'prompt', 'prompt_missing'),
-    ...checkLength(prompt, 'prompt', LIMITS.questionPromptLength),
-    ...reportMissing(choices.length < MIN_CHOICE_COUNT, 'choices', 'too_few_choices'),
-    ...choices.flatMap((choice, index) => [
-      ...reportMissing(!choice.trim(), `choices.${index}`, 'choice_text_missing', index + 1),
-      ...checkLength(choice, `choices.${index}`, LIMITS.titleLength),
-    ]),
-    ...reportMissing(correctIndex === null, 'choices', 'correct_choice_missing'),
+    ...findQuestionBlockers(question).map(describeBlocker),
+    ...checkLength(question.prompt, 'prompt', LIMITS.questionPromptLength),
+    ...question.choices.flatMap((choice, index) =>
+      checkLength(choice, `choices.${index}`, LIMITS.titleLength),
+    ),
   ];
 }
 
@@ -126,13 +119,12 @@ function findContentProblems(module: DraftModule, moduleIndex: number): CoursePr
   ];
 }
 
-/** The server applies the same rules. They are checked here too, so that unsaved and offline work gets its list. */
+/** Runs the server's publish rules on the phone, so that unsaved and offline drafts get their checklist. */
 export function findCourseProblems(fields: CourseFields, isForPublication: boolean): CourseProblem[] {
-  const hasLesson = fields.modules.some(({ lessons }) => lessons.length > 0);
   return [
     ...locateProblems(findDetailProblems(fields), t('courseAdmin.builder.tabs.details'), { kind: 'details' }),
     ...locateProblems(
-      reportMissing(!hasLesson, 'modules', 'no_lesson'),
+      findCourseBlockers(fields.modules).map(describeBlocker),
       t('courseAdmin.builder.tabs.content'),
       { kind: 'content' },
     ),

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { hasErrorStatus } from '@/api/api-error';
 import type { Certificate } from '@/api/courses.api';
 import { FormTextField } from '@/components/forms/FormTextField';
@@ -15,12 +15,10 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { radii, spacing } from '@/theme/tokens';
-import { CertificateView } from '../../components/CertificateView';
+import { CertificateCard } from '../../components/CertificateCard';
 import { useCertificateLookup } from '../queries';
 
 const CODE_PATTERN = /^[0-9A-Z]{8}$/;
-const MAX_CERTIFICATE_WIDTH = 520;
 
 function normalizeCode(text: string): string {
   return text.replace(/[\s-]/g, '').toUpperCase();
@@ -28,16 +26,10 @@ function normalizeCode(text: string): string {
 
 function FoundCertificate({ certificate }: { certificate: Certificate }) {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
   return (
     <Column>
       <Notice icon="shield-checkmark" tone="success" message={t('courseAdmin.lookup.valid')} />
-      <View style={styles.paper}>
-        <CertificateView
-          certificate={certificate}
-          width={Math.min(width - 2 * spacing.lg, MAX_CERTIFICATE_WIDTH)}
-        />
-      </View>
+      <CertificateCard certificate={certificate} />
       {certificate.courseId === null && (
         <Text variant="caption" tone="muted" isCentered>
           {t('courseAdmin.lookup.courseDeleted')}
@@ -125,5 +117,4 @@ export function CertificateLookupScreen() {
 
 const styles = StyleSheet.create({
   code: { fontSize: 22, letterSpacing: 3 },
-  paper: { alignSelf: 'center', overflow: 'hidden', borderRadius: radii.control },
 });

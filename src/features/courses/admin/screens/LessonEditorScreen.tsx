@@ -63,7 +63,7 @@ function LessonForm({ address, lesson, isNew, onRemove }: LessonFormProps) {
         />
         {/* A video has one source, so filling in either hides the other. */}
         {kind !== 'text' && !hasYoutubeUrl && (
-          <FieldFrame error={findFieldError(problems, 'media', !isNew && uploads.items.length === 0)}>
+          <FieldFrame error={findFieldError(problems, 'fileId', !isNew && uploads.items.length === 0)}>
             <PictureField
               kind={kind}
               addLabel={t(kind === 'image' ? 'media.addPicture' : 'courseAdmin.lesson.uploadVideo')}
@@ -107,7 +107,7 @@ export function LessonEditorScreen({ route: { params } }: ScreenProps<'LessonEdi
 
   useItemEditor({
     isPresent: lesson !== undefined,
-    isAbandoned: isNew && lesson !== undefined && isBlankLesson(lesson),
+    isNewAndBlank: isNew && lesson !== undefined && isBlankLesson(lesson),
     removeItem: removeLesson,
   });
 

@@ -30,7 +30,7 @@ export function QuestionEditorScreen({ route: { params } }: ScreenProps<'Questio
 
   useItemEditor({
     isPresent: question !== undefined,
-    isAbandoned: isNew && question !== undefined && isBlankQuestion(question),
+    isNewAndBlank: isNew && question !== undefined && isBlankQuestion(question),
     removeItem: removeQuestion,
   });
 
