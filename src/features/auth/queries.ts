@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { endSession, requestSignInCode, verifySignInCode } from '@/api/auth.api';
 import { useApiMutation } from '@/api/use-api-mutation';
 import { requestConfirmation } from '@/components/ui/Confirmation';
+import { addUnsavedDraftWarning } from '@/features/courses/admin/draft/sign-out-warning';
 import { useStartSession } from '@/features/shell/session';
 import { clearSession } from '@/stores/session-store';
 
@@ -23,7 +24,7 @@ export function useSignOut() {
   return async function confirmSignOut(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('auth.signOutTitle'),
-      message: t('auth.signOutMessage'),
+      message: addUnsavedDraftWarning(t('auth.signOutMessage')),
       confirmLabel: t('auth.signOut'),
       isDestructive: true,
     });

@@ -10,6 +10,7 @@ import { requestConfirmation } from '@/components/ui/Confirmation';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { addUnsavedDraftWarning } from '@/features/courses/admin/draft/sign-out-warning';
 import { useColors } from '@/theme/theme';
 import { CompanySection } from '../components/CompanySection';
 import { useCompanySettings, useExportOwnData, useSignOutEverywhere } from '../queries';
@@ -26,7 +27,7 @@ export function PrivacyScreen() {
   async function confirmSignOut() {
     const isConfirmed = await requestConfirmation({
       title: t('privacy.signOutEverywhere.confirmTitle'),
-      message: t('privacy.signOutEverywhere.confirmMessage'),
+      message: addUnsavedDraftWarning(t('privacy.signOutEverywhere.confirmMessage')),
       confirmLabel: t('auth.signOut'),
       isDestructive: true,
     });
