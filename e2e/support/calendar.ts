@@ -4,7 +4,7 @@ import { expect, getButton } from './test';
 
 /** Returns the grid's cell for a day such as "14 March". */
 export function getDayCell(page: Page, dayAndMonth: string): Locator {
-  return page.getByRole('button', { name: new RegExp(`^\\w+day,? ${dayAndMonth}`) });
+  return page.getByRole('radio', { name: new RegExp(`^\\w+day,? ${dayAndMonth}`) });
 }
 
 /** Pages forward from the current month to the month of `date` (YYYY-MM-DD), and selects that day. */

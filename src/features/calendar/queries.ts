@@ -13,6 +13,7 @@ import {
 } from '@/api/calendar.api';
 import { useApiMutation } from '@/api/use-api-mutation';
 import { usePagedQuery } from '@/api/use-paged-query';
+import { tagKeys } from '@/features/tags/queries';
 
 export const calendarKeys = {
   all: ['calendar'] as const,
@@ -63,7 +64,8 @@ export function useEditableEvent(id: string) {
 
 function useInvalidateCalendar() {
   const queryClient = useQueryClient();
-  return () => void queryClient.invalidateQueries({ queryKey: calendarKeys.all });
+  return () =>
+    [calendarKeys.all, tagKeys.all].forEach((queryKey) => void queryClient.invalidateQueries({ queryKey }));
 }
 
 export function useSaveEvent(id: string | undefined) {

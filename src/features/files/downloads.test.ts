@@ -98,7 +98,7 @@ describe('syncDownloads', () => {
     expect(getStoredPaths()).toHaveLength(1);
   });
 
-  it('asks about at most 200 documents in one request', async () => {
+  it('looks up at most 200 documents in one request', async () => {
     useDownloadStore.setState({
       documents: Array.from({ length: 201 }, (_, index) => ({ ...MANUAL, id: `manual-${index}` })),
     });
@@ -135,7 +135,7 @@ describe('openDocument', () => {
     expect(services.documents.openLocalDocument).not.toHaveBeenCalled();
   });
 
-  it('forgets a download whose file is missing', async () => {
+  it('removes the record of a download whose file is missing', async () => {
     await downloadDocument(services.fileStore, MANUAL);
     services.fileStore.files.clear();
 

@@ -16,6 +16,7 @@ import {
 } from '@/api/files.api';
 import { useApiMutation } from '@/api/use-api-mutation';
 import { getAllPages, usePagedQuery } from '@/api/use-paged-query';
+import { tagKeys } from '@/features/tags/queries';
 
 export const fileKeys = {
   all: ['files'] as const,
@@ -81,7 +82,8 @@ export function useEditableFileItem(id: string) {
 
 export function useInvalidateFiles() {
   const queryClient = useQueryClient();
-  return () => void queryClient.invalidateQueries({ queryKey: fileKeys.all });
+  return () =>
+    [fileKeys.all, tagKeys.all].forEach((queryKey) => void queryClient.invalidateQueries({ queryKey }));
 }
 
 export function useCreateFileItem() {

@@ -71,6 +71,7 @@ export const files = {
   deleted: 'Deleted',
   rename: 'Rename',
   renameDirectory: 'Rename folder',
+  directoryRenamed: 'Folder renamed',
   directoryName: 'Name',
   mergeHint: "Using another folder's name merges the two.",
   errors: {},

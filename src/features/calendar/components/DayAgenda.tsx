@@ -14,7 +14,7 @@ const LATER_EVENT_COUNT = 3;
 export interface DayAgendaProps {
   date: string;
   agenda: Agenda;
-  /** Offered when the day itself is empty. */
+  /** Listed when the day itself is empty. */
   laterEvents: EventSummary[];
 }
 

@@ -9,15 +9,16 @@ import { COMPACT_FONT_SCALE_LIMIT, radii, sizes } from '@/theme/tokens';
 
 type DayCellProps = ComponentProps<NonNullable<CalendarProps['dayComponent']>>;
 
-export function DayCell({ date, state, marking, onPress }: DayCellProps) {
+export function DayCell({ date, marking, onPress }: DayCellProps) {
   const styles = useStyles();
-  const isToday = state === 'today';
+  const isToday = Boolean(marking?.today);
   const isSelected = Boolean(marking?.selected);
   const unselectedTone = isToday ? 'accent' : 'text';
   return (
     <Touchable
+      role="radio"
       aria-label={marking?.accessibilityLabel}
-      aria-selected={isSelected}
+      aria-checked={isSelected}
       onPress={() => onPress?.(date)}
       style={styles.cell}
     >

@@ -21,7 +21,7 @@ const EVENT_KINDS: EventKind[] = ['event', 'commemorative'];
 function KindChoice({ value, onChange }: { value: EventKind; onChange: (kind: EventKind) => void }) {
   const { t } = useTranslation();
   return (
-    <Row role="radiogroup" gap="sm" isWrapping>
+    <Row role="radiogroup" aria-label={t('calendar.kind')} gap="sm" isWrapping>
       {EVENT_KINDS.map((kind) => (
         <ChoiceChip
           key={kind}

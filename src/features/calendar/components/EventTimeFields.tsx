@@ -15,7 +15,7 @@ interface FieldsProps {
 
 export function EventTimeFields({ control }: FieldsProps) {
   const { t } = useTranslation();
-  const { field: startField } = useController({ control, name: 'start' });
+  const { field: startField } = useController({ control, name: 'start', rules: { deps: 'end' } });
   const { field: endField, fieldState: endState } = useController({
     control,
     name: 'end',

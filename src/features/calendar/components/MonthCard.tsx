@@ -23,6 +23,7 @@ const GRID_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 const FIRST_WEEKDAY_INDEX = (getCalendars()[0].firstWeekday ?? 2) - 1;
 
 export interface MonthCardProps {
+  today: string;
   selectedDate: string;
   /** Has an entry for every day of the selected date's month. */
   agendasByDate: Map<string, Agenda>;
@@ -48,11 +49,11 @@ function WeekdayNames() {
   );
 }
 
-export function MonthCard({ selectedDate, agendasByDate, onSelectDate }: MonthCardProps) {
+export function MonthCard({ today, selectedDate, agendasByDate, onSelectDate }: MonthCardProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const today = formatIsoDate();
   const firstDay = dayjs(selectedDate).startOf('month');
+  const monthName = formatDateParts(firstDay, { month: 'long', year: 'numeric' });
 
   function changeMonth(monthOffset: number) {
     const newFirstDay = firstDay.add(monthOffset, 'month');
@@ -61,12 +62,16 @@ export function MonthCard({ selectedDate, agendasByDate, onSelectDate }: MonthCa
 
   function buildMarking(date: string, agenda: Agenda) {
     const kinds = getEntryKinds(agenda);
-    const day = formatWeekdayDate(date);
-    const entries = kinds.map((kind) => t(`calendar.dayEntries.${kind}`)).join(', ');
+    const labelParts = [
+      formatWeekdayDate(date),
+      date === today && t('time.today'),
+      ...kinds.map((kind) => t(`calendar.dayEntries.${kind}`)),
+    ];
     return {
       selected: date === selectedDate,
+      today: date === today,
       dots: kinds.map((kind) => ({ key: kind, color: colors[ENTRY_APPEARANCE[kind].tone] })),
-      accessibilityLabel: entries ? t('calendar.dayWithEntries', { day, entries }) : day,
+      accessibilityLabel: labelParts.filter(Boolean).join(', '),
     };
   }
 
@@ -85,7 +90,7 @@ export function MonthCard({ selectedDate, agendasByDate, onSelectDate }: MonthCa
     <Card isFlush style={styles.card}>
       <Row gap="none" style={styles.header}>
         <Text role="heading" aria-live="polite" variant="section" style={styles.flexible}>
-          {formatDateParts(firstDay, { month: 'long', year: 'numeric' })}
+          {monthName}
         </Text>
         {selectedDate !== today && (
           <Button
@@ -110,7 +115,7 @@ export function MonthCard({ selectedDate, agendasByDate, onSelectDate }: MonthCa
         />
       </Row>
       <GestureDetector gesture={swipe} touchAction="pan-y">
-        <View collapsable={false}>
+        <View role="radiogroup" aria-label={monthName} collapsable={false}>
           <Calendar
             // `current` is read only on mount.
             key={formatIsoDate(firstDay)}

@@ -7,18 +7,22 @@ import { QueryState } from '@/components/states/QueryState';
 import { RowsSkeleton } from '@/components/states/Skeleton';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { TabHeader } from '@/features/shell/components/MainHeader';
-import { buildAgendas, formatIsoDate, getLaterEvents } from '../agenda';
+import { buildAgendas, getLaterEvents } from '../agenda';
 import { DayAgenda } from '../components/DayAgenda';
 import { MonthCard } from '../components/MonthCard';
 import { formatWeekdayDate } from '../event-format';
 import { useCalendar } from '../queries';
 import { useReminderSync } from '../use-reminder-sync';
+import { useToday } from '../use-today';
 
 const EMPTY_CALENDAR: Calendar = { events: [], birthdays: [], birthdayCounts: [] };
 
 export function CalendarScreen() {
   const { t } = useTranslation();
-  const [selectedDate, setSelectedDate] = useState(() => formatIsoDate());
+  const today = useToday();
+  // Undefined follows today, also when the app returns from the background on a later day.
+  const [chosenDate, setChosenDate] = useState<string>();
+  const selectedDate = chosenDate ?? today;
   const month = selectedDate.slice(0, 'YYYY-MM'.length);
   const calendarQuery = useCalendar(month);
   const reminderSync = useReminderSync();
@@ -29,7 +33,12 @@ export function CalendarScreen() {
   return (
     <Screen header={<TabHeader title={t('shell.tabs.Calendar')} />}>
       <ScrollContent queries={[calendarQuery, reminderSync]}>
-        <MonthCard selectedDate={selectedDate} agendasByDate={agendasByDate} onSelectDate={setSelectedDate} />
+        <MonthCard
+          today={today}
+          selectedDate={selectedDate}
+          agendasByDate={agendasByDate}
+          onSelectDate={(date) => setChosenDate(date === today ? undefined : date)}
+        />
         {(calendarQuery.data || !calendarQuery.error) && (
           <SectionHeader title={formatWeekdayDate(selectedDate)} />
         )}

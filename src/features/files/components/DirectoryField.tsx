@@ -34,7 +34,7 @@ export function DirectoryField({ control, onChoose }: DirectoryFieldProps) {
         characterLimit={LIMITS.titleLength}
       />
       {suggestions.length > 0 && (
-        <Row role="radiogroup" gap="sm" isWrapping>
+        <Row role="radiogroup" aria-label={t('files.directories')} gap="sm" isWrapping>
           {suggestions.slice(0, MAX_SUGGESTION_COUNT).map((name) => (
             <ChoiceChip
               key={name}

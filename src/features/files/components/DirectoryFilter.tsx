@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Sheet } from '@/components/ui/Sheet';
+import { showToast } from '@/lib/toast';
 import { spacing } from '@/theme/tokens';
 import { useRenameFileDirectory } from '../queries';
 
@@ -36,6 +37,8 @@ function RenameForm({ name, onRenamed }: { name: string; onRenamed: (newName: st
         label={t('files.directoryName')}
         hint={t('files.mergeHint')}
         characterLimit={LIMITS.titleLength}
+        returnKeyType="done"
+        onSubmitEditing={() => handleSubmit(submitName)()}
       />
       <Button
         label={t('common.save')}
@@ -54,6 +57,7 @@ export function DirectoryFilter({ directories, selectedName, onSelect }: Directo
   function finishRenaming(newName: string) {
     setIsRenaming(false);
     onSelect(newName);
+    showToast('success', t('files.directoryRenamed'));
   }
 
   return (
@@ -61,6 +65,7 @@ export function DirectoryFilter({ directories, selectedName, onSelect }: Directo
       <ScrollView
         horizontal
         role="radiogroup"
+        aria-label={t('files.directories')}
         showsHorizontalScrollIndicator={false}
         style={styles.scroller}
         contentContainerStyle={styles.chips}

@@ -15,22 +15,19 @@ export function formatGalleryCaption({ fileCount, uploadedAt }: FileItem): strin
 
 export function GalleryCard({ gallery }: { gallery: FileItem }) {
   const navigation = useNavigation();
-  const openGallery = () => navigation.navigate('Gallery', { fileItemId: gallery.id });
   return (
-    <Card isFlush>
-      {/* Screen readers get the row below, which opens the same screen. */}
-      <Row aria-hidden style={styles.previews}>
+    <Card isFlush onPress={() => navigation.navigate('Gallery', { fileItemId: gallery.id })}>
+      <Row style={styles.previews}>
         {gallery.media.map((media) => (
           <MediaImage
             key={media.fileId}
             media={media}
             variant={gallery.media.length > 1 ? 'thumbnail' : 'display'}
-            onPress={openGallery}
             style={styles.preview}
           />
         ))}
       </Row>
-      <ListRow title={gallery.title} subtitle={formatGalleryCaption(gallery)} onPress={openGallery} />
+      <ListRow title={gallery.title} subtitle={formatGalleryCaption(gallery)} />
     </Card>
   );
 }

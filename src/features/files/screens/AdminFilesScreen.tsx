@@ -46,8 +46,10 @@ export function AdminFilesScreen() {
   const [chosenName, setChosenName] = useState<string>();
   const directoriesQuery = useAdminFileDirectories();
   const directories = directoriesQuery.data ?? [];
-  // A directory disappears with its last item.
-  const directoryName = directories.find(({ name }) => name === chosenName)?.name;
+  // A directory disappears with its last item, and a merge keeps the letter case of the existing name.
+  const directoryName = directories.find(
+    ({ name }) => name.toLowerCase() === chosenName?.toLowerCase(),
+  )?.name;
   const itemsQuery = useAdminFileItems({ directoryName });
   const { data: tags } = useTags();
 
