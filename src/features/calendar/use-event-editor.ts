@@ -4,6 +4,7 @@ import type { CalendarEvent, EventInput } from '@/api/calendar.api';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { requestConfirmation } from '@/components/ui/Confirmation';
 import { confirmAudience } from '@/features/content/audience';
+import { useAudienceChanges } from '@/features/content/use-audience-changes';
 import { showToast } from '@/lib/toast';
 import { buildEventFormValues, buildEventInput, type EventFormValues } from './event-form';
 import { isEventOver } from './event-format';
@@ -15,6 +16,7 @@ export function useEventEditor(event: CalendarEvent | undefined) {
     defaultValues: buildEventFormValues(event),
   });
   const leaveScreen = useDiscardGuard(formState.isDirty);
+  const getAudienceChanges = useAudienceChanges(event);
   const saveEvent = useSaveEvent(event?.id);
   const deleteEvent = useDeleteEvent();
   const isPublished = event?.status === 'published';
@@ -26,7 +28,7 @@ export function useEventEditor(event: CalendarEvent | undefined) {
   }
 
   function submitEvent(values: EventFormValues, status: EventInput['status'], successMessage: string) {
-    saveEvent.submitRequest(buildEventInput(values, status), {
+    saveEvent.submitRequest(buildEventInput(values, getAudienceChanges(values.audience), status), {
       onSuccess: () => finishEditing(successMessage),
     });
   }

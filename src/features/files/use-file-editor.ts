@@ -7,6 +7,7 @@ import { checkOnline } from '@/api/use-api-mutation';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { requestConfirmation } from '@/components/ui/Confirmation';
 import { confirmAudience, getAudience } from '@/features/content/audience';
+import { useAudienceChanges } from '@/features/content/use-audience-changes';
 import { useUploads, type Upload } from '@/features/media/use-uploads';
 import { showToast } from '@/lib/toast';
 import type { LocalFile } from '@/services/file-transfer';
@@ -57,6 +58,7 @@ export function useFileEditor({ kind, item, directoryName = '' }: FileEditorOpti
   // An existing document starts without uploads: it keeps its file unless a replacement is added.
   const uploads = useUploads(kind === 'gallery' ? item?.media : []);
   const leaveScreen = useDiscardGuard(formState.isDirty || uploads.isDirty);
+  const getAudienceChanges = useAudienceChanges(item);
   const createItem = useCreateFileItem();
   const updateItem = useUpdateFileItem();
   const deleteItem = useDeleteFileItem();
@@ -107,7 +109,7 @@ export function useFileEditor({ kind, item, directoryName = '' }: FileEditorOpti
     if (item) {
       const fileIds = uploads.isDirty ? uploads.fileIds : undefined;
       updateItem.submitRequest(
-        { ...fields, ...audience, id: item.id, fileIds },
+        { ...fields, ...getAudienceChanges(audience), id: item.id, fileIds },
         { onSuccess: () => finishEditing(t('common.saved')) },
       );
     } else if (isBatch) {
