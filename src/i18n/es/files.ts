@@ -73,6 +73,7 @@ export const files: typeof en.files = {
   deleted: 'Se eliminó',
   rename: 'Renombrar',
   renameDirectory: 'Renombrar carpeta',
+  directoryRenamed: 'Carpeta renombrada',
   directoryName: 'Nombre',
   mergeHint: 'Si usas el nombre de otra carpeta, las dos se unen.',
   errors: {},

@@ -73,6 +73,7 @@ export const files: typeof en.files = {
   deleted: 'Excluído',
   rename: 'Renomear',
   renameDirectory: 'Renomear pasta',
+  directoryRenamed: 'Pasta renomeada',
   directoryName: 'Nome',
   mergeHint: 'Usar o nome de outra pasta une as duas.',
   errors: {},
