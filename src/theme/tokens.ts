@@ -38,3 +38,17 @@ export const textVariants = {
   input: { fontFamily: fontFamilies.regular, fontSize: 16 },
 } satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof textVariants;
+
+/** As in the platforms' own type scales, large type grows less than body text. */
+export const fontScaleLimits: Record<TextVariant, number> = {
+  figure: 1.4,
+  title: 1.5,
+  section: 1.75,
+  cardTitle: 1.9,
+  body: 2,
+  label: 2,
+  caption: 2,
+  chip: 2,
+  overline: 2,
+  input: 2,
+};

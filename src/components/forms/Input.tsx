@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { createThemedStyles, useColors, useThemeName } from '@/theme/theme';
-import { textVariants } from '@/theme/tokens';
+import { fontScaleLimits, textVariants } from '@/theme/tokens';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -13,6 +13,7 @@ export function Input({ style, ...props }: InputProps) {
   const colors = useColors();
   return (
     <TextInput
+      maxFontSizeMultiplier={fontScaleLimits.input}
       placeholderTextColor={colors.muted}
       selectionColor={colors.primary}
       keyboardAppearance={useThemeName()}

@@ -9,6 +9,9 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { COMPACT_FONT_SCALE_LIMIT, sizes, spacing } from '@/theme/tokens';
 
+// A title up to this length shrinks to fit one line. A longer one gets two smaller lines.
+const MAX_ONE_LINE_TITLE_LENGTH = 16;
+
 export interface HeaderButtonProps {
   label: string;
   onPress: () => void;
@@ -34,6 +37,7 @@ export interface TitlePillProps {
 }
 
 export function TitlePill({ title, leading, trailing }: TitlePillProps) {
+  const isLong = title.length > MAX_ONE_LINE_TITLE_LENGTH;
   return (
     <Glass
       style={[
@@ -46,9 +50,10 @@ export function TitlePill({ title, leading, trailing }: TitlePillProps) {
       <Text
         role="heading"
         variant="section"
-        numberOfLines={1}
+        numberOfLines={isLong ? 2 : 1}
+        adjustsFontSizeToFit={!isLong}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-        style={styles.title}
+        style={[styles.title, isLong && styles.longTitle]}
       >
         {title}
       </Text>
@@ -82,4 +87,5 @@ const styles = StyleSheet.create({
   pillWithLeading: { paddingLeft: spacing.xs },
   pillWithTrailing: { paddingRight: spacing.xs },
   title: { flex: 1, fontSize: 17 },
+  longTitle: { fontSize: 15, lineHeight: 17 },
 });

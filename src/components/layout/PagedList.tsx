@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement, type ReactNode, type Ref, useImperativeHandle } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import type { PagedQuery } from '@/api/use-paged-query';
 import { getShownData, QueryState } from '@/components/states/QueryState';
@@ -17,6 +17,7 @@ import { useViewability } from './use-viewability';
 
 // Each cell carries half of the gap between columns.
 const CELL_PADDING = spacing.md / 2;
+const PLACEHOLDER_HEIGHT_RATIO = 0.52;
 
 export interface PagedListHandle {
   scrollToEnd(): void;
@@ -61,6 +62,7 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>) {
   const styles = useStyles();
   const insets = useScreenInsets();
+  const windowHeight = useWindowDimensions().height;
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
   useImperativeHandle(ref, () => ({ scrollToEnd: () => listRef.current?.scrollToEnd() }));
@@ -120,7 +122,12 @@ export function PagedList<Item extends { id: string }>({
         </View>
       }
       ListEmptyComponent={
-        <View style={[styles.placeholder, 'title' in empty && styles.tallPlaceholder]}>
+        <View
+          style={[
+            styles.placeholder,
+            'title' in empty && { minHeight: windowHeight * PLACEHOLDER_HEIGHT_RATIO },
+          ]}
+        >
           {renderPlaceholder()}
         </View>
       }
@@ -146,7 +153,6 @@ const useStyles = createThemedStyles((colors) => ({
   // The empty view at the header's end yields one gap below its content, and none when there is no content.
   header: { gap: spacing.md, paddingHorizontal: CELL_PADDING },
   placeholder: { paddingHorizontal: CELL_PADDING },
-  tallPlaceholder: { minHeight: 440 },
   cell: { flexGrow: 1, paddingHorizontal: CELL_PADDING, paddingBottom: spacing.md },
   groupedCell: {
     marginHorizontal: CELL_PADDING,

@@ -41,6 +41,7 @@ export function TabBar({ tabs }: TabBarProps) {
             numberOfLines={1}
             adjustsFontSizeToFit
             maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            style={styles.label}
           >
             {label}
           </Text>
@@ -60,5 +61,6 @@ const useStyles = createThemedStyles((colors) => ({
     padding: 6,
   },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 1, borderRadius: radii.pill },
+  label: { maxWidth: '86%' },
   selectedTab: { backgroundColor: colors.primary },
 }));

@@ -29,6 +29,7 @@ function AvatarPhoto({ fileId, url }: { fileId: string; url: string }) {
     <Image
       key={link.attemptCount}
       source={source}
+      accessibilityLabel=""
       onError={link.handleError}
       style={StyleSheet.absoluteFill}
     />

@@ -8,6 +8,9 @@ import { Touchable } from './Touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'ghost';
 
+// A footer of buttons does not scroll, so it must leave room for the content.
+const LABEL_FONT_SCALE_LIMIT = 1.6;
+
 const LABEL_TONES: Record<ButtonVariant, Tone> = {
   primary: 'onFill',
   secondary: 'text',
@@ -67,7 +70,13 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={18} tone={tone} />
       )}
-      <Text variant="label" tone={tone} isCentered style={styles.label}>
+      <Text
+        variant="label"
+        tone={tone}
+        isCentered
+        maxFontSizeMultiplier={LABEL_FONT_SCALE_LIMIT}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
@@ -81,6 +90,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     gap: spacing.sm,
     minHeight: sizes.button,
+    maxWidth: '100%',
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,

@@ -1,5 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { applyOpacity, type Tone } from '@/theme/colors';
+import { useIsTextLarge } from '@/theme/font-scale';
 import { useColors } from '@/theme/theme';
 import { radii, spacing } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
@@ -15,6 +16,7 @@ export interface ChipProps {
 
 export function Chip({ label, tone = 'secondary', icon, style }: ChipProps) {
   const colors = useColors();
+  const lineCount = useIsTextLarge() ? 2 : 1;
   const surface =
     tone === 'onFill'
       ? { backgroundColor: colors.scrim, borderColor: 'transparent' }
@@ -22,7 +24,7 @@ export function Chip({ label, tone = 'secondary', icon, style }: ChipProps) {
   return (
     <View style={[styles.chip, surface, style]}>
       {icon && <Icon name={icon} size={12} tone={tone} />}
-      <Text variant="chip" tone={tone} numberOfLines={1} style={styles.label}>
+      <Text variant="chip" tone={tone} numberOfLines={lineCount} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -37,7 +39,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: 3,
-    borderRadius: radii.pill,
+    borderRadius: radii.card,
     borderWidth: 1,
   },
   label: { flexShrink: 1 },

@@ -27,7 +27,7 @@ export function ChoiceChip({ label, isSelected, onPress, icon, role = 'checkbox'
       style={[styles.chip, isSelected && styles.selected]}
     >
       {shownIcon && <Icon name={shownIcon} size={15} tone={isSelected ? 'text' : 'muted'} />}
-      <Text tone={isSelected ? 'text' : 'secondary'} numberOfLines={1} style={styles.label}>
+      <Text tone={isSelected ? 'text' : 'secondary'} numberOfLines={2} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -42,7 +42,8 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: HEIGHT,
     maxWidth: '100%',
     paddingHorizontal: spacing.md,
-    borderRadius: radii.pill,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.glassBorder,
     backgroundColor: colors.surface,

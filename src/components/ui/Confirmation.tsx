@@ -74,7 +74,7 @@ export function ConfirmationHost() {
       onClose={() => settleConfirmation(false)}
     >
       <Text tone="secondary">{request.message}</Text>
-      <Row align="stretch">
+      <Row align="stretch" isStackedForLargeText>
         <Button
           isFlexible
           variant="secondary"

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/theme/colors';
+import { useIsTextLarge } from '@/theme/font-scale';
 import { spacing } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { IconCircle } from './IconCircle';
-import { Column } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -24,6 +24,7 @@ export interface ListRowProps {
 }
 
 export function ListRow({ title, subtitle, icon, tone, leading, trailing, action, onPress }: ListRowProps) {
+  const isTextLarge = useIsTextLarge();
   const Container = onPress ? Touchable : View;
   const hasChevron = onPress && trailing === undefined && !action;
   return (
@@ -32,18 +33,24 @@ export function ListRow({ title, subtitle, icon, tone, leading, trailing, action
         onPress={onPress && (() => onPress())}
         style={[styles.content, action ? null : styles.contentWithoutAction]}
       >
-        {icon ? <IconCircle name={icon} tone={tone} /> : leading}
-        <Column gap="none" isFlexible>
-          <Text variant="label" tone={tone === 'danger' && !subtitle ? 'danger' : 'text'} numberOfLines={2}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="caption" tone="muted" numberOfLines={3}>
-              {subtitle}
+        {icon ? <IconCircle name={icon} tone={tone} size={isTextLarge ? 32 : undefined} /> : leading}
+        <View style={styles.body}>
+          <View style={[styles.text, isTextLarge && styles.largeText]}>
+            <Text
+              variant="label"
+              tone={tone === 'danger' && !subtitle ? 'danger' : 'text'}
+              numberOfLines={isTextLarge ? 4 : 2}
+            >
+              {title}
             </Text>
-          ) : null}
-        </Column>
-        {hasChevron ? <Icon name="chevron-forward" size={18} tone="muted" /> : trailing}
+            {subtitle ? (
+              <Text variant="caption" tone="muted" numberOfLines={isTextLarge ? 8 : 4}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {hasChevron ? <Icon name="chevron-forward" size={18} tone="muted" /> : trailing}
+        </View>
       </Container>
       {action ? <View style={styles.action}>{action}</View> : null}
     </View>
@@ -61,6 +68,17 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingVertical: spacing.md,
   },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  // A trailing element that would leave the text less than this share moves below it.
+  text: { flexGrow: 1, flexBasis: '48%' },
+  largeText: { flexBasis: '70%' },
   contentWithoutAction: { paddingRight: spacing.lg },
   action: { paddingLeft: spacing.xs, paddingRight: spacing.sm },
 });

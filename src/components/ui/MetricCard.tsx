@@ -15,7 +15,7 @@ export interface MetricCardProps {
   tone?: Tone;
 }
 
-/** Put two in a `Row` with `align="stretch"`. */
+/** Put two in a `Row` with `align="stretch"` and `isStackedForLargeText`. */
 export function MetricCard({ label, value, caption, icon, tone }: MetricCardProps) {
   return (
     <Card style={styles.card}>

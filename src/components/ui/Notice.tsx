@@ -24,10 +24,12 @@ export function Notice({ icon, message, tone = 'accent', trailing }: NoticeProps
       style={[styles.notice, { backgroundColor: applyOpacity(color), borderColor: applyOpacity(color, 0.4) }]}
     >
       <Icon name={icon} size={18} tone={tone} />
-      <Text variant="label" tone={tone} style={styles.message}>
-        {message}
-      </Text>
-      {trailing}
+      <Row gap="none" isFlexible isWrapping style={styles.body}>
+        <Text variant="label" tone={tone} style={styles.message}>
+          {message}
+        </Text>
+        {trailing}
+      </Row>
     </Row>
   );
 }
@@ -40,5 +42,7 @@ const styles = StyleSheet.create({
     borderRadius: 20,
     borderWidth: 1,
   },
-  message: { flex: 1, fontSize: 13, lineHeight: 18 },
+  body: { columnGap: spacing.sm },
+  // A trailing element that would leave the message less than this share moves below it.
+  message: { flexGrow: 1, flexBasis: '58%', fontSize: 13, lineHeight: 18 },
 });

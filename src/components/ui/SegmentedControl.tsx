@@ -4,8 +4,8 @@ import { COMPACT_FONT_SCALE_LIMIT, radii, spacing } from '@/theme/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-// With more options, equal widths would cut the longer labels on a small phone.
-const MAX_EQUAL_WIDTH_COUNT = 3;
+// About as many characters fit a small phone. Where equal widths would need more, each segment follows its label.
+const TRACK_CHARACTER_COUNT = 30;
 
 export interface SegmentedControlProps<Value extends string> {
   options: { value: Value; label: string }[];
@@ -19,6 +19,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const hasEqualWidths = options.every(({ label }) => label.length * options.length <= TRACK_CHARACTER_COUNT);
   return (
     <View role="tablist" style={styles.track}>
       {options.map((option) => {
@@ -30,16 +31,13 @@ export function SegmentedControl<Value extends string>({
             aria-selected={isSelected}
             hitSlop={spacing.xs}
             onPress={() => onChange(option.value)}
-            style={[
-              styles.segment,
-              options.length <= MAX_EQUAL_WIDTH_COUNT && styles.equalWidth,
-              isSelected && styles.selected,
-            ]}
+            style={[styles.segment, hasEqualWidths && styles.equalWidth, isSelected && styles.selected]}
           >
             <Text
               variant={isSelected ? 'label' : 'body'}
               tone={isSelected ? 'text' : 'secondary'}
               numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
               style={styles.label}
             >

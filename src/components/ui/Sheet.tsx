@@ -15,6 +15,7 @@ import { createThemedStyles } from '@/theme/theme';
 import { MOTION_DURATION_MS, radii, spacing } from '@/theme/tokens';
 import { Glass } from './Glass';
 import { Text } from './Text';
+import { useInputScroll } from './use-input-scroll';
 
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 
@@ -22,6 +23,7 @@ export interface SheetProps {
   isOpen: boolean;
   /** Called when the member dismisses the sheet. The caller then sets `isOpen` to false. */
   onClose: () => void;
+  /** Only a menu of actions goes without one. */
   title?: string;
   /** Mounted anew each time the sheet opens. It is drawn outside the screen, so it has no route or screen context. */
   children: ReactNode;
@@ -38,6 +40,7 @@ function Backdrop(props: BottomSheetBackdropProps) {
       disappearsOnIndex={-1}
       opacity={0.66}
       accessibilityLabel={t('common.close')}
+      accessibilityHint={t('common.closeSheetHint')}
     />
   );
 }
@@ -53,19 +56,35 @@ function Handle() {
 }
 
 function SheetContent({ title, children, footer }: Pick<SheetProps, 'title' | 'children' | 'footer'>) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   // The sheet takes its content's height, so this padding lifts it above the keyboard.
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const paddingBottom = Math.max(insets.bottom, keyboardHeight) + spacing.md;
+  const contentPadding = footer ? footerHeight + spacing.md : paddingBottom;
+  const { scrollRef, contentRef, handleViewportLayout, handleContentChange } = useInputScroll(
+    keyboardHeight > 0 ? contentPadding : 0,
+  );
 
   return (
-    <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View style={[styles.content, { paddingBottom: footer ? footerHeight + spacing.md : paddingBottom }]}>
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title ?? t('common.moreActions')}
+      onLayout={handleViewportLayout}
+      style={styles.dialog}
+    >
+      <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+        <View
+          ref={contentRef}
+          onFocus={handleContentChange}
+          onLayout={handleContentChange}
+          style={[styles.content, { paddingBottom: contentPadding }]}
+        >
           {title ? (
-            <Text role="heading" variant="title">
+            <Text role="heading" variant="title" numberOfLines={4}>
               {title}
             </Text>
           ) : null}

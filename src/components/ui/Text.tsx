@@ -1,7 +1,7 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { Tone } from '@/theme/colors';
 import { useColors } from '@/theme/theme';
-import { textVariants, type TextVariant } from '@/theme/tokens';
+import { fontScaleLimits, textVariants, type TextVariant } from '@/theme/tokens';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -13,6 +13,7 @@ export function Text({ variant = 'body', tone = 'text', isCentered, style, ...pr
   const colors = useColors();
   return (
     <NativeText
+      maxFontSizeMultiplier={fontScaleLimits[variant]}
       style={[textVariants[variant], { color: colors[tone] }, isCentered && { textAlign: 'center' }, style]}
       {...props}
     />

@@ -2,6 +2,7 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
+  closeSheetHint: 'Returns to the screen behind',
   confirm: 'Confirm',
   delete: 'Delete',
   done: 'Done',

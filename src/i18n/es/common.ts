@@ -4,6 +4,7 @@ export const common: typeof en.common = {
   back: 'Atrás',
   cancel: 'Cancelar',
   close: 'Cerrar',
+  closeSheetHint: 'Vuelve a la pantalla anterior',
   confirm: 'Confirmar',
   delete: 'Eliminar',
   done: 'Listo',

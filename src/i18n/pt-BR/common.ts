@@ -4,6 +4,7 @@ export const common: typeof en.common = {
   back: 'Voltar',
   cancel: 'Cancelar',
   close: 'Fechar',
+  closeSheetHint: 'Volta para a tela anterior',
   confirm: 'Confirmar',
   delete: 'Excluir',
   done: 'Pronto',

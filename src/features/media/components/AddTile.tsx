@@ -3,7 +3,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { createThemedStyles } from '@/theme/theme';
-import { radii, spacing } from '@/theme/tokens';
+import { COMPACT_FONT_SCALE_LIMIT, radii, spacing } from '@/theme/tokens';
 
 export interface AddTileProps {
   icon: IconName;
@@ -17,7 +17,13 @@ export function AddTile({ icon, label, onPress, style }: AddTileProps) {
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={[styles.tile, style]}>
       <Icon name={icon} size={22} tone="secondary" />
-      <Text variant="caption" tone="muted" isCentered numberOfLines={2}>
+      <Text
+        variant="caption"
+        tone="muted"
+        isCentered
+        numberOfLines={2}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+      >
         {label}
       </Text>
     </Touchable>

@@ -27,7 +27,7 @@ export function UploadTile({ item, uploads, isLarge, style }: UploadTileProps) {
   return (
     <View style={[styles.tile, style]}>
       {item.file && !isVideo ? (
-        <Image source={{ uri: item.file.uri }} style={StyleSheet.absoluteFill} />
+        <Image source={{ uri: item.file.uri }} accessibilityLabel="" style={StyleSheet.absoluteFill} />
       ) : (
         item.status === 'ready' &&
         item.media.blurhash && (
