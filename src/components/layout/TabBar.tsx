@@ -61,6 +61,6 @@ const useStyles = createThemedStyles((colors) => ({
     padding: 6,
   },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 1, borderRadius: radii.pill },
-  label: { maxWidth: '86%' },
+  label: { maxWidth: '82%' },
   selectedTab: { backgroundColor: colors.primary },
 }));

@@ -1,10 +1,11 @@
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { createThemedStyles } from '@/theme/theme';
-import { COMPACT_FONT_SCALE_LIMIT, radii, spacing } from '@/theme/tokens';
+import { COMPACT_FONT_SCALE_LIMIT, radii, sizes, spacing } from '@/theme/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-// About as many characters fit a small phone. Where equal widths would need more, each segment follows its label.
+// About as many characters fit a small phone. Where equal widths would need more, each segment follows its label,
+// and the track scrolls if it must.
 const TRACK_CHARACTER_COUNT = 30;
 
 export interface SegmentedControlProps<Value extends string> {
@@ -21,51 +22,63 @@ export function SegmentedControl<Value extends string>({
   const styles = useStyles();
   const hasEqualWidths = options.every(({ label }) => label.length * options.length <= TRACK_CHARACTER_COUNT);
   return (
-    <View role="tablist" style={styles.track}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="tab"
-            aria-selected={isSelected}
-            hitSlop={spacing.xs}
-            onPress={() => onChange(option.value)}
-            style={[styles.segment, hasEqualWidths && styles.equalWidth, isSelected && styles.selected]}
-          >
-            <Text
-              variant={isSelected ? 'label' : 'body'}
-              tone={isSelected ? 'text' : 'secondary'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-              style={styles.label}
-            >
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
+    <View style={styles.track}>
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={hasEqualWidths ? styles.fittedContent : styles.content}
+      >
+        <View role="tablist" style={styles.segments}>
+          {options.map((option) => {
+            const isSelected = option.value === value;
+            return (
+              <Touchable
+                key={option.value}
+                role="tab"
+                aria-selected={isSelected}
+                hitSlop={spacing.xs}
+                onPress={() => onChange(option.value)}
+                style={[styles.segment, hasEqualWidths && styles.equalWidth, isSelected && styles.selected]}
+              >
+                <Text
+                  variant={isSelected ? 'label' : 'body'}
+                  tone={isSelected ? 'text' : 'secondary'}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit={hasEqualWidths}
+                  maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+                  style={styles.label}
+                >
+                  {option.label}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </View>
+      </ScrollView>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   track: {
-    flexDirection: 'row',
-    padding: spacing.xs,
+    overflow: 'hidden',
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  content: { flexGrow: 1 },
+  fittedContent: { width: '100%' },
+  segments: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', padding: spacing.xs },
   segment: {
     flexGrow: 1,
-    flexShrink: 1,
+    minWidth: sizes.touchTarget,
     minHeight: 37,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 6,
     borderRadius: radii.pill,
   },
   equalWidth: { flexBasis: 0 },
