@@ -1,6 +1,7 @@
 import { verify } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { APNS_KEYS, PUSH_MESSAGE, startApnsMock } from '../../test/push-mocks.ts';
+import { APNS_KEYS } from '../../test/mocks/push.ts';
+import { PUSH_MESSAGE, startApnsMock } from '../../test/push-mocks.ts';
 import { createApnsChannel } from './apns-channel.ts';
 
 async function sendPush(mockResponse: Parameters<typeof startApnsMock>[0], timeoutMs?: number) {

@@ -2,7 +2,8 @@ import { mkdtempSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { describe, expect, it } from 'vitest';
-import { APNS_KEYS, PUSH_MESSAGE } from '../../test/push-mocks.ts';
+import { APNS_KEYS } from '../../test/mocks/push.ts';
+import { PUSH_MESSAGE } from '../../test/push-mocks.ts';
 import { dependencies, logLines } from '../../test/test-server.ts';
 import { createPushSender } from './push-sender.ts';
 
