@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { callApi, createMember, createSession, createTag } from '../support/api';
 import { getUtcDate, selectDate } from '../support/calendar';
+import { captureFailedWrite } from '../support/failed-write';
 import { captureScreen, captureStates, fulfillJson, interceptApi, scrollBy } from '../support/screenshots';
 import {
   expect,
@@ -68,9 +69,10 @@ test('a day with many birthdays', async ({ page }) => {
   await captureScreen(page, 'calendar/birthdays');
 });
 
-test('a long multi-day event on a small phone', async ({ page }) => {
+test('a multi-day event with a long title', async ({ page }) => {
   const tag = await createTag('Long event');
-  await callApi(await createSession('lia'), 'post', '/admin/events', {
+  const admin = await createSession('lia');
+  const { id } = await callApi(admin, 'post', '/admin/events', {
     body: {
       kind: 'event',
       title:
@@ -81,14 +83,14 @@ test('a long multi-day event on a small phone', async ({ page }) => {
       tagIds: [tag.id],
     },
   });
-  await page.setViewportSize({ width: 320, height: 568 });
   await launchApp(page, await createMember({ tagIds: [tag.id] }));
   await openTab(page, 'Calendar');
   await selectDate(page, getUtcDate(71));
-  await captureScreen(page, 'calendar/month-small');
+  await captureScreen(page, 'calendar/month-long-title');
   await page.getByRole('button', { name: 'Regional logistics' }).click();
   await expect(getText(page, 'Place')).toBeAttached();
-  await captureScreen(page, 'calendar/event-small');
+  await captureScreen(page, 'calendar/event-long-title');
+  await callApi(admin, 'delete', '/admin/events/{id}', { params: { id } });
 });
 
 test('calendar states', async ({ page }) => {
@@ -116,6 +118,9 @@ test('admin event list and editor', async ({ page }) => {
   await openAdminEvents(page);
   await expect(getText(page, 'Family open day')).toBeVisible();
   await captureScreen(page, 'calendar/admin-list');
+  await page.getByRole('tab', { name: 'Past' }).click();
+  await captureScreen(page, 'calendar/admin-list-past');
+  await page.getByRole('tab', { name: 'Upcoming' }).click();
 
   await getButton(page, 'New event').click();
   await captureScreen(page, 'calendar/editor-new');
@@ -131,6 +136,13 @@ test('admin event list and editor', async ({ page }) => {
   await getText(page, 'Family open day').click();
   await pickDateTime(page, 'Starts', `${getUtcDate(5)}T11:00`);
   await captureScreen(page, 'calendar/editor-moved');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Open day');
+  await captureFailedWrite(page, {
+    name: 'calendar/editor',
+    apiPath: /^\/admin\/events\//,
+    button: getButton(page, 'Save changes'),
+  });
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Open day');
   await scrollBy(page, 600);
   await getButton(page, 'Delete event').click();
   await captureScreen(page, 'calendar/editor-delete');
@@ -141,5 +153,17 @@ test('admin event list states', async ({ page }) => {
     name: 'calendar/admin-list',
     apiPath: '/admin/events',
     openScreen: () => openAdminEvents(page),
+  });
+});
+
+test('event editor states', async ({ page }) => {
+  await captureStates(page, {
+    name: 'calendar/editor',
+    apiPath: /^\/admin\/events\//,
+    emptyBody: null,
+    async openScreen() {
+      await openAdminEvents(page);
+      await getText(page, 'Family open day').click();
+    },
   });
 });

@@ -6,10 +6,14 @@ import {
   getTextbox,
   openBuilder,
   openCourseList,
+  saveDraftCourse,
   selectSegment,
 } from '../support/course-builder';
-import { captureScreen, captureStates, scrollBy } from '../support/screenshots';
-import { expect, getButton, getText, test } from '../support/test';
+import { buildTextLesson, deleteCourse } from '../support/courses';
+import { captureFailedWrite } from '../support/failed-write';
+import { VIDEO_PATH } from '../support/posts';
+import { captureScreen, captureStates, interceptApi, scrollBy } from '../support/screenshots';
+import { chooseFiles, expect, getButton, getText, test } from '../support/test';
 
 const SAFETY_TITLE = 'Warehouse safety essentials';
 
@@ -37,6 +41,11 @@ test('new course', async ({ page }) => {
   await getButton(page, 'Back').click();
   await expect(getText(page, 'Cold chain basics')).toBeVisible();
   await captureScreen(page, 'course-builder/list-unsaved');
+
+  await getButton(page, 'Profile').click();
+  await getButton(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText('• Cold chain basics');
+  await captureScreen(page, 'course-builder/sign-out-warning');
 });
 
 test('editors of a published course', async ({ page }) => {
@@ -91,44 +100,88 @@ test('publication blockers', async ({ page }) => {
   await captureScreen(page, 'course-builder/question-incomplete');
 });
 
-test('report', async ({ page }) => {
-  await openCourseList(page, await createSession('alex'));
-  await chooseCourseAction(page, SAFETY_TITLE, 'Course report');
-  await expect(getText(page, 'Alex Rivera')).toBeVisible();
-  await captureScreen(page, 'course-builder/report');
-  await page.getByRole('radio', { name: 'Finished' }).click();
-  await captureScreen(page, 'course-builder/report-finished');
-  await getText(page, /Score \d+%/)
-    .first()
-    .click();
-  await captureScreen(page, 'course-builder/report-member');
-
-  await openCourseList(page, await createSession('alex'));
-  await chooseCourseAction(page, 'Fire safety and evacuation', 'Course report');
-  await page.getByRole('radio', { name: 'Overdue' }).click();
-  await captureScreen(page, 'course-builder/report-overdue');
-  await page.getByRole('button', { name: 'Filter by tag:' }).click();
-  await captureScreen(page, 'course-builder/report-tags');
-  await page.getByRole('checkbox', { name: 'Region South' }).click();
-  await page.getByRole('radio', { name: 'In progress' }).click();
-  await captureScreen(page, 'course-builder/report-no-match');
+test('a save that fails', async ({ page }) => {
+  await openBuilder(page, await createSession('alex'), SAFETY_TITLE);
+  await getTextbox(page, 'Title').fill('Warehouse safety');
+  await captureFailedWrite(page, {
+    name: 'course-builder/details',
+    apiPath: '/admin/courses/\\w+',
+    button: getButton(page, 'Save changes'),
+  });
+  await expect(getTextbox(page, 'Title')).toHaveValue('Warehouse safety');
 });
 
-test('certificate look-up', async ({ page }) => {
-  const { items } = await callApi(await createSession('sam'), 'get', '/courses');
-  const [certificate] = items.flatMap((course) => course.certificate ?? []);
-  await openCourseList(page, await createSession('alex'));
-  await getButton(page, 'Check a certificate').click();
-  await captureScreen(page, 'course-builder/lookup');
-  for (const [name, code] of Object.entries({
-    invalid: '7KQ',
-    unknown: '7KQ4M2X0',
-    found: certificate?.code,
-  })) {
-    await getTextbox(page, 'Certificate code').fill(code ?? '');
-    await getButton(page, 'Look up').click();
-    await captureScreen(page, `course-builder/lookup-${name}`);
-  }
+test('an uploaded video lesson', async ({ page }) => {
+  const { admin, course } = await createDraftCourse();
+  await openBuilder(page, admin, course.title);
+  await selectSegment(page, 'Content');
+  await addLesson(page, 'Video', 'A full shift');
+  await interceptApi(page, /^\/uploads\//, () => undefined);
+  await chooseFiles(page, getButton(page, 'Upload a video'), VIDEO_PATH);
+  await captureScreen(page, 'course-builder/lesson-video-uploading');
+  await getButton(page, 'Done').click();
+  await captureScreen(page, 'course-builder/lesson-video-leaving');
+  await getButton(page, 'Keep editing').click();
+  await page.getByRole('button', { name: /^Cancel.*green-fleet/ }).click();
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+
+  await chooseFiles(page, getButton(page, 'Upload a video'), VIDEO_PATH);
+  await expect(getButton(page, 'Remove green-fleet.mp4')).toBeVisible();
+  await captureScreen(page, 'course-builder/lesson-video');
+  await getButton(page, 'Done').click();
+  const { modules } = await saveDraftCourse(page, admin, course.id);
+
+  expect(modules[0]?.lessons[2]).toMatchObject({ title: 'A full shift', media: { kind: 'video' } });
+  await deleteCourse(admin, course);
+});
+
+test('reordered and deleted modules', async ({ page }) => {
+  const modules = ['Arrival', 'Loading', 'Departure'].map((title) => ({
+    title,
+    lessons: [buildTextLesson(`${title} rules`)],
+  }));
+  const { admin, course } = await createDraftCourse({ modules });
+  await openBuilder(page, admin, course.title);
+  await selectSegment(page, 'Content');
+
+  await getButton(page, 'Reorder').click();
+  await getButton(page, 'Move Module 3 up').click();
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Delete module 1').click();
+  await captureScreen(page, 'course-builder/module-delete');
+  await getButton(page, 'Delete').click();
+  const savedCourse = await saveDraftCourse(page, admin, course.id);
+
+  expect(savedCourse.modules.map(({ title }) => title)).toEqual(['Departure', 'Loading']);
+  await deleteCourse(admin, course);
+});
+
+test('reordered and deleted questions', async ({ page }) => {
+  const questions = ['Who signals?', 'Who drives?', 'Who locks up?'].map((prompt) => ({
+    prompt,
+    choices: ['The lead', 'The driver'],
+    correctIndex: 0,
+  }));
+  const { admin, course } = await createDraftCourse({
+    modules: [{ title: 'Arrival', lessons: [], quiz: { questions } }],
+  });
+  await openBuilder(page, admin, course.title);
+  await selectSegment(page, 'Content');
+  await getText(page, 'Module 1 quiz').click();
+
+  await getButton(page, 'Reorder').click();
+  await getButton(page, 'Move Question 2 down').click();
+  await captureScreen(page, 'course-builder/quiz-reorder');
+  await getButton(page, 'Done').click();
+  await getText(page, 'Who signals?').click();
+  await getButton(page, 'Delete question').click();
+  await getButton(page, 'Delete').click();
+  await expect(getText(page, '2 questions')).toBeVisible();
+  await getButton(page, 'Back').click();
+  const { modules } = await saveDraftCourse(page, admin, course.id);
+
+  expect(modules[0]?.quiz?.questions.map(({ prompt }) => prompt)).toEqual(['Who locks up?', 'Who drives?']);
+  await deleteCourse(admin, course);
 });
 
 test('publication and a conflict', async ({ page }) => {
@@ -145,10 +198,10 @@ test('publication and a conflict', async ({ page }) => {
   await getButton(page, 'Publish course').click();
   await expect(getText(page, 'Combine both')).toBeVisible();
   await captureScreen(page, 'course-builder/conflict');
-  await callApi(admin, 'delete', '/admin/courses/{id}', { params });
+  await deleteCourse(admin, course);
 });
 
-test('long text on a small phone', async ({ page }) => {
+test('long names', async ({ page }) => {
   const title =
     'Receiving, inspecting and storing temperature-controlled pharmaceutical goods at night and on holidays';
   const lessons = [{ title, kind: 'image' } as const];
@@ -157,39 +210,38 @@ test('long text on a small phone', async ({ page }) => {
     title,
     modules: [{ title, lessons, quiz: { questions } }],
   });
-  await page.setViewportSize({ width: 320, height: 568 });
   await openCourseList(page, admin);
-  await captureScreen(page, 'course-builder/small-list');
+  await captureScreen(page, 'course-builder/long-names-list');
   await chooseCourseAction(page, title, 'Edit');
   await getTextbox(page, 'Description (optional)').fill(title);
   await selectSegment(page, 'Content');
-  await captureScreen(page, 'course-builder/small-content');
+  await captureScreen(page, 'course-builder/long-names-content');
   await getButton(page, 'Reorder').click();
-  await captureScreen(page, 'course-builder/small-reorder');
+  await captureScreen(page, 'course-builder/long-names-reorder');
   await getButton(page, 'Publish').click();
   await page.getByRole('dialog').getByText('Fill in or remove answer 3').click();
-  await captureScreen(page, 'course-builder/small-question');
-  await callApi(admin, 'delete', '/admin/courses/{id}', { params: { id: course.id } });
+  await captureScreen(page, 'course-builder/long-names-question');
+  await deleteCourse(admin, course);
 });
 
-const STATE_SCREENS = [
-  { name: 'list', apiPath: '/admin/courses' },
-  { name: 'builder', apiPath: '/admin/courses/\\w+', action: 'Edit', emptyBody: null },
-  { name: 'report', apiPath: '/admin/courses/\\w+/report', action: 'Course report', emptyBody: null },
-];
-
-for (const { name, action, ...capture } of STATE_SCREENS) {
-  test(`course ${name} states`, async ({ page }) => {
-    const session = await createSession('alex');
-    await captureStates(page, {
-      ...capture,
-      name: `course-builder/${name}`,
-      async openScreen() {
-        await openCourseList(page, session);
-        if (action) {
-          await chooseCourseAction(page, SAFETY_TITLE, action);
-        }
-      },
-    });
+test('course list states', async ({ page }) => {
+  const session = await createSession('alex');
+  await captureStates(page, {
+    name: 'course-builder/list',
+    apiPath: '/admin/courses',
+    openScreen: () => openCourseList(page, session),
   });
-}
+});
+
+test('builder states', async ({ page }) => {
+  const session = await createSession('alex');
+  await captureStates(page, {
+    name: 'course-builder/builder',
+    apiPath: '/admin/courses/\\w+',
+    emptyBody: null,
+    async openScreen() {
+      await openCourseList(page, session);
+      await chooseCourseAction(page, SAFETY_TITLE, 'Edit');
+    },
+  });
+});

@@ -6,6 +6,7 @@ import {
   completeLessons,
   continueLearning,
   createMemberCourse,
+  deleteCourse,
   failQuiz,
   getQuiz,
   openCourse,
@@ -14,6 +15,7 @@ import {
   QUIZ_MODULE,
   shareCertificate,
 } from '../support/courses';
+import { captureFailedWrite } from '../support/failed-write';
 import { captureScreen, captureStates, scrollBy } from '../support/screenshots';
 import { expect, getButton, getText, openTab, test } from '../support/test';
 
@@ -74,19 +76,30 @@ test('lessons of each kind', async ({ page }) => {
   await captureScreen(page, 'courses/lesson-youtube-completed');
 });
 
+test('a lesson whose completion fails', async ({ page }) => {
+  await openLearnTab(page, await createSession('sam'));
+  await continueLearning(page);
+  await captureFailedWrite(page, {
+    name: 'courses/lesson',
+    apiPath: /\/complete$/,
+    button: getButton(page, 'Complete and continue'),
+  });
+  await expect(getText(page, 'Before you lift')).toBeVisible();
+});
+
 test('offline after a relaunch', async ({ page }) => {
   await openCourse(page, await createSession('sam'), SAFETY_COURSE);
   await expect(getText(page, /available offline/)).toBeVisible();
   await page.context().setOffline(true);
   await page.goto('/');
   await openTab(page, 'Learn');
-  await captureScreen(page, 'courses/saved-learn');
+  await captureScreen(page, 'courses/offline-copy-learn');
 
   await pressRow(page, SAFETY_COURSE);
-  await captureScreen(page, 'courses/saved-course');
+  await captureScreen(page, 'courses/offline-copy-course');
   await pressRow(page, 'Good and bad posture');
   await getButton(page, 'Complete and continue').click();
-  await captureScreen(page, 'courses/saved-lesson');
+  await captureScreen(page, 'courses/offline-copy-lesson');
 });
 
 test('quiz', async ({ page }) => {
@@ -105,13 +118,18 @@ test('quiz', async ({ page }) => {
 });
 
 test('quiz results and celebration', async ({ page }) => {
-  const { member, course } = await createMemberCourse({ modules: [QUIZ_MODULE] });
+  const { admin, member, course } = await createMemberCourse({ modules: [QUIZ_MODULE] });
   await completeLessons(member, course);
   await failQuiz(member, getQuiz(course), 1);
   await openCourse(page, member, course.title);
   await getButton(page, 'Continue').click();
 
   await answerQuiz(page, 5);
+  await captureFailedWrite(page, {
+    name: 'courses/quiz',
+    apiPath: /\/submit$/,
+    button: getButton(page, 'Submit answers'),
+  });
   await getButton(page, 'Submit answers').click();
   await expect(getText(page, 'Not passed')).toBeVisible();
   await captureScreen(page, 'courses/result-failed');
@@ -124,6 +142,7 @@ test('quiz results and celebration', async ({ page }) => {
 
   await getButton(page, 'Continue').click();
   await captureScreen(page, 'courses/result-celebration');
+  await deleteCourse(admin, course);
 });
 
 test('performance and certificate', async ({ page }) => {
@@ -146,18 +165,18 @@ for (const [name, memberName] of Object.entries(CERTIFICATE_NAMES)) {
   test(`shared certificate: ${name} name`, async ({ page }) => {
     const title = name === 'long' ? LONG_TITLE : 'Yard safety essentials';
     const modules = [{ title: 'Basics', lessons: [buildTextLesson('Rules')] }];
-    const { member, course } = await createMemberCourse({ title, modules }, memberName);
+    const { admin, member, course } = await createMemberCourse({ title, modules }, memberName);
     await completeLessons(member, course);
     await openCourse(page, member, title);
     await getButton(page, 'View certificate').click();
 
     const download = await shareCertificate(page);
     await download.saveAs(path.join(__dirname, `../../screenshots/certificates/${name}.png`));
+    await deleteCourse(admin, course);
   });
 }
 
-test('long names on a small phone, and a lesson added after completion', async ({ page }) => {
-  await page.setViewportSize({ width: 320, height: 568 });
+test('long names, and a lesson added after completion', async ({ page }) => {
   const modules = [{ ...QUIZ_MODULE, title: LONG_TITLE, lessons: [buildTextLesson(LONG_TITLE)] }];
   const { admin, member, course } = await createMemberCourse(
     { title: LONG_TITLE, dueDayCount: 2, modules },
@@ -165,25 +184,21 @@ test('long names on a small phone, and a lesson added after completion', async (
   );
   await completeLessons(member, course);
   await openLearnTab(page, member);
-  await scrollBy(page, 200);
-  await captureScreen(page, 'courses/small-learn');
+  await captureScreen(page, 'courses/long-names-learn');
 
   await continueLearning(page);
   await answerQuiz(page, 10);
-  await scrollBy(page, -5_000);
-  await captureScreen(page, 'courses/small-quiz');
   await getButton(page, 'Submit answers').click();
   await getButton(page, 'Continue').click();
-  await captureScreen(page, 'courses/small-celebration');
+  await captureScreen(page, 'courses/long-names-celebration');
   await getButton(page, 'View certificate').click();
-  await scrollBy(page, 200);
-  await captureScreen(page, 'courses/small-certificate');
+  await captureScreen(page, 'courses/long-names-certificate');
 
   await callApi(admin, 'put', '/admin/courses/{id}', { params: { id: course.id }, body: { modules } });
   await openCourse(page, member, LONG_TITLE);
   await expect(getText(page, 'Module 1')).toBeVisible();
-  await scrollBy(page, 400);
-  await captureScreen(page, 'courses/small-course-new-steps');
+  await captureScreen(page, 'courses/long-names-course-new-steps');
+  await deleteCourse(admin, course);
 });
 
 const STATE_CASES = [
@@ -199,7 +214,7 @@ for (const { name, titles, ...capture } of STATE_CASES) {
     const session = await createSession('sam');
     await captureStates(page, {
       ...capture,
-      name: `courses/states/${name}`,
+      name: `courses/${name}`,
       async openScreen() {
         await openLearnTab(page, session);
         for (const title of titles) {

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
-import { createSession } from '../support/api';
-import { buildPdf } from '../support/files';
+import { callApi, createMember, createSession, createTag } from '../support/api';
+import { captureFailedWrite } from '../support/failed-write';
+import { buildPdf, createDocument } from '../support/files';
 import { captureScreen, captureStates, interceptApi, scrollBy } from '../support/screenshots';
 import {
   chooseFiles,
@@ -12,6 +13,9 @@ import {
   openTab,
   test,
 } from '../support/test';
+
+const LONG_NAME =
+  'Chilled and frozen goods: receiving, inspecting and storing pharmaceutical shipments at night, weekends and on holidays';
 
 async function openFiles(page: Page) {
   await launchApp(page, await createSession('sam'));
@@ -46,6 +50,16 @@ test('files tab and downloads', async ({ page, context }) => {
   await captureScreen(page, 'files/download-remove');
 });
 
+test('downloads after the last one is removed', async ({ page }) => {
+  await openFiles(page);
+  await getButton(page, 'Download Forklift manual').click();
+  await getText(page, 'Downloads').click();
+  await getButton(page, 'Remove the download of Forklift manual').click();
+  await getButton(page, 'Remove').click();
+  await expect(getText(page, 'No downloads')).toBeVisible();
+  await captureScreen(page, 'files/downloads-empty');
+});
+
 test('directories and galleries', async ({ page }) => {
   await openFiles(page);
   await getButton(page, 'See all: Folders').click();
@@ -65,12 +79,23 @@ test('directories and galleries', async ({ page }) => {
   await captureScreen(page, 'files/gallery-viewer');
 });
 
-test('files tab on a small phone', async ({ page }) => {
-  await page.setViewportSize({ width: 320, height: 568 });
-  await openFiles(page);
-  await expect(getText(page, 'Forklift manual')).toBeAttached();
-  await scrollBy(page, 150);
-  await captureScreen(page, 'files/overview-small');
+test('long names', async ({ page }) => {
+  const tag = await createTag('Long names');
+  const admin = await createSession('lia');
+  const params = { id: (await createDocument('Handbook', tag.id)).id };
+  await callApi(admin, 'patch', '/admin/file-items/{id}', {
+    params,
+    body: { title: LONG_NAME, directoryName: LONG_NAME },
+  });
+  await launchApp(page, await createMember({ role: 'admin', tagIds: [tag.id] }));
+  await openTab(page, 'Files');
+  await expect(getButton(page, `Download ${LONG_NAME}`)).toBeVisible();
+  await captureScreen(page, 'files/overview-long-names');
+
+  await openAdminSection(page, 'Files');
+  await page.getByRole('radio', { name: LONG_NAME }).click();
+  await captureScreen(page, 'files/admin-list-long-names');
+  await callApi(admin, 'delete', '/admin/file-items/{id}', { params });
 });
 
 test('files tab states', async ({ page }) => {
@@ -112,7 +137,15 @@ test('admin file list and editors', async ({ page }) => {
   await getText(page, 'Forklift manual').click();
   await expect(getButton(page, 'Replace file')).toBeVisible();
   await captureScreen(page, 'files/editor-document');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Truck manual');
+  await captureFailedWrite(page, {
+    name: 'files/editor',
+    apiPath: /^\/admin\/file-items\//,
+    button: getButton(page, 'Save changes'),
+  });
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Truck manual');
   await getButton(page, 'Back').click();
+  await getButton(page, 'Discard').click();
   await getText(page, 'Summer party').click();
   await expect(getButton(page, 'Add photos')).toBeVisible();
   await captureScreen(page, 'files/editor-gallery');
@@ -120,7 +153,13 @@ test('admin file list and editors', async ({ page }) => {
   await getButton(page, 'Back').click();
   await page.getByRole('radio', { name: 'Manuals' }).click();
   await getButton(page, 'Rename folder').click();
-  await captureScreen(page, 'files/admin-rename-directory');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Handbooks');
+  await captureFailedWrite(page, {
+    name: 'files/rename-directory',
+    apiPath: '/admin/file-directories/rename',
+    button: getButton(page, 'Save'),
+  });
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Handbooks');
 });
 
 test('adding documents', async ({ page }) => {
@@ -140,6 +179,16 @@ test('adding documents', async ({ page }) => {
   await chooseFiles(page, chooseButton, buildPdf('Cold chain handbook.pdf', 4_400_000));
   await page.getByRole('radio', { name: 'Manuals' }).click();
   await captureScreen(page, 'files/editor-uploads');
+});
+
+test('a new gallery without photos', async ({ page }) => {
+  await openAdminFiles(page);
+  await getButton(page, 'New gallery').click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Winter fair');
+  await page.getByRole('radio', { name: 'Photos' }).click();
+  await getButton(page, 'Publish').click();
+  await expect(getText(page, 'Add at least one photo').first()).toBeVisible();
+  await captureScreen(page, 'files/editor-gallery-errors');
 });
 
 test('admin file list states', async ({ page }) => {

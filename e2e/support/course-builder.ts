@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { RequestBody } from '@/api/types';
 import { callApi, createMember, createSession, createTag, type Session } from './api';
-import { expect, getButton, launchApp, openAdminSection } from './test';
+import { expect, getButton, getText, launchApp, openAdminSection } from './test';
 
 /** Creates a complete draft course with a unique title, for a tag of its own. */
 export async function createDraftCourse(fields: Partial<RequestBody<'post', '/admin/courses'>> = {}) {
@@ -45,6 +45,13 @@ export async function openBuilder(page: Page, admin: Session, title: string): Pr
   await openCourseList(page, admin);
   await chooseCourseAction(page, title, 'Edit');
   await expect(getTextbox(page, 'Title')).toHaveValue(title);
+}
+
+/** Presses "Save draft" and returns the course as the server then has it. */
+export async function saveDraftCourse(page: Page, admin: Session, id: string) {
+  await getButton(page, 'Save draft').click();
+  await expect(getText(page, 'Draft saved')).toBeVisible();
+  return callApi(admin, 'get', '/admin/courses/{id}', { params: { id } });
 }
 
 export function getTextbox(page: Page, name: string) {

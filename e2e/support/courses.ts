@@ -34,6 +34,11 @@ export async function createMemberCourse(input: Partial<CourseInput>, memberName
   return { admin, member, course };
 }
 
+/** Keeps a test's course out of the admin list in other tests' screenshots. */
+export async function deleteCourse(admin: Session, { id }: { id: string }): Promise<void> {
+  await callApi(admin, 'delete', '/admin/courses/{id}', { params: { id } });
+}
+
 export function getQuiz(course: Schemas['AdminCourse']): Quiz {
   const [quiz] = course.modules.flatMap((module) => module.quiz ?? []);
   if (!quiz) {

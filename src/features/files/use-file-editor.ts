@@ -103,7 +103,12 @@ export function useFileEditor({ kind, item, directoryName = '' }: FileEditorOpti
   }
 
   async function saveItem({ audience, ...fields }: FileFormValues) {
-    if (isFileMissing || !uploads.checkComplete() || !(await confirmAudience(audience, item))) {
+    if (isFileMissing) {
+      // The file field cannot take the focus, so the form does not scroll to its error.
+      showToast('error', t(`files.missingFiles.${kind}`));
+      return;
+    }
+    if (!uploads.checkComplete() || !(await confirmAudience(audience, item))) {
       return;
     }
     if (item) {

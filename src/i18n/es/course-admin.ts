@@ -150,7 +150,7 @@ export const courseAdmin: typeof en.courseAdmin = {
     lesson_image_missing: 'Agrega la imagen',
     lesson_video_missing: 'Sube un video o pega un enlace de YouTube',
     youtube_url_invalid: 'Este no es un enlace a un video de YouTube',
-    no_question: 'Añade al menos una pregunta',
+    no_question: 'Agrega al menos una pregunta',
     prompt_missing: 'Escribe la pregunta',
     too_few_choices: 'Agrega al menos dos respuestas',
     choice_text_missing: 'Completa o quita la respuesta {{number}}',
