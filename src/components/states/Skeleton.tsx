@@ -53,6 +53,20 @@ function SkeletonRow() {
   );
 }
 
+export function FormSkeleton() {
+  return (
+    <Skeleton>
+      {[0, 1, 2].map((index) => (
+        <Column key={index} gap="sm">
+          <SkeletonBlock width="25%" height={10} />
+          <SkeletonBlock height={44} radius={radii.control} />
+        </Column>
+      ))}
+      <SkeletonBlock height={132} radius={radii.card} />
+    </Skeleton>
+  );
+}
+
 export function RowsSkeleton({ rowCount = 6 }: { rowCount?: number }) {
   return (
     <Skeleton>

@@ -66,7 +66,7 @@ export function Button({
       pressedStyle={variant === 'primary' ? styles.primaryPressed : undefined}
     >
       {isLoading ? (
-        <ActivityIndicator color={colors[tone]} />
+        <ActivityIndicator aria-hidden color={colors[tone]} />
       ) : (
         icon && <Icon name={icon} size={18} tone={tone} />
       )}
