@@ -57,12 +57,13 @@ test('a day with many birthdays', async ({ page }) => {
   await interceptApi(page, '/calendar', (route) =>
     fulfillJson(route, {
       events: [],
+      birthdayDates: [date],
       birthdays: birthdays.slice(0, 20),
       birthdayCounts: [{ date, count: 30 }],
     }),
   );
   await interceptApi(page, '/calendar/birthdays', (route) =>
-    fulfillJson(route, { items: birthdays, nextCursor: null }),
+    fulfillJson(route, { items: birthdays, nextCursor: null, totalCount: 30 }),
   );
   await openCalendar(page);
   await getButton(page, 'See all 30 birthdays').click();
@@ -97,7 +98,7 @@ test('calendar states', async ({ page }) => {
   await captureStates(page, {
     name: 'calendar/month',
     apiPath: '/calendar',
-    emptyBody: { events: [], birthdays: [], birthdayCounts: [] },
+    emptyBody: { events: [], birthdayDates: [], birthdays: [], birthdayCounts: [] },
     openScreen: () => openCalendar(page),
   });
 });

@@ -7,7 +7,7 @@ import { formatTimeOnDate } from './event-format';
 const THREE_DAY_EVENT = buildEvent({ startsAt: '2027-03-20T10:00', endsAt: '2027-03-22T17:00' });
 
 function buildCalendar(events: EventSummary[]) {
-  return { events, birthdays: [], birthdayCounts: [] };
+  return { events, birthdayDates: [], birthdays: [], birthdayCounts: [] };
 }
 
 function getCoveredDates(event: EventSummary): string[] {
@@ -38,11 +38,29 @@ describe('buildAgendas', () => {
   });
 });
 
+describe('birthdays in buildAgendas', () => {
+  const birthday = { date: '2027-03-10', userId: 'ana', name: 'Ana', photoFileId: null, photoUrl: null };
+  const calendar = {
+    events: [],
+    birthdayDates: ['2027-03-10', '2027-03-14'],
+    birthdays: [birthday],
+    birthdayCounts: [{ date: '2027-03-10', count: 30 }],
+  };
+
+  it.each([
+    ['listed', '2027-03-10', { hasBirthdays: true, birthdays: { items: [birthday], totalCount: 30 } }],
+    ['omitted', '2027-03-14', { hasBirthdays: true, birthdays: undefined }],
+    ['absent', '2027-03-15', { hasBirthdays: false, birthdays: { items: [], totalCount: 0 } }],
+  ])('describes a day whose birthdays are %s', (_description, date, expectedFields) => {
+    expect(buildAgendas(calendar, '2027-03').get(date)).toEqual({ events: [], ...expectedFields });
+  });
+});
+
 describe('getEntryKinds', () => {
   it('gives one dot for several events', () => {
-    expect(getEntryKinds({ events: [buildEvent(), buildEvent()], birthdays: [], birthdayCount: 0 })).toEqual([
-      'event',
-    ]);
+    expect(
+      getEntryKinds({ events: [buildEvent(), buildEvent()], hasBirthdays: false, birthdays: undefined }),
+    ).toEqual(['event']);
   });
 });
 

@@ -11,11 +11,17 @@ export const ENTRY_APPEARANCE: Record<EntryKind, { icon: IconName; tone: Tone }>
   birthday: { icon: 'balloon', tone: 'like' },
 };
 
+export interface DayBirthdays {
+  items: Birthday[];
+  /** Exceeds the length of `items` on a day with more than one response lists. */
+  totalCount: number;
+}
+
 export interface Agenda {
   events: EventSummary[];
-  birthdays: Birthday[];
-  /** Exceeds the length of `birthdays` on a day with more than the month's response lists. */
-  birthdayCount: number;
+  hasBirthdays: boolean;
+  /** Undefined when the month's response omits them: a month with many birthdays lists one day's. */
+  birthdays: DayBirthdays | undefined;
 }
 
 /** Returns the day of `value` in the phone's time zone as YYYY-MM-DD. */
@@ -27,6 +33,13 @@ export function formatIsoDate(value?: ConfigType): string {
 export function getDateRange({ date, startsAt, endsAt }: EventSummary): { first: string; last: string } {
   const first = date ?? formatIsoDate(startsAt);
   return { first, last: endsAt ? formatIsoDate(dayjs(endsAt).subtract(1, 'millisecond')) : first };
+}
+
+function getDayBirthdays(calendar: Calendar, date: string): Omit<Agenda, 'events'> {
+  const hasBirthdays = calendar.birthdayDates.includes(date);
+  const items = calendar.birthdays.filter((birthday) => birthday.date === date);
+  const totalCount = calendar.birthdayCounts.find((entry) => entry.date === date)?.count ?? 0;
+  return { hasBirthdays, birthdays: hasBirthdays && items.length === 0 ? undefined : { items, totalCount } };
 }
 
 /** Returns the agenda of every day of `month` (YYYY-MM), keyed by date. */
@@ -41,16 +54,15 @@ export function buildAgendas(calendar: Calendar, month: string): Map<string, Age
       date,
       {
         events: ranges.filter(({ first, last }) => first <= date && date <= last).map(({ event }) => event),
-        birthdays: calendar.birthdays.filter((birthday) => birthday.date === date),
-        birthdayCount: calendar.birthdayCounts.find((entry) => entry.date === date)?.count ?? 0,
+        ...getDayBirthdays(calendar, date),
       },
     ]),
   );
 }
 
-export function getEntryKinds({ events, birthdays }: Agenda): EntryKind[] {
+export function getEntryKinds({ events, hasBirthdays }: Agenda): EntryKind[] {
   const eventKinds = new Set(events.map(({ kind }) => kind));
-  return birthdays.length > 0 ? [...eventKinds, 'birthday'] : [...eventKinds];
+  return hasBirthdays ? [...eventKinds, 'birthday'] : [...eventKinds];
 }
 
 /** Returns the events that begin after `date` in the same month, the earliest first. */

@@ -19,6 +19,7 @@ export const calendarKeys = {
   all: ['calendar'] as const,
   month: (month: string) => ['calendar', 'month', month] as const,
   birthdays: (date: string) => ['calendar', 'birthdays', date] as const,
+  firstBirthdays: (date: string) => ['calendar', 'first-birthdays', date] as const,
   event: (id: string) => ['calendar', 'event', id] as const,
   reminderSync: ['calendar', 'reminder-sync'] as const,
   adminList: (period: EventPeriod) => ['calendar', 'admin', period] as const,
@@ -28,6 +29,15 @@ export const calendarKeys = {
 
 export function useCalendar(month: string) {
   return useQuery({ queryKey: calendarKeys.month(month), queryFn: () => getCalendar(month) });
+}
+
+/** The first page of a day's birthdays, for a day that the month's response omits. */
+export function useFirstBirthdays(date: string, isEnabled: boolean) {
+  return useQuery({
+    queryKey: calendarKeys.firstBirthdays(date),
+    queryFn: () => listBirthdays(date, ''),
+    enabled: isEnabled,
+  });
 }
 
 export function useBirthdays(date: string) {

@@ -1,8 +1,14 @@
 import type { Actor } from '../../context.ts';
 import { buildValueList, escapeValue, selectRows, type Database } from '../../database/sql.ts';
 import type { PersonRow } from '../members/person.ts';
-import { getDayOfMonth, type CalendarMonth } from './calendar-month.ts';
 import type { BirthdaysQuery } from './calendar.schemas.ts';
+
+/** The days `firstDay` to `lastDay` of a month in any year. */
+export interface DayRange {
+  monthNumber: number;
+  firstDay: number;
+  lastDay: number;
+}
 
 export interface BirthdayRow extends PersonRow {
   day: number;
@@ -10,64 +16,67 @@ export interface BirthdayRow extends PersonRow {
   sortGroup: number;
 }
 
-function buildTeammateCondition(actor: Actor): string {
-  // Reading the teammates' ids once is three times as fast as one index lookup for each of a month's birthdays.
-  return `(users.id = ${escapeValue(actor.id)} OR users.id IN (
-    SELECT /*+ SUBQUERY(MATERIALIZATION) */ user_id FROM user_tags WHERE tag_id IN (${buildValueList(actor.tagIds)})))`;
+const DAY = 'listed_birthday % 100';
+
+/** `listed_birthday` is MMDD, or 0 for a birthday that is missing, hidden or a deactivated member's. */
+function buildRangeCondition({ monthNumber, firstDay, lastDay }: DayRange): string {
+  return `listed_birthday BETWEEN ${100 * monthNumber + firstDay} AND ${100 * monthNumber + lastDay}`;
 }
 
-/** Returns the condition under which `actor` may see the birthday of a `users` row in `month`. */
-function buildListedCondition(actor: Actor, month: CalendarMonth): string {
-  return `birthday_month = ${month.monthNumber} AND is_active = TRUE AND is_birthday_hidden = FALSE
-    AND ${actor.kind === 'partner' ? buildTeammateCondition(actor) : 'TRUE'}`;
+/** Selects `id` and `listed_birthday` of the actor and of the people who share a tag with them. */
+function buildTeammateSelect(actor: Actor, range: DayRange): string {
+  return `SELECT id, listed_birthday FROM users WHERE id = ${escapeValue(actor.id)} AND ${buildRangeCondition(range)}
+    UNION
+    SELECT user_id, listed_birthday FROM user_tags
+    WHERE tag_id IN (${buildValueList(actor.tagIds)}) AND ${buildRangeCondition(range)}`;
 }
 
-function buildBirthdayColumns(actor: Actor): string {
-  return `users.id, users.name, users.photo_file_id AS photoFileId, users.birthday_day AS day,
-    IF(${buildTeammateCondition(actor)}, 0, 1) AS sortGroup`;
+/** Returns the source of `id` and `listed_birthday` for the birthdays in `range` that `actor` may see. */
+function buildVisibleSource(actor: Actor, range: DayRange): string {
+  return actor.kind === 'partner'
+    ? `(${buildTeammateSelect(actor, range)}) AS teammates`
+    : `users WHERE ${buildRangeCondition(range)}`;
 }
 
-/** Counts the birthdays of each day. In a common year, 29 February counts for the 28th. */
-export function countBirthdaysByDay(database: Database, actor: Actor, month: CalendarMonth) {
+/** Selects the days that have a birthday. Each row also has the count of the whole range, up to `maxCount`. */
+export function selectBirthdayDays(database: Database, actor: Actor, range: DayRange, maxCount: number) {
+  const source = buildVisibleSource(actor, range);
+  return selectRows<{ day: number; cappedCount: number }>(
+    database,
+    `SELECT ${DAY} AS day, (SELECT COUNT(*) FROM (SELECT 1 FROM ${source} LIMIT ${maxCount}) AS capped) AS cappedCount
+     FROM (SELECT DISTINCT listed_birthday FROM ${source}) AS days ORDER BY day`,
+  );
+}
+
+export function countBirthdaysByDay(database: Database, actor: Actor, range: DayRange) {
   return selectRows<{ day: number; count: number }>(
     database,
-    `SELECT LEAST(birthday_day, ${month.dayCount}) AS day, SUM(count) AS count
-     FROM (SELECT birthday_day, COUNT(*) AS count FROM users WHERE ${buildListedCondition(actor, month)}
-           GROUP BY birthday_day) AS days
-     GROUP BY day ORDER BY day`,
+    `SELECT ${DAY} AS day, COUNT(*) AS count FROM ${buildVisibleSource(actor, range)}
+     GROUP BY listed_birthday ORDER BY listed_birthday`,
   );
 }
 
-/** Selects the first `limit` birthdays of each day. In a common year, 28 and 29 February are sorted as one day. */
-export function selectFirstBirthdaysByDay(
+/** Selects up to `limit + 1` birthdays: teammates by name, then everyone else by name. */
+export function selectBirthdays(
   database: Database,
   actor: Actor,
-  month: CalendarMonth,
-  limit: number,
+  range: DayRange,
+  { cursor, limit }: Pick<BirthdaysQuery, 'cursor' | 'limit'>,
 ): Promise<BirthdayRow[]> {
-  return selectRows<BirthdayRow>(
-    database,
-    `SELECT birthdays.*
-     FROM (SELECT DISTINCT birthday_day FROM users WHERE birthday_month = ${month.monthNumber}) AS days,
-       LATERAL (SELECT ${buildBirthdayColumns(actor)} FROM users
-                WHERE ${buildListedCondition(actor, month)} AND users.birthday_day = days.birthday_day
-                ORDER BY sortGroup, name, id LIMIT ${limit}) AS birthdays
-     ORDER BY LEAST(day, ${month.dayCount}), sortGroup, name, id`,
-  );
-}
+  const buildGroupSelect = (sortGroup: number, condition: string) =>
+    `(SELECT id, name, photo_file_id AS photoFileId, ${DAY} AS day, ${sortGroup} AS sortGroup FROM users
+      WHERE ${condition} AND ${cursor ? `(${sortGroup}, name, id) > (${escapeValue(cursor)})` : 'TRUE'}
+      ORDER BY name, id LIMIT ${limit + 1})`;
 
-export function selectBirthdaysOnDate(
-  database: Database,
-  actor: Actor,
-  month: CalendarMonth,
-  { date, cursor, limit }: BirthdaysQuery,
-): Promise<BirthdayRow[]> {
-  const day = getDayOfMonth(date);
+  const groupSelects = [buildGroupSelect(0, 'id IN (SELECT id FROM teammates)')];
+  if (actor.kind === 'employee') {
+    groupSelects.push(
+      buildGroupSelect(1, `${buildRangeCondition(range)} AND id NOT IN (SELECT id FROM teammates)`),
+    );
+  }
   return selectRows<BirthdayRow>(
     database,
-    `SELECT ${buildBirthdayColumns(actor)} FROM users
-     WHERE ${buildListedCondition(actor, month)} AND birthday_day ${day === month.dayCount ? '>=' : '='} ${day}
-     HAVING ${cursor ? `(sortGroup, name, id) > (${escapeValue(cursor)})` : 'TRUE'}
-     ORDER BY sortGroup, name, id LIMIT ${limit + 1}`,
+    `WITH teammates AS (${buildTeammateSelect(actor, range)})
+     ${groupSelects.join(' UNION ALL ')} ORDER BY sortGroup, name, id LIMIT ${limit + 1}`,
   );
 }

@@ -1,15 +1,16 @@
 import { defineEndpoint } from '../../http/endpoint.ts';
 import { definePage } from '../../http/pagination.ts';
 import { idParamsSchema, lookupSchema } from '../../lib/schemas.ts';
+import { listBirthdays } from './birthdays.service.ts';
 import {
-  birthdaySchema,
+  birthdayPageSchema,
   birthdaysQuerySchema,
   calendarQuerySchema,
   calendarSchema,
   eventSchema,
   eventSummarySchema,
 } from './calendar.schemas.ts';
-import { getCalendar, getEvent, getVisibleEvents, listBirthdays } from './calendar.service.ts';
+import { getCalendar, getEvent, getVisibleEvents } from './calendar.service.ts';
 
 export const calendarEndpoints = [
   defineEndpoint({
@@ -29,7 +30,7 @@ export const calendarEndpoints = [
     summary: 'List all birthdays of a date, teammates first',
     role: 'member',
     query: birthdaysQuerySchema,
-    response: definePage(birthdaySchema),
+    response: birthdayPageSchema,
     handle: (context, { query }) => listBirthdays(context, query),
   }),
   defineEndpoint({

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { definePageQuery, instantPageQuerySchema } from '../../http/pagination.ts';
+import { definePage, definePageQuery, instantPageQuerySchema } from '../../http/pagination.ts';
 import {
   defineNullableText,
   idSchema,
@@ -47,7 +47,7 @@ export const eventSchema = z
   .meta({ id: 'Event' });
 export type CalendarEvent = z.output<typeof eventSchema>;
 
-export const birthdaySchema = z
+const birthdaySchema = z
   .object({ date: z.string(), userId: idSchema, ...personSchema.omit({ id: true }).shape })
   .meta({ id: 'Birthday' });
 export type Birthday = z.output<typeof birthdaySchema>;
@@ -59,8 +59,14 @@ export const calendarSchema = z
     events: z.array(eventSummarySchema).meta({
       description: 'Includes every event that touches the month in some time zone.',
     }),
-    birthdays: z.array(birthdaySchema).meta({ description: 'At most 20 per date, teammates first.' }),
-    birthdayCounts: z.array(z.object({ date: z.string(), count: z.int() })),
+    birthdayDates: z.array(z.string()).meta({ description: 'Every date that has a birthday.' }),
+    birthdays: z.array(birthdaySchema).meta({
+      description:
+        'At most 20 per date, teammates first. A month with more than 100 lists one date: today, or else its first.',
+    }),
+    birthdayCounts: z
+      .array(z.object({ date: z.string(), count: z.int() }))
+      .meta({ description: 'For each date in `birthdays`.' }),
   })
   .meta({ id: 'Calendar' });
 export type Calendar = z.output<typeof calendarSchema>;
@@ -69,6 +75,9 @@ export const birthdaysQuerySchema = definePageQuery(z.tuple([z.int(), z.string()
   date: dateSchema,
 });
 export type BirthdaysQuery = z.output<typeof birthdaysQuerySchema>;
+
+export const birthdayPageSchema = definePage(birthdaySchema).extend({ totalCount: z.int() });
+export type BirthdayPage = z.output<typeof birthdayPageSchema>;
 
 // Status `archived` is reserved for a deleted event that waits to be purged.
 const editableStatusSchema = z.enum(['draft', 'published']);

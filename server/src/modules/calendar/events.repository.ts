@@ -1,3 +1,4 @@
+import type { Actor } from '../../context.ts';
 import {
   buildCursorCondition,
   buildValueList,
@@ -9,7 +10,8 @@ import {
   type Database,
   type SqlBoolean,
 } from '../../database/sql.ts';
-import { CONTENT_COLUMNS, type ContentRow } from '../content/content.repository.ts';
+import { getAudienceKeys } from '../content/audience-entries.repository.ts';
+import { AUDIENCE_COLUMNS, CONTENT_COLUMNS, type ContentRow } from '../content/content.repository.ts';
 import { buildVisibilityJoin } from '../content/visibility.repository.ts';
 import { getDateInMonth, type CalendarMonth } from './calendar-month.ts';
 import type { AdminEventsQuery, EventKind } from './calendar.schemas.ts';
@@ -29,29 +31,33 @@ export interface EventRow extends ContentRow, Omit<EventFields, 'isYearly'> {
   isYearly: SqlBoolean;
 }
 
-const EVENT_COLUMNS = `${CONTENT_COLUMNS}, events.kind, events.description, events.location,
-  events.starts_at AS startsAt, events.ends_at AS endsAt, events.date, events.is_yearly AS isYearly`;
+type EventSummaryRow = Omit<EventRow, 'description' | 'status' | 'publishedAt' | 'createdAt'>;
+
+const OCCURRENCE_COLUMNS = `events.kind, events.location, events.starts_at AS startsAt, events.ends_at AS endsAt,
+  events.date, events.is_yearly AS isYearly`;
+
+const EVENT_COLUMNS = `${CONTENT_COLUMNS}, ${OCCURRENCE_COLUMNS}, events.description`;
 
 const EVENT_TABLES = 'events JOIN content_items ON content_items.id = events.id';
 
-export function selectVisibleEventsInMonth(
-  database: Database,
-  userId: string,
-  month: CalendarMonth,
-): Promise<EventRow[]> {
-  return selectRows<EventRow>(
+export function selectVisibleEventsInMonth(database: Database, actor: Actor, month: CalendarMonth) {
+  const [start, end] = [month.earliestStart, month.latestEnd].map((instant) =>
+    escapeValue(instant, true, 'Z'),
+  );
+  return selectRows<EventSummaryRow>(
     database,
-    `SELECT STRAIGHT_JOIN ${EVENT_COLUMNS}
-     FROM (SELECT id FROM events WHERE last_at >= ? AND starts_at < ?
-           UNION ALL
+    `SELECT STRAIGHT_JOIN events.id, content_items.title, ${OCCURRENCE_COLUMNS}, ${AUDIENCE_COLUMNS}
+     FROM (SELECT content_id AS id FROM event_entries
+           WHERE audience_key IN (?) AND starts_at < ${end} AND last_at >= ${start}
+             AND (is_multi_day = TRUE OR (is_multi_day = FALSE AND starts_at >= ${start} - INTERVAL 1 DAY))
+           UNION
            SELECT id FROM events WHERE date <= ? AND MONTH(date) = ? AND (is_yearly OR date >= ?)) AS matches
      JOIN content_items ON content_items.id = matches.id
-     ${buildVisibilityJoin(userId)}
+     ${buildVisibilityJoin(actor.id)}
      JOIN events ON events.id = matches.id
      ORDER BY events.kind, events.starts_at, DAY(events.date), events.id`,
     [
-      month.earliestStart,
-      month.latestEnd,
+      getAudienceKeys(actor),
       getDateInMonth(month, month.dayCount),
       month.monthNumber,
       getDateInMonth(month, 1),

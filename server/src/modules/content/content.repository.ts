@@ -23,11 +23,14 @@ export interface ContentRow {
   tagIds: string[] | null;
 }
 
+/** Selects `isEmployeesOnly` and `tagIds` from `content_items`. */
+export const AUDIENCE_COLUMNS = `content_items.is_employees_only AS isEmployeesOnly,
+  IF(content_items.is_targeted,
+    (SELECT JSON_ARRAYAGG(tag_id) FROM content_tags WHERE content_id = content_items.id), NULL) AS tagIds`;
+
 /** Selects a `ContentRow` from `content_items`. */
 export const CONTENT_COLUMNS = `content_items.id, content_items.title, content_items.status,
-  content_items.is_employees_only AS isEmployeesOnly, content_items.published_at AS publishedAt,
-  content_items.created_at AS createdAt,
-  (SELECT JSON_ARRAYAGG(tag_id) FROM content_tags WHERE content_id = content_items.id) AS tagIds`;
+  content_items.published_at AS publishedAt, content_items.created_at AS createdAt, ${AUDIENCE_COLUMNS}`;
 
 export interface ScheduleRow {
   scheduledAt: Date | null;

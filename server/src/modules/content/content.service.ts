@@ -7,6 +7,7 @@ import { recordContentEvent, type ContentAction } from '../audit/content-events.
 import { queueNotification } from '../notifications/notification-events.ts';
 import { updateSearchEntry } from '../search/search-entries.service.ts';
 import { assertTagsExist } from '../tags/tags.service.ts';
+import { deleteAudienceEntries, rebuildAudienceEntries } from './audience-entries.repository.ts';
 import {
   deleteContentRow,
   insertDraftContent,
@@ -91,8 +92,9 @@ async function writeContent(
     updatedAt: now,
   });
   await rebuildFeedEntries(database, id);
-  // The caller may write the texts of the item's own table after this function returns.
+  // The caller may write the item's own table after this function returns.
   runBeforeCommit(context, () => updateSearchEntry(context, id));
+  runBeforeCommit(context, () => rebuildAudienceEntries(database, kind, [id]));
 
   if (input.scheduledAt && (kind === 'post' || kind === 'poll')) {
     await enqueueJob(context, publishScheduledJobType, { kind, contentId: id }, input.scheduledAt);
@@ -133,5 +135,6 @@ export async function createContent(
 export async function deleteContent(context: Context, kind: ContentKind, id: string): Promise<void> {
   await lockContent(context, kind, id);
   await recordContentEvent(context, 'content_deleted', { kind, id });
+  await deleteAudienceEntries(context.database, kind, [id]);
   await deleteContentRow(context.database, id);
 }

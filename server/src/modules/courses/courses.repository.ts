@@ -1,4 +1,13 @@
-import { buildCursorCondition, buildValueList, selectRows, type Database } from '../../database/sql.ts';
+import type { Actor } from '../../context.ts';
+import {
+  buildCursorCondition,
+  buildValueList,
+  escapeValue,
+  selectRequiredRow,
+  selectRows,
+  type Database,
+} from '../../database/sql.ts';
+import { buildVisibleEntryTables } from '../content/audience-entries.repository.ts';
 import { CONTENT_COLUMNS, type ContentRow } from '../content/content.repository.ts';
 import { buildVisibilityJoin } from '../content/visibility.repository.ts';
 import { buildMediaColumn, type MediaRow } from '../media/media.repository.ts';
@@ -19,27 +28,37 @@ export const COURSE_COLUMNS = `${CONTENT_COLUMNS}, courses.description, courses.
 
 export const COURSE_TABLES = 'courses JOIN content_items ON content_items.id = courses.id';
 
-/** The due date of `viewer`, or NULL. It counts from the later of publication and the member's joining. */
-export const DUE_AT = `DATE_ADD(GREATEST(content_items.published_at, viewer.created_at),
-  INTERVAL courses.due_day_count DAY)`;
+/** Returns the due date of `viewer`, or NULL. It counts from the later of publication and the member's joining. */
+function buildDueAtExpression(publishedAt: string, dueDayCount: string): string {
+  return `DATE_ADD(GREATEST(${publishedAt}, viewer.created_at), INTERVAL ${dueDayCount} DAY)`;
+}
+
+export const DUE_AT = buildDueAtExpression('content_items.published_at', 'courses.due_day_count');
 
 export const CERTIFICATE_JOIN = `LEFT JOIN certificates
   ON certificates.user_id = viewer.id AND certificates.course_id = courses.id`;
 
-// In descending order: the earliest due date, started courses, new courses, completed courses.
-const PRIORITY = `CASE
-  WHEN certificates.id IS NOT NULL THEN 0
-  WHEN courses.due_day_count IS NOT NULL THEN TIMESTAMPDIFF(SECOND, ${DUE_AT}, '9999-01-01')
-  WHEN enrollments.user_id IS NOT NULL THEN 2
-  ELSE 1 END`;
+/** Holds when the actor has a row in `table` for the course of `entries`. */
+function buildOwnRowCondition(table: 'certificates' | 'course_enrollments', actor: Actor): string {
+  // Reading the member's few rows once is faster than an index lookup for each course.
+  return `entries.content_id IN (
+    SELECT /*+ SUBQUERY(MATERIALIZATION) */ course_id FROM ${table} WHERE user_id = ${escapeValue(actor.id)})`;
+}
 
-export function selectCoursePage(database: Database, userId: string, { cursor, limit }: CoursesQuery) {
+export function selectCoursePage(database: Database, actor: Actor, { cursor, limit }: CoursesQuery) {
+  const dueAt = buildDueAtExpression('entries.published_at', 'entries.due_day_count');
+  // In descending order: the earliest due date, started courses, new courses, completed courses.
+  const priority = `CASE
+    WHEN ${buildOwnRowCondition('certificates', actor)} THEN 0
+    WHEN entries.due_day_count IS NOT NULL THEN TIMESTAMPDIFF(SECOND, ${dueAt}, '9999-01-01')
+    WHEN ${buildOwnRowCondition('course_enrollments', actor)} THEN 2
+    ELSE 1 END`;
   return selectRows<{ id: string; priority: number }>(
     database,
-    `SELECT courses.id, ${PRIORITY} AS priority
-     FROM ${COURSE_TABLES} ${buildVisibilityJoin(userId)} ${ENROLLMENT_JOIN} ${CERTIFICATE_JOIN}
-     WHERE content_items.kind = 'course' AND ${buildCursorCondition([PRIORITY, 'courses.id'], 'DESC', cursor)}
-     ORDER BY priority DESC, courses.id DESC LIMIT ${limit + 1}`,
+    `SELECT DISTINCT entries.content_id AS id, ${priority} AS priority
+     FROM ${buildVisibleEntryTables('course_entries', actor)}
+     WHERE ${buildCursorCondition([priority, 'entries.content_id'], 'DESC', cursor)}
+     ORDER BY priority DESC, id DESC LIMIT ${limit + 1}`,
   );
 }
 
@@ -56,10 +75,11 @@ export function selectVisibleCourses(database: Database, userId: string, ids: st
   );
 }
 
-export async function selectVisibleCourseIds(database: Database, userId: string): Promise<string[]> {
-  const rows = await selectRows<{ id: string }>(
+export async function selectVisibleCourseIds(database: Database, actor: Actor): Promise<string[]> {
+  // One row of JSON costs the driver less than a row per course.
+  const { ids } = await selectRequiredRow<{ ids: string[] | null }>(
     database,
-    `SELECT content_items.id FROM content_items ${buildVisibilityJoin(userId)} WHERE content_items.kind = 'course'`,
+    `SELECT JSON_ARRAYAGG(content_id) AS ids FROM ${buildVisibleEntryTables('course_entries', actor)}`,
   );
-  return rows.map((row) => row.id);
+  return [...new Set(ids)];
 }

@@ -46,7 +46,7 @@ export const courseEndpoints = [
     summary: 'Get the ids of all courses that you may see, to prune offline copies',
     role: 'member',
     response: courseIdsSchema,
-    handle: async ({ database, actor }) => ({ courseIds: await selectVisibleCourseIds(database, actor.id) }),
+    handle: async ({ database, actor }) => ({ courseIds: await selectVisibleCourseIds(database, actor) }),
   }),
   defineEndpoint({
     method: 'post',

@@ -8,7 +8,7 @@ import { presentCertificate } from './certificates.service.ts';
 import { presentModule, presentProgress } from './courses.presenter.ts';
 import { selectCoursePage, selectVisibleCourses } from './courses.repository.ts';
 import type { Course, CoursesQuery, CourseSummary, ModuleSummary } from './courses.schemas.ts';
-import { selectMemberModules, selectModuleSummaries } from './modules.repository.ts';
+import { selectCourseOutlines, selectMemberModules } from './modules.repository.ts';
 
 function hasSteps({ lessons, quiz }: ModuleSummary): boolean {
   return lessons.length > 0 || quiz !== null;
@@ -36,16 +36,16 @@ async function getVisibleCourses(context: ActorContext, ids: string[]): Promise<
 }
 
 export async function listCourses(context: ActorContext, query: CoursesQuery): Promise<Page<CourseSummary>> {
-  const rows = await selectCoursePage(context.database, context.actor.id, query);
+  const rows = await selectCoursePage(context.database, context.actor, query);
   const { items, nextCursor } = buildPage(rows, query.limit, (row) => [row.priority, row.id]);
   const ids = items.map((row) => row.id);
 
   const courses = await getVisibleCourses(context, ids);
-  const modules = (await selectModuleSummaries(context.database, ids)).filter(hasSteps);
+  const outlinesById = await selectCourseOutlines(context.database, ids);
   return {
     items: courses.map((course) => ({
       ...course,
-      modules: modules.filter((module) => module.courseId === course.id),
+      modules: (outlinesById.get(course.id) ?? []).filter(hasSteps),
     })),
     nextCursor,
   };

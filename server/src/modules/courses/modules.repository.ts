@@ -1,4 +1,10 @@
-import { buildValueList, executeStatement, selectRows, type Database } from '../../database/sql.ts';
+import {
+  buildValueList,
+  executeStatement,
+  selectRows,
+  updateRow,
+  type Database,
+} from '../../database/sql.ts';
 import { buildMediaColumn, type MediaRow } from '../media/media.repository.ts';
 import type { AdminQuestion } from './admin-courses.schemas.ts';
 import type { LessonSummary, ModuleSummary } from './courses.schemas.ts';
@@ -20,54 +26,52 @@ export interface StoredModule<Lesson = StoredLesson> {
   quiz: { id: string; questions: AdminQuestion[] } | null;
 }
 
-const LESSON_SUMMARY_FIELDS = "'id', lessons.id, 'title', lessons.title, 'kind', lessons.kind";
-const LESSON_FIELDS = `${LESSON_SUMMARY_FIELDS}, 'content', lessons.content, 'fileId', lessons.file_id,
-  'youtubeUrl', lessons.youtube_url, 'media', ${buildMediaColumn('lessons.file_id')}`;
+const LESSON_FIELDS = `'id', lessons.id, 'title', lessons.title, 'kind', lessons.kind, 'content', lessons.content,
+  'fileId', lessons.file_id, 'youtubeUrl', lessons.youtube_url, 'media', ${buildMediaColumn('lessons.file_id')}`;
 const QUIZ_SUMMARY_FIELDS = "'id', quizzes.id, 'questionCount', quizzes.question_count";
 const QUIZ_FIELDS = "'id', quizzes.id, 'questions', quizzes.questions";
 
-interface StepRow<Lesson, Quiz> {
-  courseId: string;
+interface StepRow<Quiz> {
   moduleId: string;
   moduleIndex: number;
   moduleTitle: string;
   stepIndex: number;
-  lesson: Lesson | null;
+  lesson: LessonRow | null;
   quiz: Quiz | null;
 }
 
-interface ModuleRow<Lesson, Quiz> {
+interface ModuleRow<Quiz> {
   id: string;
   courseId: string;
   title: string;
-  lessons: Lesson[];
+  lessons: LessonRow[];
   quiz: Quiz | null;
 }
 
-/** Returns the modules of the courses in order, with the given JSON_OBJECT arguments for their lessons and quizzes. */
-async function selectModules<Lesson, Quiz>(
+/** Returns the modules of the course in order, with the given JSON_OBJECT arguments for their quizzes. */
+async function selectModules<Quiz>(
   database: Database,
-  courseIds: string[],
-  lessonFields: string,
+  courseId: string,
   quizFields: string,
-): Promise<ModuleRow<Lesson, Quiz>[]> {
-  const rows = await selectRows<StepRow<Lesson, Quiz>>(
+): Promise<ModuleRow<Quiz>[]> {
+  const rows = await selectRows<StepRow<Quiz>>(
     database,
-    `SELECT modules.course_id AS courseId, modules.id AS moduleId, modules.sort_index AS moduleIndex,
+    `SELECT modules.id AS moduleId, modules.sort_index AS moduleIndex,
        modules.title AS moduleTitle, steps.sort_index AS stepIndex,
-       IF(lessons.id IS NULL, NULL, JSON_OBJECT(${lessonFields})) AS lesson,
+       IF(lessons.id IS NULL, NULL, JSON_OBJECT(${LESSON_FIELDS})) AS lesson,
        IF(quizzes.id IS NULL, NULL, JSON_OBJECT(${quizFields})) AS quiz
      FROM course_modules AS modules
      LEFT JOIN course_steps AS steps ON steps.module_id = modules.id
      LEFT JOIN lessons ON lessons.id = steps.id
      LEFT JOIN quizzes ON quizzes.id = steps.id
-     WHERE modules.course_id IN (${buildValueList(courseIds)})`,
+     WHERE modules.course_id = ?`,
+    [courseId],
   );
   // ORDER BY would copy the JSON values into MySQL's sort buffer, which a long lesson or quiz overflows.
   rows.sort((first, second) => first.moduleIndex - second.moduleIndex || first.stepIndex - second.stepIndex);
 
-  const modulesById = new Map<string, ModuleRow<Lesson, Quiz>>();
-  for (const { courseId, moduleId, moduleTitle, lesson, quiz } of rows) {
+  const modulesById = new Map<string, ModuleRow<Quiz>>();
+  for (const { moduleId, moduleTitle, lesson, quiz } of rows) {
     const module = modulesById.get(moduleId) ?? {
       id: moduleId,
       courseId,
@@ -85,24 +89,24 @@ async function selectModules<Lesson, Quiz>(
 }
 
 type QuizSummary = NonNullable<ModuleSummary['quiz']>;
-export type MemberModuleRow = ModuleRow<LessonRow, QuizSummary>;
+export type MemberModuleRow = ModuleRow<QuizSummary>;
 
-export function selectModuleSummaries(database: Database, courseIds: string[]) {
-  return selectModules<LessonSummary, QuizSummary>(
+/** Returns the modules of each course as `replaceModules` last summarised them, by the course's id. */
+export async function selectCourseOutlines(database: Database, courseIds: string[]) {
+  const rows = await selectRows<{ id: string; outline: string }>(
     database,
-    courseIds,
-    LESSON_SUMMARY_FIELDS,
-    QUIZ_SUMMARY_FIELDS,
+    `SELECT id, outline FROM courses WHERE id IN (${buildValueList(courseIds)})`,
   );
+  return new Map<string, ModuleSummary[]>(rows.map(({ id, outline }) => [id, JSON.parse(outline)]));
 }
 
 /** Reads the lessons whole, and no question. */
 export function selectMemberModules(database: Database, courseId: string): Promise<MemberModuleRow[]> {
-  return selectModules(database, [courseId], LESSON_FIELDS, QUIZ_SUMMARY_FIELDS);
+  return selectModules(database, courseId, QUIZ_SUMMARY_FIELDS);
 }
 
 export function selectAdminModules(database: Database, courseId: string): Promise<StoredModule<LessonRow>[]> {
-  return selectModules(database, [courseId], LESSON_FIELDS, QUIZ_FIELDS);
+  return selectModules(database, courseId, QUIZ_FIELDS);
 }
 
 async function upsertRows(
@@ -133,6 +137,15 @@ async function deleteOtherRows(
     `DELETE FROM ${table} WHERE course_id = ? ${keptIds.length > 0 ? `AND id NOT IN (${buildValueList(keptIds)})` : ''}`,
     [courseId],
   );
+}
+
+function summarizeModule({ id, title, lessons, quiz }: StoredModule): ModuleSummary {
+  return {
+    id,
+    title,
+    lessons: lessons.map((lesson) => ({ id: lesson.id, title: lesson.title, kind: lesson.kind })),
+    quiz: quiz && { id: quiz.id, questionCount: quiz.questions.length },
+  };
 }
 
 /** Makes `modules` the whole structure of the course. A step that keeps its id keeps its completions. */
@@ -174,4 +187,8 @@ export async function replaceModules(
   // Deletion comes last, because a lesson may have moved out of a removed module.
   await deleteOtherRows(database, 'course_steps', courseId, stepRows);
   await deleteOtherRows(database, 'course_modules', courseId, moduleRows);
+  await updateRow(database, 'courses', courseId, {
+    step_count: stepRows.length,
+    outline: JSON.stringify(modules.map(summarizeModule)),
+  });
 }

@@ -28,7 +28,7 @@ export async function getPerformance(context: ActorContext): Promise<Performance
   const { database, actor } = context;
   const certificates = await selectUserCertificates(database, actor.id);
   const completedCourseIds = new Set(certificates.map((certificate) => certificate.courseId));
-  const visibleCourseIds = await selectVisibleCourseIds(database, actor.id);
+  const visibleCourseIds = await selectVisibleCourseIds(database, actor);
   return {
     completedCourseCount: certificates.length,
     courseCount: certificates.length + visibleCourseIds.filter((id) => !completedCourseIds.has(id)).length,

@@ -24,17 +24,20 @@ export interface EnrollmentRow {
 export const ENROLLMENT_JOIN = `LEFT JOIN course_enrollments AS enrollments
   ON enrollments.user_id = viewer.id AND enrollments.course_id = courses.id`;
 
+const COMPLETED_STEP_IDS = `(SELECT JSON_ARRAYAGG(step_id) FROM step_completions
+  WHERE user_id = viewer.id AND course_id = courses.id)`;
+
+const QUIZ_SCORES = `(SELECT JSON_ARRAYAGG(
+    (SELECT JSON_OBJECT('quizId', steps.id, 'score', MAX(score), 'attempts', COUNT(*))
+     FROM quiz_attempts WHERE user_id = viewer.id AND quiz_id = steps.id))
+  FROM course_steps AS steps
+  WHERE steps.course_id = courses.id AND steps.kind = 'quiz'
+    AND EXISTS (SELECT 1 FROM quiz_attempts WHERE user_id = viewer.id AND quiz_id = steps.id))`;
+
 /** Selects the `EnrollmentRow` of `viewer` in `courses`. It needs `ENROLLMENT_JOIN`. */
-export const ENROLLMENT_COLUMNS = `enrollments.last_activity_at AS lastActivityAt,
-  (SELECT COUNT(*) FROM course_steps WHERE course_id = courses.id) AS stepCount,
-  (SELECT JSON_ARRAYAGG(step_id) FROM step_completions
-   WHERE user_id = viewer.id AND course_id = courses.id) AS completedStepIds,
-  (SELECT JSON_ARRAYAGG(
-     (SELECT JSON_OBJECT('quizId', steps.id, 'score', MAX(score), 'attempts', COUNT(*))
-      FROM quiz_attempts WHERE user_id = viewer.id AND quiz_id = steps.id))
-   FROM course_steps AS steps
-   WHERE steps.course_id = courses.id AND steps.kind = 'quiz'
-     AND EXISTS (SELECT 1 FROM quiz_attempts WHERE user_id = viewer.id AND quiz_id = steps.id)) AS quizScores`;
+export const ENROLLMENT_COLUMNS = `enrollments.last_activity_at AS lastActivityAt, courses.step_count AS stepCount,
+  IF(enrollments.user_id IS NULL, NULL, ${COMPLETED_STEP_IDS}) AS completedStepIds,
+  IF(enrollments.user_id IS NULL, NULL, ${QUIZ_SCORES}) AS quizScores`;
 
 export function getEnrollment(
   database: Database,

@@ -2,12 +2,14 @@ import type { ActorContext, Context } from '../../context.ts';
 import { InvalidInputError, requireFound } from '../../http/errors.ts';
 import { LIMITS } from '../../limits.ts';
 import { recordAuditEvent } from '../audit/audit.service.ts';
+import { rebuildAudienceEntries } from '../content/audience-entries.repository.ts';
 import { createContent, lockContent, updateContent } from '../content/content.service.ts';
 import type { FileKind } from '../media/media.schemas.ts';
 import { requireAttachableFiles } from '../media/media.service.ts';
 import {
   findDirectoryName,
   insertFileItem,
+  lockDirectoryItems,
   updateDirectoryName,
   updateFileItemRow,
 } from './files.repository.ts';
@@ -85,6 +87,9 @@ export async function renameFileDirectory(
 ): Promise<void> {
   const { database } = context;
   requireFound(await findDirectoryName(database, name), 'directory', name);
-  await updateDirectoryName(database, name, newName);
+  // The items of both directories are renamed, so that a merged directory has one spelling.
+  const ids = await lockDirectoryItems(database, [name, newName]);
+  await updateDirectoryName(database, ids, newName);
+  await rebuildAudienceEntries(database, 'file_item', ids);
   await recordAuditEvent(context, { action: 'directory_renamed', previousTitle: name, title: newName });
 }

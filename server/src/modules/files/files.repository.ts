@@ -1,3 +1,4 @@
+import type { Actor } from '../../context.ts';
 import {
   buildCursorCondition,
   buildValueList,
@@ -9,6 +10,7 @@ import {
   updateRow,
   type Database,
 } from '../../database/sql.ts';
+import { buildVisibleEntryTables, getAudienceKeys } from '../content/audience-entries.repository.ts';
 import {
   buildContentFilesColumn,
   CONTENT_COLUMNS,
@@ -21,7 +23,7 @@ import type { FileDirectoriesQuery, FileDirectory, FileItemKind, FileItemsQuery 
 const PREVIEW_FILE_COUNT = 3;
 
 /** What a statement may return: the items that one user may see, or all items for the admin area. */
-export type FileScope = { viewerId: string } | 'all';
+export type FileScope = Actor | 'all';
 
 interface FileItemFields {
   kind: FileItemKind;
@@ -38,31 +40,49 @@ export interface FileItemRow extends ContentRow, FileItemFields {
   files: ContentFileRows;
 }
 
-function buildTables(scope: FileScope): string {
-  // STRAIGHT_JOIN reads file_items in index order, so a page stops at its limit.
-  return `file_items STRAIGHT_JOIN content_items ON content_items.id = file_items.id
-    ${scope === 'all' ? '' : buildVisibilityJoin(scope.viewerId)}`;
+/** `source` has or joins `file_items`. */
+function buildFileItemSelect(scope: FileScope, maxFileCount?: number, source = 'file_items'): string {
+  return `SELECT STRAIGHT_JOIN ${CONTENT_COLUMNS}, ${buildContentFilesColumn(maxFileCount)} AS files, file_items.kind,
+      directory_name AS directoryName, file_name AS fileName, mime_type AS mimeType, file_count AS fileCount,
+      size_bytes AS sizeBytes, file_items.uploaded_at AS uploadedAt
+    FROM ${source} JOIN content_items ON content_items.id = file_items.id
+    ${scope === 'all' ? '' : buildVisibilityJoin(scope.id)}`;
 }
 
-function buildFileItemSelect(scope: FileScope, maxFileCount?: number): string {
-  return `SELECT ${CONTENT_COLUMNS}, ${buildContentFilesColumn(maxFileCount)} AS files, file_items.kind,
-      directory_name AS directoryName, file_name AS fileName, mime_type AS mimeType, file_count AS fileCount,
-      size_bytes AS sizeBytes, uploaded_at AS uploadedAt
-    FROM ${buildTables(scope)}`;
+/** Selects `id` and `uploaded_at` of a page. For a member it merges one short index range per tag. */
+function buildPageSelect(scope: FileScope, { directoryName, kind, cursor, limit }: FileItemsQuery): string {
+  const pageClauses = `ORDER BY uploaded_at DESC, id DESC LIMIT ${limit + 1}`;
+  const buildRangeSelect = (table: string, idColumn: string, condition: string) =>
+    `(SELECT ${idColumn} AS id, uploaded_at FROM ${table}
+      WHERE ${condition}
+        AND ${directoryName ? `directory_name = ${escapeValue(directoryName)}` : 'TRUE'}
+        AND ${kind ? `kind = ${escapeValue(kind)}` : 'TRUE'}
+        AND ${buildCursorCondition(['uploaded_at', idColumn], 'DESC', cursor)}
+      ${pageClauses})`;
+
+  if (scope === 'all') {
+    return buildRangeSelect('file_items', 'id', 'TRUE');
+  }
+  const kindCondition = scope.kind === 'partner' ? 'NOT is_employees_only' : 'TRUE';
+  const rangeSelects = getAudienceKeys(scope).map((audienceKey) =>
+    buildRangeSelect(
+      'file_entries',
+      'content_id',
+      `audience_key = ${escapeValue(audienceKey)} AND ${kindCondition}`,
+    ),
+  );
+  return `${rangeSelects.join(' UNION ')} ${pageClauses}`;
 }
 
 export function selectFileItems(
   database: Database,
   scope: FileScope,
-  { directoryName, kind, cursor, limit }: FileItemsQuery,
+  query: FileItemsQuery,
 ): Promise<FileItemRow[]> {
+  const source = `(${buildPageSelect(scope, query)}) AS page JOIN file_items ON file_items.id = page.id`;
   return selectRows<FileItemRow>(
     database,
-    `${buildFileItemSelect(scope, PREVIEW_FILE_COUNT)}
-     WHERE ${directoryName ? `directory_name = ${escapeValue(directoryName)}` : 'TRUE'}
-       AND ${kind ? `file_items.kind = ${escapeValue(kind)}` : 'TRUE'}
-       AND ${buildCursorCondition(['uploaded_at', 'file_items.id'], 'DESC', cursor)}
-     ORDER BY uploaded_at DESC, file_items.id DESC LIMIT ${limit + 1}`,
+    `${buildFileItemSelect(scope, PREVIEW_FILE_COUNT, source)} ORDER BY page.uploaded_at DESC, page.id DESC`,
   );
 }
 
@@ -85,6 +105,15 @@ export function findFileItem(
   return selectRow<FileItemRow>(database, `${buildFileItemSelect(scope)} WHERE file_items.id = ?`, [id]);
 }
 
+/** Selects `directory_name` and `item_count` of groups that hold each item in `scope` once. */
+function buildItemGroupSelect(scope: FileScope): string {
+  // Items with the same tags have one row per tag, and DISTINCT keeps one of those that the member holds.
+  return scope === 'all'
+    ? 'SELECT directory_name, 1 AS item_count FROM file_items'
+    : `SELECT DISTINCT directory_name, tags_hash, is_employees_only, item_count
+       FROM ${buildVisibleEntryTables('file_directory_counts', scope)}`;
+}
+
 export function selectFileDirectories(
   database: Database,
   scope: FileScope,
@@ -92,7 +121,7 @@ export function selectFileDirectories(
 ): Promise<FileDirectory[]> {
   return selectRows<FileDirectory>(
     database,
-    `SELECT directory_name AS name, COUNT(*) AS itemCount FROM ${buildTables(scope)}
+    `SELECT directory_name AS name, SUM(item_count) AS itemCount FROM (${buildItemGroupSelect(scope)}) AS item_groups
      WHERE ${cursor ? `directory_name > ${escapeValue(cursor[0])}` : 'TRUE'}
      GROUP BY directory_name ORDER BY directory_name LIMIT ${limit + 1}`,
   );
@@ -108,12 +137,22 @@ export async function findDirectoryName(database: Database, name: string): Promi
   return row?.name;
 }
 
-/** Gives `newName` to the items of both directories, so that a merged directory has one spelling. */
-export async function updateDirectoryName(database: Database, name: string, newName: string): Promise<void> {
-  await executeStatement(database, 'UPDATE file_items SET directory_name = ? WHERE directory_name IN (?)', [
-    newName,
-    [name, newName],
-  ]);
+/** Locks the items of the directories, as an edit of each would, and returns their ids. */
+export async function lockDirectoryItems(database: Database, names: string[]): Promise<string[]> {
+  const rows = await selectRows<{ id: string }>(
+    database,
+    `SELECT file_items.id FROM file_items STRAIGHT_JOIN content_items ON content_items.id = file_items.id
+     WHERE directory_name IN (?) FOR UPDATE`,
+    [names],
+  );
+  return rows.map((row) => row.id);
+}
+
+export async function updateDirectoryName(database: Database, ids: string[], name: string): Promise<void> {
+  await executeStatement(
+    database,
+    `UPDATE file_items SET directory_name = ${escapeValue(name)} WHERE id IN (${buildValueList(ids)})`,
+  );
 }
 
 function getColumnValues(fields: Partial<FileItemFields>) {

@@ -29,7 +29,7 @@ const RECENT_GALLERY_COUNT = 3;
 type FileView = 'member' | 'admin';
 
 function getScope({ actor }: ActorContext, view: FileView): FileScope {
-  return view === 'admin' ? 'all' : { viewerId: actor.id };
+  return view === 'admin' ? 'all' : actor;
 }
 
 function presentFileItem(context: ActorContext, view: FileView, row: FileItemRow): FileItem {

@@ -119,10 +119,14 @@ export async function insertImportedUsers(
 
 export async function insertUserTags(database: Database, userTags: UserTag[]): Promise<void> {
   if (userTags.length > 0) {
+    const rows = userTags.map(({ userId, tagId }) => `ROW(${escapeValue([userId, tagId])})`);
     await executeStatement(
       database,
-      'INSERT INTO user_tags (user_id, tag_id) VALUES ? ON DUPLICATE KEY UPDATE tag_id = tag_id',
-      [userTags.map(({ userId, tagId }) => [userId, tagId])],
+      `INSERT INTO user_tags (user_id, tag_id, listed_birthday)
+       SELECT added.user_id, added.tag_id, users.listed_birthday
+       FROM (VALUES ${rows.join()}) AS added (user_id, tag_id)
+       JOIN users ON users.id = CONVERT(added.user_id USING ascii) COLLATE ascii_bin
+       ON DUPLICATE KEY UPDATE tag_id = user_tags.tag_id`,
     );
   }
 }

@@ -5,8 +5,9 @@ import { LIMITS } from '../../limits.ts';
 export async function insertUsersTag(database: Database, userIds: string[], tagId: string): Promise<number> {
   const result = await executeStatement(
     database,
-    `INSERT INTO user_tags (user_id, tag_id)
-     SELECT users.id, ? FROM users LEFT JOIN user_tags AS held ON held.user_id = users.id
+    `INSERT INTO user_tags (user_id, tag_id, listed_birthday)
+     SELECT users.id, ?, users.listed_birthday
+     FROM users LEFT JOIN user_tags AS held ON held.user_id = users.id
      WHERE users.id IN (${buildValueList(userIds)}) AND users.deleted_at IS NULL
      GROUP BY users.id HAVING COUNT(held.tag_id) < ? AND NOT MAX(held.tag_id <=> ?)`,
     [tagId, LIMITS.tagCount, tagId],

@@ -1,7 +1,7 @@
 import {
+  buildValueList,
   executeStatement,
   insertRow,
-  insertRows,
   selectRow,
   selectRows,
   updateRow,
@@ -99,10 +99,12 @@ export function updateUserRow(database: Database, id: string, changes: UserChang
 
 export async function replaceUserTags(database: Database, userId: string, tagIds: string[]): Promise<void> {
   await executeStatement(database, 'DELETE FROM user_tags WHERE user_id = ?', [userId]);
-  await insertRows(
+  await executeStatement(
     database,
-    'user_tags',
-    tagIds.map((tagId) => ({ user_id: userId, tag_id: tagId })),
+    `INSERT INTO user_tags (user_id, tag_id, listed_birthday)
+     SELECT users.id, tags.id, listed_birthday FROM users JOIN tags
+     WHERE users.id = ? AND tags.id IN (${buildValueList(tagIds)})`,
+    [userId],
   );
 }
 

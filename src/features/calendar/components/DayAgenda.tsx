@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { EventSummary } from '@/api/calendar.api';
+import { ErrorState } from '@/components/states/ErrorState';
+import type { QueryResult } from '@/components/states/QueryState';
+import { RowsSkeleton } from '@/components/states/Skeleton';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { ENTRY_APPEARANCE, type Agenda } from '../agenda';
+import { ENTRY_APPEARANCE, type Agenda, type DayBirthdays } from '../agenda';
 import { formatSchedule, formatTimeOnDate } from '../event-format';
 import { BirthdayRow } from './BirthdayRow';
 import { EventRow } from './EventRow';
@@ -13,6 +16,8 @@ const LATER_EVENT_COUNT = 3;
 
 export interface DayAgendaProps {
   date: string;
+  /** Loads the birthdays that `agenda` omits. */
+  birthdaysQuery: QueryResult<DayBirthdays>;
   agenda: Agenda;
   /** Listed when the day itself is empty. */
   laterEvents: EventSummary[];
@@ -44,28 +49,51 @@ function EmptyDay({ laterEvents }: Pick<DayAgendaProps, 'laterEvents'>) {
   );
 }
 
-export function DayAgenda({ date, agenda, laterEvents }: DayAgendaProps) {
+interface DayRowsProps {
+  date: string;
+  events: EventSummary[];
+  birthdays?: DayBirthdays;
+}
+
+function DayRows({ date, events, birthdays }: DayRowsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { events, birthdays, birthdayCount } = agenda;
-  if (events.length === 0 && birthdays.length === 0) {
-    return <EmptyDay laterEvents={laterEvents} />;
-  }
   return (
     <RowGroup>
       {events.map((event) => (
         <EventRow key={event.id} event={event} timeText={formatTimeOnDate(event, date)} />
       ))}
-      {birthdays.map((birthday) => (
+      {birthdays?.items.map((birthday) => (
         <BirthdayRow key={birthday.userId} birthday={birthday} />
       ))}
-      {birthdayCount > birthdays.length && (
+      {birthdays && birthdays.totalCount > birthdays.items.length && (
         <ListRow
           {...ENTRY_APPEARANCE.birthday}
-          title={t('calendar.allBirthdays', { count: birthdayCount })}
+          title={t('calendar.allBirthdays', { count: birthdays.totalCount })}
           onPress={() => navigation.navigate('Birthdays', { date })}
         />
       )}
     </RowGroup>
   );
+}
+
+export function DayAgenda({ date, agenda, birthdaysQuery, laterEvents }: DayAgendaProps) {
+  const { events } = agenda;
+  const birthdays = agenda.birthdays ?? birthdaysQuery.data;
+  if (!birthdays) {
+    return (
+      <>
+        {events.length > 0 && <DayRows date={date} events={events} />}
+        {birthdaysQuery.error ? (
+          <ErrorState error={birthdaysQuery.error} onRetry={birthdaysQuery.refetch} />
+        ) : (
+          <RowsSkeleton rowCount={3} />
+        )}
+      </>
+    );
+  }
+  if (events.length === 0 && birthdays.items.length === 0) {
+    return <EmptyDay laterEvents={laterEvents} />;
+  }
+  return <DayRows date={date} events={events} birthdays={birthdays} />;
 }

@@ -11,11 +11,11 @@ import { buildAgendas, getLaterEvents } from '../agenda';
 import { DayAgenda } from '../components/DayAgenda';
 import { MonthCard } from '../components/MonthCard';
 import { formatWeekdayDate } from '../event-format';
-import { useCalendar } from '../queries';
+import { useCalendar, useFirstBirthdays } from '../queries';
 import { useReminderSync } from '../use-reminder-sync';
 import { useToday } from '../use-today';
 
-const EMPTY_CALENDAR: Calendar = { events: [], birthdays: [], birthdayCounts: [] };
+const EMPTY_CALENDAR: Calendar = { events: [], birthdayDates: [], birthdays: [], birthdayCounts: [] };
 
 export function CalendarScreen() {
   const { t } = useTranslation();
@@ -29,10 +29,13 @@ export function CalendarScreen() {
   const calendar = calendarQuery.data ?? EMPTY_CALENDAR;
   const agendasByDate = useMemo(() => buildAgendas(calendar, month), [calendar, month]);
   const agenda = agendasByDate.get(selectedDate);
+  const areBirthdaysOmitted = !agenda?.birthdays;
+  const birthdaysQuery = useFirstBirthdays(selectedDate, areBirthdaysOmitted);
+  const queries = [calendarQuery, reminderSync, ...(areBirthdaysOmitted ? [birthdaysQuery] : [])];
 
   return (
     <Screen header={<TabHeader title={t('shell.tabs.Calendar')} />}>
-      <ScrollContent queries={[calendarQuery, reminderSync]}>
+      <ScrollContent queries={queries}>
         <MonthCard
           today={today}
           selectedDate={selectedDate}
@@ -48,6 +51,7 @@ export function CalendarScreen() {
               <DayAgenda
                 date={selectedDate}
                 agenda={agenda}
+                birthdaysQuery={birthdaysQuery}
                 laterEvents={getLaterEvents(calendar, selectedDate)}
               />
             )
