@@ -1,9 +1,15 @@
 import { describe, expect, it } from 'vitest';
 import { requireSuccess } from '../../../test/client.ts';
 import { createMemberWithBirthday } from '../../../test/factories/calendar.ts';
-import { createMember, createTag, type TestMember } from '../../../test/factories/members.ts';
-import type { Page } from '../../http/pagination.ts';
-import type { Birthday, Calendar } from './calendar.schemas.ts';
+import { importCsv } from '../../../test/factories/imports.ts';
+import {
+  createAdmin,
+  createMember,
+  createSuperadmin,
+  createTag,
+  type TestMember,
+} from '../../../test/factories/members.ts';
+import type { Birthday, BirthdayPage, Calendar } from './calendar.schemas.ts';
 
 const MARCH_14 = { day: 14, month: 3 };
 const FEBRUARY_28 = { day: 28, month: 2 };
@@ -13,7 +19,7 @@ function getCalendar(member: TestMember, month = '2027-03'): Promise<Calendar> {
   return requireSuccess(member.client.get(`/calendar?month=${month}`));
 }
 
-function getBirthdayPage(member: TestMember, query: string): Promise<Page<Birthday>> {
+function getBirthdayPage(member: TestMember, query: string): Promise<BirthdayPage> {
   return requireSuccess(member.client.get(`/calendar/birthdays?${query}`));
 }
 
@@ -46,7 +52,7 @@ describe('birthdays in GET /calendar', () => {
 
     const calendar = await getCalendar(await createMember());
 
-    expect(calendar).toMatchObject({ birthdays: [], birthdayCounts: [] });
+    expect(calendar).toMatchObject({ birthdayDates: [], birthdays: [], birthdayCounts: [] });
   });
 
   it.each([
@@ -112,7 +118,82 @@ describe('birthdays in GET /calendar', () => {
   });
 });
 
+describe('a month with many birthdays', () => {
+  // Today is 10 March 2027.
+  async function arrangeMarch(countOnMarch14: number): Promise<TestMember> {
+    await createMemberWithBirthday({ day: 1, month: 3 }, { name: 'First' });
+    await createMemberWithBirthday({ day: 10, month: 3 }, { name: 'Today' });
+    await createBirthdays(countOnMarch14, MARCH_14);
+    return createMember();
+  }
+
+  it('lists every date up to 100 birthdays', async () => {
+    const { birthdayCounts } = await getCalendar(await arrangeMarch(98));
+
+    expect(birthdayCounts.map(({ count }) => count)).toEqual([1, 1, 98]);
+  });
+
+  it.each([
+    ['2027-03', 'Today', '2027-03-10'],
+    ['2028-03', 'First', '2028-03-01'],
+  ])('with 101 marks every date of %s and lists only %s', async (month, expectedName, expectedDate) => {
+    const calendar = await getCalendar(await arrangeMarch(99), month);
+
+    expect(calendar).toMatchObject({
+      birthdayDates: [`${month}-01`, `${month}-10`, `${month}-14`],
+      birthdays: [{ name: expectedName }],
+      birthdayCounts: [{ date: expectedDate, count: 1 }],
+    });
+  });
+});
+
+describe("a teammate's birthday, as a partner sees it", () => {
+  it.each([
+    ['moves', { birthdayDay: 2, birthdayMonth: 3 }, ['2027-03-02']],
+    ['hides', { isBirthdayHidden: true }, []],
+  ])('changes when the teammate %s it', async (_description, changes, expectedDates) => {
+    const tagIds = [(await createTag('South')).id];
+    const teammate = await createMemberWithBirthday(MARCH_14, { tagIds });
+
+    await requireSuccess(teammate.client.patch('/me', changes));
+
+    const { birthdayDates } = await getCalendar(await createMember({ kind: 'partner', tagIds }));
+    expect(birthdayDates).toEqual(expectedDates);
+  });
+
+  it('appears when the teammate gets the tag in bulk', async () => {
+    const tag = await createTag('South');
+    const teammate = await createMemberWithBirthday(MARCH_14);
+    const { client } = await createAdmin();
+
+    await requireSuccess(
+      client.post('/admin/bulk-actions/add-tag', { userIds: [teammate.id], tagId: tag.id }),
+    );
+
+    const { birthdayDates } = await getCalendar(await createMember({ kind: 'partner', tagIds: [tag.id] }));
+    expect(birthdayDates).toEqual(['2027-03-14']);
+  });
+
+  it('appears when the teammate gets the tag from an import', async () => {
+    const tag = await createTag('South');
+    const teammate = await createMemberWithBirthday(MARCH_14);
+
+    await importCsv(await createSuperadmin(), `email,region\n${teammate.email},South`);
+
+    const { birthdayDates } = await getCalendar(await createMember({ kind: 'partner', tagIds: [tag.id] }));
+    expect(birthdayDates).toEqual(['2027-03-14']);
+  });
+});
+
 describe('GET /calendar/birthdays', () => {
+  it('counts the whole date, whatever the page holds', async () => {
+    await createBirthdays(3, MARCH_14);
+
+    const page = await getBirthdayPage(await createMember(), 'date=2027-03-14&limit=1');
+
+    expect(page.totalCount).toBe(3);
+  });
+
   it('pages through teammates, then everyone else, by name', async () => {
     const tagIds = [(await createTag('South')).id];
     await createMemberWithBirthday(MARCH_14, { name: 'Bruno' });
