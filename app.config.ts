@@ -96,6 +96,8 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
       'expo-localization',
       'expo-video',
       'expo-web-browser',
+      './plugins/with-backup-exclusion',
+      './plugins/with-themed-navigation-bar',
       ...(hasFirebase.ios || hasFirebase.android ? FIREBASE_PLUGINS : []),
     ],
     extra: { apiUrl: getApiUrl(), hasFirebase },

@@ -1,6 +1,6 @@
 import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -16,7 +16,10 @@ interface AppProvidersProps {
 
 export function AppProviders({ services, queryClient, children }: AppProvidersProps) {
   const systemTheme = useColorScheme() === 'light' ? 'light' : 'dark';
-  const themeName = usePreferencesStore(({ theme }) => (theme === 'system' ? systemTheme : theme));
+  const preferredTheme = usePreferencesStore(({ theme }) => theme);
+  const themeName = preferredTheme === 'system' ? systemTheme : preferredTheme;
+  useEffect(() => services.setSystemTheme(preferredTheme), [services, preferredTheme]);
+
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>

@@ -27,6 +27,9 @@ export function createPreviewServices(): Services {
     reminders,
     pushNotifications,
     createVideoPoster,
+    setSystemTheme(theme) {
+      document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+    },
     DateTimePicker,
     YoutubePlayer,
   };

@@ -1,4 +1,5 @@
 import { createContext, use, type ComponentType } from 'react';
+import type { ThemePreference } from '@/stores/preferences-store';
 import type { CrashReporter } from './crash-reporter';
 import type { DateTimePickerProps } from './date-time-picker';
 import type { Documents } from './documents';
@@ -23,6 +24,8 @@ export interface Services {
   crashReporter: CrashReporter;
   /** Saves a frame of a local video as a JPEG file and returns its URI. */
   createVideoPoster(videoUri: string): Promise<string>;
+  /** Makes what the system draws for the app, such as its dialogs and bars, follow the app's theme. */
+  setSystemTheme(theme: ThemePreference): void;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   YoutubePlayer: ComponentType<YoutubePlayerProps>;
 }

@@ -28,6 +28,7 @@ export function createFakeServices() {
     pushNotifications: createFakePushNotifications(),
     crashReporter: { start: jest.fn(), reportCrash: jest.fn() },
     createVideoPoster: jest.fn(),
+    setSystemTheme: jest.fn(),
     DateTimePicker: () => null,
     YoutubePlayer: () => null,
   } satisfies Services;

@@ -1,4 +1,5 @@
 import SystemPicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { getCalendars } from 'expo-localization';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -14,6 +15,7 @@ function openAndroidDialogs(props: DateTimePickerProps): void {
     mode: mode === 'time' ? 'time' : 'date',
     value,
     minimumDate,
+    is24Hour: getCalendars()[0].uses24hourClock ?? undefined,
     onDismiss: onClose,
     onValueChange(_event, chosenValue) {
       if (mode === 'datetime') {

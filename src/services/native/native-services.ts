@@ -10,6 +10,7 @@ import { pushNotifications } from './push-notifications';
 import { reminders } from './reminders';
 import { secureStorage } from './secure-storage';
 import { sharing } from './sharing';
+import { setSystemTheme } from './system-theme';
 import { createVideoPoster } from './video-poster';
 
 export function createNativeServices(): Services {
@@ -24,6 +25,7 @@ export function createNativeServices(): Services {
     pushNotifications,
     crashReporter,
     createVideoPoster,
+    setSystemTheme,
     DateTimePicker,
     YoutubePlayer,
   };
