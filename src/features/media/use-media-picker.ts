@@ -6,6 +6,7 @@ import {
   type ImagePickerOptions,
 } from 'expo-image-picker';
 import { useTranslation } from 'react-i18next';
+import { create } from 'zustand';
 import { checkOnline } from '@/api/use-api-mutation';
 import { showToast } from '@/lib/toast';
 import type { LocalFile } from '@/services/file-transfer';
@@ -15,6 +16,9 @@ import { useServices } from '@/services/services';
 const MAX_EDGE_PIXELS = 2_560;
 // Android's photo picker throws for a limit above MediaStore.getPickImagesMaxLimit().
 const MAX_SELECTION_COUNT = 100;
+
+/** The number of picked files that are still being converted. Only one picker is open at a time. */
+export const useConvertingFileCount = create(() => 0);
 
 /** Converts to JPEG, since the picker returns HEIC files as they are, and scales a large photo down. */
 async function convertImage({ uri, width, height }: ImagePickerAsset): Promise<string> {
@@ -54,13 +58,16 @@ export function useMediaPicker() {
     }
     try {
       const { assets } = await launchImageLibraryAsync({ shouldDownloadFromNetwork: true, ...options });
+      const pickedAssets = assets?.slice(0, options.selectionLimit) ?? [];
+      useConvertingFileCount.setState(pickedAssets.length);
       // One at a time, because each conversion holds a decoded photo in memory.
-      for (const asset of assets?.slice(0, options.selectionLimit) ?? []) {
+      for (const asset of pickedAssets) {
         files.push(await describeAsset(asset));
       }
     } catch {
       showToast('error', t('media.pickFailed'));
     }
+    useConvertingFileCount.setState(0);
     return files;
   }
 

@@ -6,6 +6,7 @@ import { ServicesContext } from '@/services/services';
 import { getRequests, mockApi } from '../../../test/api-mock';
 import { createFakeServices } from '../../../test/fakes/services';
 import { buildMedia } from '../../../test/fixtures/media';
+import { useConvertingFileCount } from './use-media-picker';
 import { useUploads } from './use-uploads';
 
 const PHOTO = { uri: 'file:///photo.jpg', fileName: 'photo.jpg', mimeType: 'image/jpeg', sizeBytes: 1_000 };
@@ -20,6 +21,7 @@ function renderUploads() {
 }
 
 beforeEach(async () => {
+  useConvertingFileCount.setState(0);
   await initializeI18n();
   mockApi('post', '/files/upload-url', {
     fileId: 'uploaded',
@@ -28,6 +30,14 @@ beforeEach(async () => {
 });
 
 describe('useUploads', () => {
+  it('is incomplete while picked photos are being converted', () => {
+    useConvertingFileCount.setState(2);
+
+    const { result } = renderUploads();
+
+    expect(result.current.checkComplete()).toBe(false);
+  });
+
   it.each([
     {
       file: { ...PHOTO, fileName: 'clip.mp4', mimeType: 'video/mp4', sizeBytes: 209_715_201 },

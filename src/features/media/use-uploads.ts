@@ -8,6 +8,7 @@ import { formatFileSize } from '@/lib/format';
 import { showToast } from '@/lib/toast';
 import type { LocalFile, TransferOptions } from '@/services/file-transfer';
 import { useServices, type Services } from '@/services/services';
+import { useConvertingFileCount } from './use-media-picker';
 
 export type Upload =
   | { key: string; status: 'ready'; media: Media; file?: LocalFile }
@@ -158,10 +159,11 @@ export function useUploads(initialMedia: Media[] = []) {
 
     /** Call it before saving. It shows a toast and returns false while a file is not ready. */
     checkComplete(): boolean {
-      if (media.length < items.length) {
+      const isComplete = media.length === items.length && useConvertingFileCount.getState() === 0;
+      if (!isComplete) {
         showToast('error', t('media.waitForUploads'));
       }
-      return media.length === items.length;
+      return isComplete;
     },
   };
 }

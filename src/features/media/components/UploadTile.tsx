@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { createThemedStyles } from '@/theme/theme';
-import { radii, spacing } from '@/theme/tokens';
+import { COMPACT_FONT_SCALE_LIMIT, radii, spacing } from '@/theme/tokens';
 import { isVideoUpload, type Upload, type Uploads } from '../use-uploads';
 
 export interface UploadTileProps {
@@ -51,7 +51,7 @@ export function UploadTile({ item, uploads, isLarge, style }: UploadTileProps) {
           aria-valuenow={item.percent}
           style={styles.overlay}
         >
-          <Text variant="label" tone="onFill">
+          <Text variant="label" tone="onFill" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
             {t('common.percent', { value: item.percent })}
           </Text>
         </View>
