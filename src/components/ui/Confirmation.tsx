@@ -1,5 +1,5 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
-import { use, useEffect } from 'react';
+import { use, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 import { Button } from './Button';
@@ -9,7 +9,8 @@ import { Text } from './Text';
 
 export interface ConfirmationRequest {
   title: string;
-  message: string;
+  /** An element renders text that is still loading when the sheet opens. */
+  message: string | ReactElement;
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;

@@ -1,8 +1,9 @@
 import { t } from 'i18next';
-import { getAudienceSize, type Audience, type AudienceSize } from '@/api/audience.api';
+import type { Audience, AudienceSize } from '@/api/audience.api';
 import type { Tag } from '@/api/tags.api';
-import { checkOnline, showErrorToast } from '@/api/use-api-mutation';
+import { checkOnline } from '@/api/use-api-mutation';
 import { requestConfirmation } from '@/components/ui/Confirmation';
+import { useAudienceSize } from './queries';
 
 const EVERYONE: Audience = { tagIds: [], isEmployeesOnly: false };
 
@@ -33,6 +34,13 @@ export function formatAudience({ tagIds, isEmployeesOnly }: Audience, knownTags:
     .join(', ');
 }
 
+function PublishToAllMessage({ audience }: { audience: Audience }) {
+  const { data: size, isError } = useAudienceSize(audience);
+  return size
+    ? t('content.publishToAllMessage', { reach: formatAudienceSize(size) })
+    : t(isError ? 'content.countFailed' : 'content.counting');
+}
+
 /**
  * Call it before publishing. It asks, with the number of people reached, when no tag is chosen. For an item that is
  * already published pass its `publishedAudience`: an edit that keeps it untagged is not asked about again.
@@ -41,13 +49,12 @@ export async function confirmAudience(audience: Audience, publishedAudience?: Au
   if (audience.tagIds.length > 0 || publishedAudience?.tagIds.length === 0) {
     return true;
   }
-  const size = checkOnline() && (await getAudienceSize(audience).catch(showErrorToast));
-  if (!size) {
+  if (!checkOnline()) {
     return false;
   }
   return requestConfirmation({
     title: t('content.publishToAllTitle'),
-    message: t('content.publishToAllMessage', { reach: formatAudienceSize(size) }),
+    message: <PublishToAllMessage audience={audience} />,
     confirmLabel: t('content.publishToAll'),
   });
 }
