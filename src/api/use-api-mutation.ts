@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 import { useRef } from 'react';
 import { isOffline } from '@/lib/network';
-import { showToast } from '@/lib/toast';
+import { hideFailureToast, showToast } from '@/lib/toast';
 import { getErrorMessage, isConnectionError } from './api-error';
 
 export function showErrorToast(error: unknown): void {
@@ -70,6 +70,7 @@ export function useApiMutation<Result, Variables = void, Snapshot = unknown>({
   function submitRequest(variables: Variables, callbacks?: SubmitCallbacks<Result>): void {
     if ((options.scope || !isSubmitting.current) && checkOnline()) {
       isSubmitting.current = true;
+      hideFailureToast();
       mutation.mutate(variables, callbacks);
     }
   }

@@ -10,7 +10,18 @@ const DURATIONS_MS: Record<ToastKind, number> = {
   points: 1_800,
 };
 
+let lastKind: ToastKind | undefined;
+
 export function showToast(kind: ToastKind, message: string): void {
+  lastKind = kind;
   Toast.show({ type: kind, text1: message, visibilityTime: DURATIONS_MS[kind] });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Hides the toast of an earlier failure, which would seem to describe the request that starts now. */
+export function hideFailureToast(): void {
+  if (lastKind === 'error' || lastKind === 'offline') {
+    lastKind = undefined;
+    Toast.hide();
+  }
 }

@@ -23,6 +23,9 @@ import { radii, spacing } from '@/theme/tokens';
 import { getAdminSections } from './admin-sections';
 import type { AdminSectionName } from './route-types';
 
+// Beyond this, the longest section names would break inside a word.
+const LABEL_FONT_SCALE_LIMIT = 1.6;
+
 interface AdminMenuProps extends DrawerContentComponentProps {
   isInitiallyOpen: boolean;
 }
@@ -53,18 +56,16 @@ export function AdminMenu({ state, navigation, isInitiallyOpen }: AdminMenuProps
 
   return (
     <Glass radius={0} aria-hidden={!isOpen} style={styles.menu}>
-      <ScrollView
-        style={styles.scrollView}
-        showsVerticalScrollIndicator={false}
-        contentContainerStyle={[
+      <View
+        style={[
           styles.content,
-          { paddingTop: insets.top + spacing.sm, paddingBottom: insets.bottom + spacing.lg },
+          { paddingTop: insets.top + spacing.sm, paddingBottom: insets.bottom + spacing.md },
         ]}
       >
         <Row>
           <Avatar person={user} size={48} />
           <Column gap="none" isFlexible>
-            <Text variant="cardTitle" numberOfLines={1}>
+            <Text variant="cardTitle" numberOfLines={2}>
               {user.name}
             </Text>
             <Text variant="caption" tone="secondary">
@@ -73,32 +74,35 @@ export function AdminMenu({ state, navigation, isInitiallyOpen }: AdminMenuProps
           </Column>
           <IconButton icon="close" tone="text" label={t('common.close')} onPress={navigation.closeDrawer} />
         </Row>
-        <Card isFlush style={styles.sections}>
-          {getAdminSections(user.role).map(({ name, icon }) => {
-            const isSelected = state.routes[state.index]?.name === name;
-            const pendingCount = pendingCounts[name] ?? 0;
-            return (
-              <Touchable
-                key={name}
-                role="link"
-                accessibilityState={{ selected: isSelected }}
-                onPress={() => openSection(name)}
-                style={[styles.section, isSelected && styles.selectedSection]}
-              >
-                <View style={[styles.iconTile, isSelected && styles.selectedIconTile]}>
-                  <Icon name={icon} size={17} tone={isSelected ? 'onFill' : 'secondary'} />
-                </View>
-                <Text
-                  variant={isSelected ? 'label' : 'body'}
-                  tone={isSelected ? 'text' : 'secondary'}
-                  style={styles.label}
+        <Card isFlush style={styles.card}>
+          <ScrollView contentContainerStyle={styles.sections}>
+            {getAdminSections(user.role).map(({ name, icon }) => {
+              const isSelected = state.routes[state.index]?.name === name;
+              const pendingCount = pendingCounts[name] ?? 0;
+              return (
+                <Touchable
+                  key={name}
+                  role="link"
+                  accessibilityState={{ selected: isSelected }}
+                  onPress={() => openSection(name)}
+                  style={[styles.section, isSelected && styles.selectedSection]}
                 >
-                  {t(`shell.adminSections.${name}`)}
-                </Text>
-                {pendingCount > 0 && <Chip tone="warning" label={formatNumber(pendingCount)} />}
-              </Touchable>
-            );
-          })}
+                  <View style={[styles.iconTile, isSelected && styles.selectedIconTile]}>
+                    <Icon name={icon} size={17} tone={isSelected ? 'onFill' : 'secondary'} />
+                  </View>
+                  <Text
+                    variant={isSelected ? 'label' : 'body'}
+                    tone={isSelected ? 'text' : 'secondary'}
+                    maxFontSizeMultiplier={LABEL_FONT_SCALE_LIMIT}
+                    style={styles.label}
+                  >
+                    {t(`shell.adminSections.${name}`)}
+                  </Text>
+                  {pendingCount > 0 && <Chip tone="warning" label={formatNumber(pendingCount)} />}
+                </Touchable>
+              );
+            })}
+          </ScrollView>
         </Card>
         <Button
           variant="secondary"
@@ -106,21 +110,26 @@ export function AdminMenu({ state, navigation, isInitiallyOpen }: AdminMenuProps
           label={t('shell.backToApp')}
           onPress={() => navigation.dispatch(StackActions.popToTop())}
         />
-      </ScrollView>
+      </View>
     </Glass>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   menu: { flex: 1, boxShadow: 'none' },
-  scrollView: { backgroundColor: applyOpacity(colors.backgroundTop, 0.5) },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  card: { flexShrink: 1 },
+  content: {
+    flex: 1,
+    backgroundColor: applyOpacity(colors.backgroundTop, 0.5),
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
   sections: { padding: spacing.sm },
   section: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    minHeight: 50,
+    minHeight: 46,
     paddingHorizontal: spacing.sm,
     borderRadius: radii.control,
   },

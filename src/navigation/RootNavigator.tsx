@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import type { ComponentType } from 'react';
 import { ConfirmationHost } from '@/components/ui/Confirmation';
+import { SheetLayer } from '@/components/ui/SheetLayer';
 import { SignInScreen } from '@/features/auth/screens/SignInScreen';
 import { ProfileSetupScreen } from '@/features/members/screens/ProfileSetupScreen';
 import { usePushUnregistration } from '@/features/notifications/use-push-unregistration';
@@ -69,10 +69,10 @@ export function RootNavigator() {
   return (
     <CurrentUserContext value={user}>
       <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
-        <BottomSheetModalProvider>
+        <SheetLayer>
           <Stack.Navigator>{renderAllowedScreens(user)}</Stack.Navigator>
           <ConfirmationHost />
-        </BottomSheetModalProvider>
+        </SheetLayer>
       </NavigationContainer>
     </CurrentUserContext>
   );

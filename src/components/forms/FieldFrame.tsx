@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { joinCaption } from '@/lib/format';
 
 export interface FieldFrameProps {
   label?: string;
@@ -14,6 +15,14 @@ export interface FieldFrameProps {
 /** The label above a field, and its hint, error and counter below. */
 export function FieldFrame({ label, hint, error, counter, children }: FieldFrameProps) {
   const message = error ?? hint;
+
+  // On a phone, role="alert" alone announces nothing.
+  useEffect(() => {
+    if (error) {
+      AccessibilityInfo.announceForAccessibility(joinCaption([label, error]));
+    }
+  }, [label, error]);
+
   return (
     <Column gap="xs">
       {label ? (

@@ -37,7 +37,8 @@ export function ScrollContent({
         flexGrow: 1,
         gap: spacing[gap],
         paddingHorizontal: spacing.lg,
-        paddingTop: insets.top,
+        // The inset includes the default gap below the header.
+        paddingTop: insets.top + Math.max(spacing[gap] - spacing.md, 0),
         paddingBottom: insets.bottom,
       }}
     >

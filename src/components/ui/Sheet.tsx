@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '@/theme/theme';
 import { MOTION_DURATION_MS, radii, spacing } from '@/theme/tokens';
 import { Glass } from './Glass';
+import { SheetContainer } from './SheetLayer';
 import { Text } from './Text';
 import { useInputScroll } from './use-input-scroll';
 
@@ -55,7 +56,7 @@ function Handle() {
   return <View style={useStyles().handle} />;
 }
 
-function SheetContent({ title, children, footer }: Pick<SheetProps, 'title' | 'children' | 'footer'>) {
+function SheetContent({ title, children, footer, onClose }: Omit<SheetProps, 'isOpen'>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -73,6 +74,7 @@ function SheetContent({ title, children, footer }: Pick<SheetProps, 'title' | 'c
       role="dialog"
       aria-modal
       aria-label={title ?? t('common.moreActions')}
+      onAccessibilityEscape={onClose}
       onLayout={handleViewportLayout}
       style={styles.dialog}
     >
@@ -150,12 +152,13 @@ export function Sheet({ isOpen, onClose, title, children, footer }: SheetProps) 
       stackBehavior="push"
       animationConfigs={ANIMATION_CONFIG}
       maxDynamicContentSize={height - insets.top - spacing.md}
+      containerComponent={SheetContainer}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
       onDismiss={handleDismiss}
     >
-      <SheetContent title={title} footer={footer}>
+      <SheetContent title={title} footer={footer} onClose={onClose}>
         {children}
       </SheetContent>
     </BottomSheetModal>

@@ -1,24 +1,41 @@
-import { StyleSheet } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import type { ToastKind } from '@/lib/toast';
 import type { Tone } from '@/theme/colors';
+import { useColors } from '@/theme/theme';
 import { sizes, spacing } from '@/theme/tokens';
 import { Glass } from './Glass';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
+interface ToastViewProps {
+  icon: IconName;
+  tone: Tone;
+  message?: string;
+  isVisible: boolean;
+}
+
+function ToastView({ icon, tone, message, isVisible }: ToastViewProps) {
+  const borderColor = useColors()[tone];
+  return (
+    <Glass
+      role="alert"
+      aria-hidden={!isVisible}
+      radius={sizes.header / 2}
+      style={[styles.toast, { borderColor }]}
+    >
+      <Icon name={icon} tone={tone} />
+      <Text variant="label" style={styles.message}>
+        {message}
+      </Text>
+    </Glass>
+  );
+}
+
 function createToastRenderer(icon: IconName, tone: Tone): ToastConfig[string] {
   return function renderToast({ text1, isVisible }) {
-    return (
-      <Glass role="alert" aria-hidden={!isVisible} radius={22} style={styles.toast}>
-        <Icon name={icon} size={18} tone={tone} />
-        <Text variant="label" style={styles.message}>
-          {text1}
-        </Text>
-      </Glass>
-    );
+    return <ToastView icon={icon} tone={tone} message={text1} isVisible={isVisible} />;
   };
 }
 
@@ -29,33 +46,30 @@ const TOAST_CONFIG: Record<ToastKind, ToastConfig[string]> = {
   points: createToastRenderer('sparkles', 'points'),
 };
 
+/** A toast covers the header, where it hides no field or main action, and lets touches through. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  // Clear of the tab bar and of a screen's main action.
-  const offset = sizes.tabBar + spacing.xl;
   return (
-    // The library's own `avoidKeyboard` works only on iOS.
-    <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.host}>
-      <Toast
-        config={TOAST_CONFIG}
-        position="bottom"
-        bottomOffset={insets.bottom + offset}
-        avoidKeyboard={false}
-      />
-    </KeyboardStickyView>
+    <View style={[styles.host, { top: insets.top + spacing.sm }]}>
+      <Toast config={TOAST_CONFIG} position="top" topOffset={0} swipeable={false} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  host: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  host: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
+    alignSelf: 'stretch',
     gap: spacing.sm,
-    minHeight: sizes.touchTarget,
-    maxWidth: '90%',
+    minHeight: sizes.header,
+    marginHorizontal: spacing.lg,
+    borderWidth: 1,
     paddingHorizontal: 18,
     paddingVertical: spacing.sm,
+    pointerEvents: 'none',
   },
   message: { flexShrink: 1 },
 });

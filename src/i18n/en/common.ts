@@ -41,8 +41,8 @@ export const units = { kilobytes: '{{size}} KB', megabytes: '{{size}} MB' };
 
 export const states = {
   offlineBanner: 'Offline',
-  savedAt: 'Saved at {{time}}',
-  savedOn: 'Saved on {{date}}',
+  savedAt: 'Updated at {{time}}',
+  savedOn: 'Updated on {{date}}',
   offlineTitle: "You're offline",
   offlineMessage: 'Connect to the internet to see this.',
   errorTitle: "Couldn't load this",

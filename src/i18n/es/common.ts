@@ -43,8 +43,8 @@ export const units: typeof en.units = { kilobytes: '{{size}} KB', megabytes: '{{
 
 export const states: typeof en.states = {
   offlineBanner: 'Sin conexión',
-  savedAt: 'Guardado hoy, {{time}}',
-  savedOn: 'Guardado el {{date}}',
+  savedAt: 'Actualizado hoy, {{time}}',
+  savedOn: 'Actualizado el {{date}}',
   offlineTitle: 'No tienes conexión',
   offlineMessage: 'Conéctate a internet para ver esto.',
   errorTitle: 'No se pudo cargar',

@@ -43,8 +43,8 @@ export const units: typeof en.units = { kilobytes: '{{size}} KB', megabytes: '{{
 
 export const states: typeof en.states = {
   offlineBanner: 'Offline',
-  savedAt: 'Salvo às {{time}}',
-  savedOn: 'Salvo em {{date}}',
+  savedAt: 'Atualizado às {{time}}',
+  savedOn: 'Atualizado em {{date}}',
   offlineTitle: 'Você está offline',
   offlineMessage: 'Conecte-se à internet para ver isto.',
   errorTitle: 'Não foi possível carregar',
