@@ -1,17 +1,15 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener, type Server } from 'node:http';
+import { createServer, type Server } from 'node:http';
+import type { Express } from 'express';
 import type { Dependencies } from './context.ts';
+import { createHttpServer } from './http/http-server.ts';
 import { jobHandlers } from './jobs/handlers.ts';
 import { startJobWorker } from './jobs/worker.ts';
-import { MINUTE_MS, SECOND_MS } from './lib/time.ts';
+import { SECOND_MS } from './lib/time.ts';
 import { createMetricsApp } from './modules/health/metrics.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 10 * SECOND_MS;
 const IDLE_CHECK_INTERVAL_MS = 100;
-// Long enough for a 200 MB upload at 0.5 Mbit/s.
-const REQUEST_TIMEOUT_MS = 60 * MINUTE_MS;
-// Longer than the usual 60 seconds of a proxy, which would otherwise reuse a connection as the server closes it.
-const KEEP_ALIVE_TIMEOUT_MS = 65 * SECOND_MS;
 
 async function bindServer(server: Server, port: number, host: string): Promise<Server> {
   await once(server.listen(port, host), 'listening');
@@ -26,15 +24,9 @@ async function closeServer(server: Server): Promise<void> {
 }
 
 /** Listens, runs jobs, and on SIGINT or SIGTERM finishes the requests and jobs in progress before it exits. */
-export async function startServer(
-  dependencies: Dependencies,
-  requestListener: RequestListener,
-): Promise<void> {
+export async function startServer(dependencies: Dependencies, app: Express): Promise<void> {
   const { config, logger, pool } = dependencies;
-  const apiServer = createServer(
-    { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
-    requestListener,
-  );
+  const apiServer = createHttpServer(app);
   const servers = [await bindServer(apiServer, config.PORT, config.HOST)];
   if (config.METRICS_PORT !== undefined) {
     const metricsServer = createServer(createMetricsApp(dependencies, apiServer));

@@ -8,6 +8,7 @@ import { createDiskStorage } from '../src/adapters/disk-storage.ts';
 import { createApp } from '../src/app.ts';
 import { loadConfig } from '../src/config.ts';
 import { createPool } from '../src/database/pool.ts';
+import { createHttpServer } from '../src/http/http-server.ts';
 import { jobHandlers } from '../src/jobs/handlers.ts';
 import { runNextJob, scheduleRecurringJobs } from '../src/jobs/worker.ts';
 import { createLogger } from '../src/logger.ts';
@@ -51,7 +52,7 @@ export const dependencies = {
   allowedPrivateAddresses: new Array<string>(),
 };
 
-export const server = createApp(dependencies).listen(0, '127.0.0.1').unref();
+export const server = createHttpServer(createApp(dependencies)).listen(0, '127.0.0.1').unref();
 await once(server, 'listening');
 
 export async function resetTestServer(): Promise<void> {

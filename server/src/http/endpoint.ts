@@ -40,8 +40,13 @@ interface Input<Params, Query, Body> {
 
 type Output<Result> = [Result] extends [never] ? void : z.input<Result>;
 
-function serializeResult(schema: z.ZodType | undefined, result: unknown): unknown {
-  return schema ? schema.parse(result) : null;
+/** Compiles the schema at its first use, so that an endpoint which nobody calls costs no memory. */
+function createResultSerializer(schema: z.ZodType | undefined): (result: unknown) => unknown {
+  let compiledSchema: z.ZodType | undefined;
+  return (result) => {
+    compiledSchema ??= schema && z.compile(schema);
+    return compiledSchema ? compiledSchema.parse(result) : null;
+  };
 }
 
 function sendResult(
@@ -73,6 +78,7 @@ export function defineEndpoint<
   },
 ): Endpoint {
   const { handle, isTransactional = definition.method !== 'get', ...description } = definition;
+  const serializeResult = createResultSerializer(description.response);
 
   async function serveRequest(
     dependencies: Dependencies,
@@ -88,8 +94,7 @@ export function defineEndpoint<
     const input = parseInput(description, request);
 
     const context = { ...anonymousContext, actor };
-    const runHandler = async (scope: ActorContext) =>
-      serializeResult(description.response, await handle(scope, input));
+    const runHandler = async (scope: ActorContext) => serializeResult(await handle(scope, input));
     const body = isTransactional
       ? await runTransaction(context, (scope) => runOnce(scope, request, () => runHandler(scope)))
       : await runHandler(context);
@@ -114,6 +119,7 @@ export function definePublicEndpoint<
   },
 ): Endpoint {
   const { handle, ...description } = definition;
+  const serializeResult = createResultSerializer(description.response);
 
   async function serveRequest(
     dependencies: Dependencies,
@@ -125,7 +131,7 @@ export function definePublicEndpoint<
     }
     const input = parseInput(description, request);
     const result = await handle(createContext(dependencies), { ...input, request, response });
-    sendResult(description, response, serializeResult(description.response, result));
+    sendResult(description, response, serializeResult(result));
   }
 
   return { ...description, role: 'public', serveRequest };
