@@ -1,5 +1,5 @@
-import { escapeValue, selectRow, type Database } from '../../database/sql.ts';
-import type { ContentKind } from './content.schemas.ts';
+import { buildValueList, escapeValue, selectRow, type Database } from '../../database/sql.ts';
+import type { Audience, ContentKind } from './content.schemas.ts';
 
 /** SQL expressions that describe an audience. `tagIds` is a subquery or a value list. */
 interface AudienceExpressions {
@@ -15,6 +15,24 @@ export function buildAudienceCondition({ isEmployeesOnly, isTargeted, tagIds }: 
     AND (NOT ${isTargeted}
       OR EXISTS (SELECT 1 FROM user_tags AS viewer_tags
                  WHERE viewer_tags.user_id = viewer.id AND viewer_tags.tag_id IN (${tagIds}))))`;
+}
+
+/**
+ * Returns the same condition for a statement that counts many rows by `userIdColumn`. MySQL reads each subquery once
+ * into a hash table, which is several times faster than looking up every user and their tags.
+ */
+export function buildAudienceSetCondition(
+  userIdColumn: string,
+  { tagIds, isEmployeesOnly }: Audience,
+): string {
+  const isEligible = buildAudienceCondition({
+    isEmployeesOnly: escapeValue(isEmployeesOnly),
+    isTargeted: 'FALSE',
+    tagIds: 'NULL',
+  });
+  const hasTag = `${userIdColumn} IN (SELECT user_id FROM user_tags AS holders WHERE tag_id IN (${buildValueList(tagIds)}))`;
+  return `${userIdColumn} NOT IN (SELECT /*+ SEMIJOIN(MATERIALIZATION) */ id FROM users AS viewer WHERE NOT ${isEligible})
+    AND ${tagIds.length > 0 ? hasTag : 'TRUE'}`;
 }
 
 /** Holds when `viewer` (a `users` row) is in the audience of `content_items`, whatever the item's status. */

@@ -7,6 +7,7 @@ import { getCourseReport, listReportMembers } from '../courses/report.service.ts
 import { selectUsers } from '../members/admin-members.repository.ts';
 import type { UserRow } from '../members/members.repository.ts';
 import { selectConfirmations } from '../reach/confirmations.repository.ts';
+import { requireMustRead } from '../reach/must-reads.service.ts';
 import { presentRedemption } from '../rewards/redemptions.presenter.ts';
 import { selectAdminRedemptions } from '../rewards/redemptions.repository.ts';
 import { formatBirthday, formatTagCells, protectDigits, TAG_HEADERS, type Cell } from './cells.ts';
@@ -148,13 +149,14 @@ async function* generateCourseReport(context: Context, { courseId, filters }: So
 }
 
 async function* generateConfirmations(context: Context, { postId, filters }: SourceOfKind<'confirmations'>) {
+  const post = await requireMustRead(context, postId);
   yield ['Name', 'Email', 'Kind', ...TAG_HEADERS, 'Confirmed', 'Confirmed at'];
   // A member who confirms during the download would otherwise be in both lists.
   const writtenUserIds = new Set<string>();
   for (const isConfirmed of [false, true]) {
     const batches = readBatches(
       (page: NamePageQuery) =>
-        selectConfirmations(context.database, postId, { ...filters, ...page, isConfirmed }),
+        selectConfirmations(context.database, post, { ...filters, ...page, isConfirmed }),
       getNameCursor,
     );
     for await (const [{ confirmedAt }, user] of joinUsers(context, batches)) {

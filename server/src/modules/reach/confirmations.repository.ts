@@ -7,43 +7,48 @@ import {
   type Database,
 } from '../../database/sql.ts';
 import type { NamePageQuery } from '../../http/pagination.ts';
-import { IS_IN_AUDIENCE } from '../content/visibility.repository.ts';
+import type { Audience } from '../content/content.schemas.ts';
+import { buildAudienceSetCondition } from '../content/visibility.repository.ts';
 import type { PersonRow } from '../members/person.ts';
 
 /** Holds when `viewer` (a `users` row) has confirmed the post `content_items`. */
 export const IS_CONFIRMED = `EXISTS (SELECT 1 FROM must_read_confirmations
   WHERE post_id = content_items.id AND user_id = viewer.id)`;
 
-/** Returns the tables of a post's current audience: `viewer`, each with their row of `confirmations` or NULLs. */
-function buildConfirmationTables(postId: string): string {
-  return `content_items
-    JOIN users AS viewer ON content_items.id = ${escapeValue(postId)} AND ${IS_IN_AUDIENCE}
-    LEFT JOIN must_read_confirmations AS confirmations
-      ON confirmations.post_id = content_items.id AND confirmations.user_id = viewer.id`;
+interface ReportedPost {
+  id: string;
+  audience: Audience;
+}
+
+/** Returns the source of a post's current audience: `users`, each with their row of `confirmations` or NULLs. */
+function buildConfirmationSource({ id, audience }: ReportedPost): string {
+  return `users LEFT JOIN must_read_confirmations AS confirmations
+      ON confirmations.post_id = ${escapeValue(id)} AND confirmations.user_id = users.id
+    WHERE ${buildAudienceSetCondition('users.id', audience)}`;
 }
 
 export function selectConfirmations(
   database: Database,
-  postId: string,
+  post: ReportedPost,
   { isConfirmed, tagId, cursor, limit }: NamePageQuery & { isConfirmed: boolean; tagId?: string },
 ) {
   const tagCondition = tagId
-    ? `EXISTS (SELECT 1 FROM user_tags WHERE user_id = viewer.id AND tag_id = ${escapeValue(tagId)})`
+    ? `EXISTS (SELECT 1 FROM user_tags WHERE user_id = users.id AND tag_id = ${escapeValue(tagId)})`
     : 'TRUE';
   return selectRows<PersonRow & { confirmedAt: Date | null }>(
     database,
-    `SELECT viewer.id, viewer.name, viewer.photo_file_id AS photoFileId, confirmations.confirmed_at AS confirmedAt
-     FROM ${buildConfirmationTables(postId)}
-     WHERE confirmations.user_id IS ${isConfirmed ? 'NOT NULL' : 'NULL'} AND ${tagCondition}
-       AND ${buildCursorCondition(['viewer.name', 'viewer.id'], 'ASC', cursor)}
-     ORDER BY viewer.name, viewer.id LIMIT ${limit + 1}`,
+    `SELECT users.id, users.name, users.photo_file_id AS photoFileId, confirmations.confirmed_at AS confirmedAt
+     FROM ${buildConfirmationSource(post)}
+       AND confirmations.user_id IS ${isConfirmed ? 'NOT NULL' : 'NULL'} AND ${tagCondition}
+       AND ${buildCursorCondition(['users.name', 'users.id'], 'ASC', cursor)}
+     ORDER BY users.name, users.id LIMIT ${limit + 1}`,
   );
 }
 
-export async function countUnconfirmedMembers(database: Database, postId: string): Promise<number> {
+export async function countUnconfirmedMembers(database: Database, post: ReportedPost): Promise<number> {
   const { memberCount } = await selectRequiredRow<{ memberCount: number }>(
     database,
-    `SELECT COUNT(*) AS memberCount FROM ${buildConfirmationTables(postId)} WHERE confirmations.user_id IS NULL`,
+    `SELECT COUNT(*) AS memberCount FROM ${buildConfirmationSource(post)} AND confirmations.user_id IS NULL`,
   );
   return memberCount;
 }

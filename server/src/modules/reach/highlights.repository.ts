@@ -8,6 +8,7 @@ import {
   type SqlBoolean,
 } from '../../database/sql.ts';
 import type { InstantPageQuery } from '../../http/pagination.ts';
+import { CONTENT_COLUMNS, type ContentRow } from '../content/content.repository.ts';
 import { buildVisibilityJoin } from '../content/visibility.repository.ts';
 import { IS_CONFIRMED } from './confirmations.repository.ts';
 import type { PinnedPost } from './reach.schemas.ts';
@@ -54,9 +55,9 @@ export async function getFeedHighlights(database: Database, userId: string, now:
 }
 
 export function findMustReadState(database: Database, postId: string) {
-  return selectRow<{ title: string | null; isMustRead: SqlBoolean; remindedAt: Date | null }>(
+  return selectRow<ContentRow & { isMustRead: SqlBoolean; remindedAt: Date | null }>(
     database,
-    `SELECT title, is_must_read AS isMustRead, reminded_at AS remindedAt
+    `SELECT ${CONTENT_COLUMNS}, is_must_read AS isMustRead, reminded_at AS remindedAt
      FROM posts JOIN content_items USING (id) WHERE id = ?`,
     [postId],
   );

@@ -3,6 +3,7 @@ import { ConflictError, requireFound } from '../../http/errors.ts';
 import { buildPage, mapPage, type InstantPageQuery, type Page } from '../../http/pagination.ts';
 import { addMilliseconds, DAY_MS } from '../../lib/time.ts';
 import { recordAuditEvent } from '../audit/audit.service.ts';
+import { presentAdminAudience } from '../content/content.presenter.ts';
 import { lockContentRowForShare } from '../content/content.repository.ts';
 import { lockContent } from '../content/content.service.ts';
 import { lockUsers } from '../members/members.repository.ts';
@@ -30,12 +31,12 @@ function createNotMustReadError(postId: string): ConflictError {
   });
 }
 
-async function requireMustRead({ database }: Context, postId: string) {
+export async function requireMustRead({ database }: Context, postId: string) {
   const state = requireFound(await findMustReadState(database, postId), 'post', postId);
   if (!state.isMustRead) {
     throw createNotMustReadError(postId);
   }
-  return state;
+  return { ...state, audience: presentAdminAudience(state) };
 }
 
 export async function listUnconfirmedPosts(
@@ -77,8 +78,8 @@ export async function listConfirmations(
   postId: string,
   query: ConfirmationsQuery,
 ): Promise<Page<Confirmation>> {
-  await requireMustRead(context, postId);
-  const rows = await selectConfirmations(context.database, postId, query);
+  const post = await requireMustRead(context, postId);
+  const rows = await selectConfirmations(context.database, post, query);
   const page = buildPage(rows, query.limit, (row) => [row.name, row.id]);
   return mapPage(page, (row) => ({ ...presentPerson(context, row), confirmedAt: row.confirmedAt }));
 }
@@ -91,7 +92,7 @@ export function getNextReminderAt(remindedAt: Date | null, now: Date): Date | nu
 
 export async function sendReminder(context: ActorContext, postId: string): Promise<void> {
   const { status } = await lockContent(context, 'post', postId);
-  const { title, remindedAt } = await requireMustRead(context, postId);
+  const post = await requireMustRead(context, postId);
   if (status !== 'published') {
     throw new ConflictError({
       code: 'post_not_published',
@@ -99,7 +100,7 @@ export async function sendReminder(context: ActorContext, postId: string): Promi
       logMessage: `post ${postId} has status ${status}, expected published`,
     });
   }
-  const nextReminderAt = getNextReminderAt(remindedAt, context.now);
+  const nextReminderAt = getNextReminderAt(post.remindedAt, context.now);
   if (nextReminderAt) {
     throw new ConflictError({
       code: 'already_reminded',
@@ -110,6 +111,6 @@ export async function sendReminder(context: ActorContext, postId: string): Promi
 
   await updateHighlights(context.database, postId, { remindedAt: context.now });
   await queueNotification(context, { kind: 'must_read', contentId: postId, isReminder: true });
-  const memberCount = await countUnconfirmedMembers(context.database, postId);
-  await recordAuditEvent(context, { action: 'must_read_reminded', title, memberCount });
+  const memberCount = await countUnconfirmedMembers(context.database, post);
+  await recordAuditEvent(context, { action: 'must_read_reminded', title: post.title, memberCount });
 }

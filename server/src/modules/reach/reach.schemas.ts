@@ -35,7 +35,6 @@ const reachCountsSchema = z
 export type ReachCounts = z.output<typeof reachCountsSchema>;
 
 const tagReachSchema = z.object({ ...tagSchema.shape, ...reachCountsSchema.shape }).meta({ id: 'TagReach' });
-export type TagReach = z.output<typeof tagReachSchema>;
 
 export const postReachSchema = z
   .object({

@@ -77,14 +77,18 @@ interface SearchCriteria extends InstantPageQuery {
   terms: string[];
 }
 
+// Only a long entry costs a lookup of its row.
+const ENTRY_TEXT = `COALESCE(entries.short_text,
+  (SELECT folded_text FROM search_entries WHERE content_id = entries.content_id))`;
+
 function buildMatchSelect(
   userId: string,
   kind: SearchKind,
   { terms, cursor, limit }: SearchCriteria,
 ): string {
-  const termConditions = terms.map((term) => `folded_text LIKE ${escapeValue(buildContainsPattern(term))}`);
+  const termConditions = terms.map((term) => `${ENTRY_TEXT} LIKE ${escapeValue(buildContainsPattern(term))}`);
   // STRAIGHT_JOIN reads the entries in key order, so only matches are checked for visibility.
-  return `(SELECT entries.content_id FROM search_entries AS entries
+  return `(SELECT entries.content_id FROM search_entries AS entries FORCE INDEX (search_entries_short_text)
     STRAIGHT_JOIN content_items ON content_items.id = entries.content_id ${buildVisibilityJoin(userId)}
     WHERE entries.kind = ${escapeValue(kind)} AND ${termConditions.join(' AND ') || 'FALSE'}
       AND ${buildCursorCondition(['entries.published_at', 'entries.content_id'], 'DESC', cursor)}

@@ -38,6 +38,12 @@ describe('GET /search', () => {
     expect(await getResultIds(text)).toEqual([post.id]);
   });
 
+  it('finds words at both ends of a post that is longer than the indexed text', async () => {
+    const post = await createPost({ body: `Forklift ${'安全培训'.repeat(400)} permit` });
+
+    expect(await getResultIds('forklift permit')).toEqual([post.id]);
+  });
+
   it.each(['%', 'f_re', 'c++', "' OR 1=1 -- ", 'fire flood', '\u0301'])(
     'does not find "Fire check" for "%s"',
     async (text) => {

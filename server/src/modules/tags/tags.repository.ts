@@ -18,8 +18,8 @@ export interface AdminTagRow extends Tag {
 }
 
 const ADMIN_TAG_COLUMNS = `tags.id, tags.name, tags.dimension,
-  (SELECT COUNT(*) FROM user_tags JOIN users ON users.id = user_tags.user_id
-   WHERE user_tags.tag_id = tags.id AND users.is_active) AS memberCount,
+  (SELECT COUNT(*) FROM user_tags
+   WHERE tag_id = tags.id AND user_id NOT IN (SELECT id FROM users WHERE is_active = FALSE)) AS memberCount,
   EXISTS (SELECT 1 FROM content_tags WHERE content_tags.tag_id = tags.id) AS isUsedByContent`;
 
 export function selectAdminTags(
