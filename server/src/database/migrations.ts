@@ -30,9 +30,12 @@ async function runWithMigrator<Result>(
   }
 }
 
-/** Applies the pending migrations and returns their count. */
-export function migrateDatabase(databaseUrl: string): Promise<number> {
-  return runWithMigrator(databaseUrl, async (migrator) => (await migrator.migrate()).length);
+/** Applies the pending migrations, up to `targetVersion` if given, and returns their count. */
+export function migrateDatabase(databaseUrl: string, targetVersion?: number): Promise<number> {
+  return runWithMigrator(
+    databaseUrl,
+    async (migrator) => (await migrator.migrate(targetVersion?.toString())).length,
+  );
 }
 
 export function assertDatabaseMigrated(databaseUrl: string): Promise<void> {

@@ -1,21 +1,27 @@
 import type { ActorContext } from '../../context.ts';
 import { buildPage, type InstantPageQuery, type Page } from '../../http/pagination.ts';
-import { getVisiblePolls } from '../polls/polls.service.ts';
-import { getVisiblePosts } from '../posts/posts.service.ts';
-import { selectFeedEntries } from './feed.repository.ts';
+import { presentMemberAudience } from '../content/content.presenter.ts';
+import { presentPoll } from '../polls/polls.presenter.ts';
+import { presentPost } from '../posts/posts.service.ts';
+import { selectFeedRows, type FeedRow } from './feed.repository.ts';
 import type { FeedItem } from './feed.schemas.ts';
 
-/** The index only chooses and orders the ids. Loading the items applies the visibility predicate. */
-export async function getFeedPage(context: ActorContext, query: InstantPageQuery): Promise<Page<FeedItem>> {
-  const entries = await selectFeedEntries(context.database, context.actor, query);
-  const page = buildPage(entries, query.limit, (entry) => [entry.publishedAt, entry.id]);
-  const ids = page.items.map((entry) => entry.id);
+function compareNewestFirst(first: FeedRow, second: FeedRow): number {
+  return second.publishedAt.getTime() - first.publishedAt.getTime() || (first.id < second.id ? 1 : -1);
+}
 
-  const posts = await getVisiblePosts(context, ids);
-  const remainingIds = ids.filter((id) => !posts.some((post) => post.id === id));
-  const polls = remainingIds.length > 0 ? await getVisiblePolls(context, remainingIds) : [];
+function presentFeedItem(context: ActorContext, row: FeedRow): FeedItem {
+  return row.kind === 'poll'
+    ? presentPoll(context, row)
+    : presentPost(context, row, presentMemberAudience(context.actor, row));
+}
+
+/** The index only chooses a page's rows. The visibility predicate decides which of them the member gets. */
+export async function getFeedPage(context: ActorContext, query: InstantPageQuery): Promise<Page<FeedItem>> {
+  const rows = await selectFeedRows(context.database, context.actor, query, context.now);
+  const page = buildPage(rows.sort(compareNewestFirst), query.limit, (row) => [row.publishedAt, row.id]);
   return {
-    ...page,
-    items: [...posts, ...polls].sort((first, second) => ids.indexOf(first.id) - ids.indexOf(second.id)),
+    items: page.items.filter((row) => row.isVisible).map((row) => presentFeedItem(context, row)),
+    nextCursor: page.nextCursor,
   };
 }

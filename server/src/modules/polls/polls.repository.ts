@@ -1,7 +1,7 @@
 import type { Actor } from '../../context.ts';
 import {
   buildCursorCondition,
-  buildValueList,
+  escapeValue,
   executeStatement,
   insertRow,
   insertRows,
@@ -34,34 +34,32 @@ export interface MemberPollRow extends PollRow {
   votePoints: number;
 }
 
-const POLL_COLUMNS = `${CONTENT_COLUMNS}, ${SCHEDULE_COLUMNS}, polls.closes_at AS closesAt,
+const POLL_COLUMNS = `polls.closes_at AS closesAt,
   (SELECT JSON_ARRAYAGG(JSON_OBJECT('id', id, 'sortIndex', sort_index, 'label', label, 'votes', vote_count))
    FROM poll_options WHERE poll_id = polls.id) AS options`;
+
+/** Selects what a `MemberPollRow` adds to a `ContentRow` and a `ScheduleRow`, from `polls`. */
+export function buildMemberPollColumns(actor: Actor, now: Date): string {
+  return `${POLL_COLUMNS}, ${buildNextAwardColumn(actor, 'poll', now)} AS votePoints,
+    (SELECT option_id FROM poll_votes WHERE poll_id = polls.id AND user_id = ${escapeValue(actor.id)}) AS votedOptionId`;
+}
 
 // Starting from `polls`, MySQL would sort every poll instead of reading one page from the index of `content_items`.
 const POLL_TABLES = 'content_items STRAIGHT_JOIN polls ON polls.id = content_items.id';
 
-export function selectVisiblePolls(
-  database: Database,
-  actor: Actor,
-  ids: string[],
-  now: Date,
-): Promise<MemberPollRow[]> {
-  return selectRows<MemberPollRow>(
+const ADMIN_POLL_SELECT = `SELECT ${CONTENT_COLUMNS}, ${SCHEDULE_COLUMNS}, ${POLL_COLUMNS} FROM ${POLL_TABLES}`;
+
+export function findVisiblePoll(database: Database, actor: Actor, id: string, now: Date) {
+  return selectRow<MemberPollRow>(
     database,
-    `SELECT ${POLL_COLUMNS}, ${buildNextAwardColumn(actor, 'poll', now)} AS votePoints,
-       (SELECT option_id FROM poll_votes WHERE poll_id = polls.id AND user_id = viewer.id) AS votedOptionId
-     FROM ${POLL_TABLES} ${buildVisibilityJoin(actor.id)}
-     WHERE content_items.id IN (${buildValueList(ids)})`,
+    `SELECT ${CONTENT_COLUMNS}, ${SCHEDULE_COLUMNS}, ${buildMemberPollColumns(actor, now)}
+     FROM ${POLL_TABLES} ${buildVisibilityJoin(actor.id)} WHERE content_items.id = ?`,
+    [id],
   );
 }
 
 export function findPoll(database: Database, id: string): Promise<PollRow | undefined> {
-  return selectRow<PollRow>(
-    database,
-    `SELECT ${POLL_COLUMNS} FROM ${POLL_TABLES} WHERE content_items.id = ?`,
-    [id],
-  );
+  return selectRow<PollRow>(database, `${ADMIN_POLL_SELECT} WHERE content_items.id = ?`, [id]);
 }
 
 export function selectAdminPolls(
@@ -70,7 +68,7 @@ export function selectAdminPolls(
 ): Promise<PollRow[]> {
   return selectRows<PollRow>(
     database,
-    `SELECT ${POLL_COLUMNS} FROM ${POLL_TABLES}
+    `${ADMIN_POLL_SELECT}
      WHERE content_items.kind = 'poll' AND ${buildStatusCondition(status)}
        AND ${buildCursorCondition(['content_items.created_at', 'content_items.id'], 'DESC', cursor)}
      ORDER BY content_items.created_at DESC, content_items.id DESC LIMIT ${limit + 1}`,

@@ -3,7 +3,7 @@ import { ConflictError, InvalidInputError, requireFound } from '../../http/error
 import { lockUsers } from '../members/members.repository.ts';
 import { awardPoints } from '../points/ledger.service.ts';
 import { presentPoll } from './polls.presenter.ts';
-import { incrementVoteCount, insertVote, lockPollRow, selectVisiblePolls } from './polls.repository.ts';
+import { findVisiblePoll, incrementVoteCount, insertVote, lockPollRow } from './polls.repository.ts';
 import type { Poll, VoteResult } from './polls.schemas.ts';
 
 export function createPollClosedError(id: string, closesAt: Date): ConflictError {
@@ -14,15 +14,9 @@ export function createPollClosedError(id: string, closesAt: Date): ConflictError
   });
 }
 
-/** Returns those of the polls that the actor may see, in no defined order. */
-export async function getVisiblePolls(context: ActorContext, ids: string[]): Promise<Poll[]> {
-  const rows = await selectVisiblePolls(context.database, context.actor, ids, context.now);
-  return rows.map((row) => presentPoll(context, row));
-}
-
 export async function getPoll(context: ActorContext, id: string): Promise<Poll> {
-  const [poll] = await getVisiblePolls(context, [id]);
-  return requireFound(poll, 'poll', id);
+  const row = await findVisiblePoll(context.database, context.actor, id, context.now);
+  return presentPoll(context, requireFound(row, 'poll', id));
 }
 
 export async function castVote(context: ActorContext, pollId: string, optionId: string): Promise<VoteResult> {

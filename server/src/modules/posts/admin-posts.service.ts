@@ -9,7 +9,13 @@ import type { FileKind } from '../media/media.schemas.ts';
 import { requireAttachableFiles } from '../media/media.service.ts';
 import { saveHighlights } from '../reach/highlights.service.ts';
 import { linkCardJobType } from './link-cards.service.ts';
-import { findAdminPost, insertPost, selectAdminPosts, updatePostRow } from './posts.repository.ts';
+import {
+  copyPostFiles,
+  findAdminPost,
+  insertPost,
+  selectAdminPosts,
+  updatePostRow,
+} from './posts.repository.ts';
 import type { AdminPostsQuery, CreatePostInput, Post, PostType, UpdatePostInput } from './posts.schemas.ts';
 import { presentPost } from './posts.service.ts';
 
@@ -75,6 +81,7 @@ export async function createPost(context: ActorContext, input: CreatePostInput):
 
   const id = await createContent(context, 'post', post);
   await insertPost(context.database, id, post);
+  await copyPostFiles(context.database, id);
   await saveHighlights(context, await getAdminPost(context, id), input);
   await queueMissingLinkCard(context, id, input);
   return getAdminPost(context, id);
@@ -92,6 +99,7 @@ export async function updatePost(context: ActorContext, id: string, input: Updat
 
   await updateContent(context, 'post', id, { isMustRead: post.mustRead !== null, ...changes });
   await updatePostRow(context.database, id, changes);
+  await copyPostFiles(context.database, id);
   await saveHighlights(context, await getAdminPost(context, id), input, post);
   if (input.linkUrl !== post.linkUrl) {
     await queueMissingLinkCard(context, id, input);

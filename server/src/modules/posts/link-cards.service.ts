@@ -12,7 +12,7 @@ import type { UploaderContext } from '../media/media.service.ts';
 import { uploadBytes } from '../media/uploads.service.ts';
 import { updateSearchEntry } from '../search/search-entries.service.ts';
 import { fetchImageBytes, fetchPageMetadata } from './link-fetcher.ts';
-import { findPostWithoutLinkTitle, updatePostRow } from './posts.repository.ts';
+import { copyPostFiles, findPostWithoutLinkTitle, updatePostRow } from './posts.repository.ts';
 import type { LinkCard } from './posts.schemas.ts';
 
 const linkCardJobSchema = z.object({ postId: idSchema, linkUrl: z.string(), adminId: idSchema });
@@ -59,6 +59,7 @@ export async function fillLinkCard(
     await updateSearchEntry(scope, postId);
     if (card.image && !post.hasImage) {
       await updateContent(scope, 'post', postId, { fileIds: [card.image.fileId] });
+      await copyPostFiles(scope.database, postId);
     }
   });
 }

@@ -21,7 +21,6 @@ import {
   type ScheduleRow,
 } from '../content/content.repository.ts';
 import { buildVisibilityJoin } from '../content/visibility.repository.ts';
-import { buildPersonColumn, type PersonRow } from '../members/person.ts';
 import type { AdminPostsQuery, PostType } from './posts.schemas.ts';
 
 interface PostFields {
@@ -37,7 +36,9 @@ type PostChanges = Partial<PostFields & { areCommentsEnabled: boolean }>;
 export const POST_LABEL = `COALESCE(content_items.title, posts.link_title, LEFT(posts.body, ${LIMITS.titleLength}))`;
 
 export interface PostRow extends ContentRow, ScheduleRow, PostFields {
-  author: PersonRow;
+  authorId: string;
+  authorName: string;
+  authorPhotoFileId: string | null;
   files: ContentFileRows;
   likeCount: number;
   commentCount: number;
@@ -50,16 +51,21 @@ export interface PostRow extends ContentRow, ScheduleRow, PostFields {
   pinnedUntil: Date | null;
 }
 
+/** Selects what a `PostRow` adds to a `ContentRow` and a `ScheduleRow`, from `posts` and the users row `author`. */
+export function buildPostColumns(userId: string): string {
+  return `author.id AS authorId, author.name AS authorName, author.photo_file_id AS authorPhotoFileId,
+    posts.type, posts.body, posts.files, posts.link_url AS linkUrl, posts.link_title AS linkTitle,
+    posts.pinned_until AS pinnedUntil,
+    posts.is_must_read AS isMustRead, posts.is_urgent AS isUrgent, posts.must_read_revision AS revision,
+    IF(posts.is_must_read, EXISTS (SELECT 1 FROM must_read_confirmations
+      WHERE post_id = posts.id AND user_id = ${escapeValue(userId)}), FALSE) AS isConfirmed,
+    posts.like_count AS likeCount, posts.comment_count AS commentCount,
+    posts.are_comments_enabled AS areCommentsEnabled,
+    EXISTS (SELECT 1 FROM likes WHERE post_id = posts.id AND user_id = ${escapeValue(userId)}) AS isLiked`;
+}
+
 function buildPostSelect(userId: string): string {
-  return `SELECT ${CONTENT_COLUMNS}, ${buildContentFilesColumn()} AS files, ${buildPersonColumn('author')} AS author,
-      posts.type, posts.body, posts.link_url AS linkUrl, posts.link_title AS linkTitle,
-      ${SCHEDULE_COLUMNS}, posts.pinned_until AS pinnedUntil,
-      posts.is_must_read AS isMustRead, posts.is_urgent AS isUrgent, posts.must_read_revision AS revision,
-      IF(posts.is_must_read, EXISTS (SELECT 1 FROM must_read_confirmations
-        WHERE post_id = posts.id AND user_id = ${escapeValue(userId)}), FALSE) AS isConfirmed,
-      posts.like_count AS likeCount, posts.comment_count AS commentCount,
-      posts.are_comments_enabled AS areCommentsEnabled,
-      EXISTS (SELECT 1 FROM likes WHERE post_id = posts.id AND user_id = ${escapeValue(userId)}) AS isLiked
+  return `SELECT ${CONTENT_COLUMNS}, ${SCHEDULE_COLUMNS}, ${buildPostColumns(userId)}
     FROM content_items
     JOIN posts ON posts.id = content_items.id
     JOIN users AS author ON author.id = content_items.author_id`;
@@ -103,11 +109,17 @@ export function updatePostRow(database: Database, id: string, changes: PostChang
   return updateRow(database, 'posts', id, getColumnValues(changes));
 }
 
+export const COPY_POST_FILES = `UPDATE posts JOIN content_items USING (id) SET posts.files = ${buildContentFilesColumn()}`;
+
+/** Copies the post's rows of `content_files` and `files`, which saves the feed two lookups per picture. */
+export async function copyPostFiles(database: Database, id: string): Promise<void> {
+  await executeStatement(database, `${COPY_POST_FILES} WHERE id = ?`, [id]);
+}
+
 export function findPostWithoutLinkTitle(database: Database, id: string, linkUrl: string) {
   return selectRow<{ hasImage: SqlBoolean }>(
     database,
-    `SELECT EXISTS (SELECT 1 FROM content_files WHERE content_id = posts.id) AS hasImage
-     FROM posts WHERE id = ? AND link_url = ? AND link_title IS NULL`,
+    `SELECT files IS NOT NULL AS hasImage FROM posts WHERE id = ? AND link_url = ? AND link_title IS NULL`,
     [id, linkUrl],
   );
 }
