@@ -4,7 +4,7 @@ import { migrateDatabase } from '../../database/migrations.ts';
 import { createPool } from '../../database/pool.ts';
 import { executeStatement, selectRows } from '../../database/sql.ts';
 
-const PREVIOUS_VERSION = 17;
+const PREVIOUS_VERSION = 18;
 const CREATED_AT = "'2027-03-01 09:00'";
 
 const STORED_ROW_STATEMENTS = [
