@@ -6,6 +6,22 @@ const APPLICATION_ID = process.env.APPLICATION_ID ?? 'com.crewglow.app';
 const BACKGROUND_COLOR = '#050508';
 const PRIMARY_COLOR = '#5865F2';
 
+// The English text is the `photosPermission` option below.
+const IOS_STRINGS_BY_LANGUAGE = {
+  'pt-BR': {
+    ios: {
+      NSPhotoLibraryUsageDescription:
+        'O Crewglow usa as fotos e os vídeos que você escolhe para seu perfil e para posts.',
+    },
+  },
+  es: {
+    ios: {
+      NSPhotoLibraryUsageDescription:
+        'Crewglow usa las fotos y los videos que eliges para tu perfil y para las publicaciones.',
+    },
+  },
+};
+
 /** A development build may omit API_URL: it then uses the API on the computer that serves its bundle. */
 function getApiUrl(): string | undefined {
   const apiUrl = process.env.API_URL;
@@ -53,6 +69,7 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
     userInterfaceStyle: 'automatic',
     backgroundColor: BACKGROUND_COLOR,
     icon: './assets/icon.png',
+    locales: IOS_STRINGS_BY_LANGUAGE,
     ios: {
       bundleIdentifier: APPLICATION_ID,
       buildNumber: String(getBuildNumber()),
@@ -93,7 +110,7 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
       ],
       ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
       'expo-font',
-      'expo-localization',
+      ['expo-localization', { supportedLocales: ['en', ...Object.keys(IOS_STRINGS_BY_LANGUAGE)] }],
       'expo-video',
       'expo-web-browser',
       './plugins/with-backup-exclusion',

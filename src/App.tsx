@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { setApiUrl } from '@/api/client';
 import { ErrorBoundary } from '@/components/states/ErrorBoundary';
 import { ToastHost } from '@/components/ui/ToastHost';
+import { applyLanguagePreference, watchLanguage } from '@/features/shell/language';
 import { createQueryClient } from '@/features/shell/query-client';
 import { restoreSession, watchSessionEnd } from '@/features/shell/session';
 import { initializeI18n } from '@/i18n/i18n';
@@ -12,16 +13,16 @@ import { usePreferencesStore } from '@/stores/preferences-store';
 import { loadFonts } from '@/theme/fonts';
 import { AppProviders } from './AppProviders';
 
+async function restorePreferences(): Promise<void> {
+  await Promise.all([initializeI18n(), usePreferencesStore.persist.rehydrate()]);
+  await applyLanguagePreference();
+}
+
 /** Reads only local data, so that the first screen awaits no request. */
 async function initializeApp(services: Services): Promise<void> {
   setApiUrl(services.apiUrl);
   watchDeviceState();
-  await Promise.all([
-    loadFonts(),
-    initializeI18n(),
-    restoreSession(services),
-    usePreferencesStore.persist.rehydrate(),
-  ]);
+  await Promise.all([loadFonts(), restoreSession(services), restorePreferences()]);
 }
 
 export interface AppProps {
@@ -45,6 +46,8 @@ export function App({ services, onReady }: AppProps) {
       queryClient.clear();
     };
   }, [services, queryClient, onReady]);
+
+  useEffect(() => (isReady ? watchLanguage() : undefined), [isReady]);
 
   if (!isReady) {
     return null;

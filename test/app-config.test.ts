@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@/i18n/languages';
 import createAppConfig from '../app.config';
 
 function createConfig() {
@@ -27,6 +28,10 @@ describe('app configuration', () => {
       'expo-notifications',
       expect.objectContaining({ defaultChannel: 'signed-out' }),
     ]);
+  });
+
+  it('declares each language of the app to the phone', () => {
+    expect(createConfig().plugins).toContainEqual(['expo-localization', { supportedLocales: LANGUAGES }]);
   });
 
   it('passes the API address to the app without a trailing slash', () => {

@@ -5,6 +5,7 @@ import type { PushSender } from './adapters/push-sender.ts';
 import type { Storage } from './adapters/storage.ts';
 import type { Config } from './config.ts';
 import type { Database } from './database/sql.ts';
+import type { Language } from './i18n/i18n.ts';
 import type { Role, UserKind } from './lib/schemas.ts';
 
 export type { Database };
@@ -40,12 +41,16 @@ export interface Actor {
   tagIds: string[];
   /** The member's IANA time zone, or the company's until the app has reported one. */
   timeZone: string;
+  language: Language;
   sessionTokenHash: string;
 }
 
 export interface ActorContext extends Context {
   actor: Actor;
 }
+
+/** The scope of code that runs both for a signed-in user and without one. */
+export type ViewerContext = Context & { actor?: { id: string; language?: Language } };
 
 export function createContext(dependencies: Dependencies): Context {
   return { ...dependencies, database: dependencies.pool, now: dependencies.clock.now() };

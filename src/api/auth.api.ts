@@ -1,8 +1,9 @@
+import { getLanguage } from '@/i18n/i18n';
 import { requestApi } from './client';
 import type { RequestBody } from './types';
 
 export function requestSignInCode(email: string) {
-  return requestApi('post', '/auth/code', { body: { email } });
+  return requestApi('post', '/auth/code', { body: { email, language: getLanguage() } });
 }
 
 export function verifySignInCode(body: RequestBody<'post', '/auth/verify'>) {

@@ -2,7 +2,8 @@
 import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { formatNumber } from '@/lib/format';
+import { formatNumber, getLocale, resetFormats } from '@/lib/format';
+import { LANGUAGES, type Language } from './languages';
 import { resources } from './resources';
 
 declare module 'i18next' {
@@ -20,4 +21,20 @@ export async function initializeI18n(): Promise<void> {
   });
   // `{{count, number}}` follows the phone's locale, not the language of the strings.
   i18next.services.formatter?.add('number', formatNumber);
+}
+
+export function getLanguage(): Language {
+  return LANGUAGES.find((language) => language === i18next.language) ?? 'en';
+}
+
+let appliedLocale = getLocale();
+
+/** Also applies a change of the phone's locale. After either change, every user of `useTranslation` renders again. */
+export async function setLanguage(language: Language): Promise<void> {
+  const locale = getLocale();
+  if (language !== getLanguage() || locale !== appliedLocale) {
+    appliedLocale = locale;
+    resetFormats(language);
+    await i18next.changeLanguage(language);
+  }
 }

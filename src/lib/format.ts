@@ -1,6 +1,7 @@
 import dayjs, { type ConfigType } from 'dayjs';
 import { getLocales } from 'expo-localization';
 import { t } from 'i18next';
+import { getLanguageCode, type Language } from '@/i18n/languages';
 
 const KILOBYTE = 1_024;
 const MEGABYTE = 1_048_576;
@@ -11,13 +12,34 @@ export function getLocale(): string {
   return getLocales()[0].languageTag.replace(/-u-.*/, '');
 }
 
+/** Returns the locale for dates with words: the app's language, with the conventions of the phone's region. */
+function getWordLocale(language: Language): string {
+  const [{ languageTag, regionCode }] = getLocales();
+  const languageCode = getLanguageCode(language);
+  if (languageCode === getLanguageCode(languageTag)) {
+    return getLocale();
+  }
+  return regionCode ? `${languageCode}-${regionCode}` : language;
+}
+
 // Constructing an Intl formatter is slow on Hermes, so each is built once.
-const locale = getLocale();
-const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
-const dateFormatsByOptions = new Map<string, Intl.DateTimeFormat>();
+function createFormats(language: Language) {
+  return {
+    locale: getLocale(),
+    wordLocale: getWordLocale(language),
+    numberFormat: new Intl.NumberFormat(getLocale(), { maximumFractionDigits: 1 }),
+    dateFormatsByOptions: new Map<string, Intl.DateTimeFormat>(),
+  };
+}
+
+let formats = createFormats('en');
+
+export function resetFormats(language: Language): void {
+  formats = createFormats(language);
+}
 
 export function formatNumber(value: number): string {
-  return numberFormat.format(value);
+  return formats.numberFormat.format(value);
 }
 
 /** Returns, for example, "+5" or "−180". */
@@ -25,13 +47,15 @@ export function formatSignedNumber(value: number): string {
   return `${value < 0 ? '−' : '+'}${formatNumber(Math.abs(value))}`;
 }
 
-/** Formats an instant, or a YYYY-MM-DD date as that day, in the phone's locale and time zone. */
+/** Formats an instant, or a YYYY-MM-DD date as that day, in the phone's time zone. Names are in the app's language. */
 export function formatDateParts(value: ConfigType, options: Intl.DateTimeFormatOptions): string {
+  const { locale, wordLocale, dateFormatsByOptions } = formats;
+  const hasWords = Boolean(options.month ?? options.weekday ?? options.dateStyle);
   const cacheKey = JSON.stringify(options);
   // The month grid and birthdays are Gregorian, also where the locale's default calendar is another.
   const format =
     dateFormatsByOptions.get(cacheKey) ??
-    new Intl.DateTimeFormat(locale, { ...options, calendar: 'gregory' });
+    new Intl.DateTimeFormat(hasWords ? wordLocale : locale, { ...options, calendar: 'gregory' });
   dateFormatsByOptions.set(cacheKey, format);
   return format.format(dayjs(value).toDate());
 }

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { createContext, type ActorContext, type Dependencies } from '../../src/context.ts';
+import { createContext, type Actor, type ActorContext, type Dependencies } from '../../src/context.ts';
 import { runTransaction } from '../../src/database/transaction.ts';
 import { addMilliseconds, DAY_MS } from '../../src/lib/time.ts';
 import { uploadBytes } from '../../src/modules/media/uploads.service.ts';
@@ -30,9 +30,10 @@ export async function createSeeder(dependencies: Dependencies) {
   }
 
   function createActorContext(username: DemoUsername, dayOffset = 0): ActorContext {
-    const actor = {
+    const actor: Actor = {
       ...requireEntry(usersByUsername, username),
       timeZone: dependencies.config.COMPANY_TIME_ZONE,
+      language: 'en',
       sessionTokenHash: '',
     };
     return { ...baseContext, actor, now: getInstant(dayOffset) };

@@ -17,10 +17,15 @@ export function renderButton(label: string, url: string): string {
 }
 
 /** Returns a whole HTML document. `htmlBlocks` come from the functions above; the other values are plain text. */
-export function renderMailLayout(mail: { title: string; htmlBlocks: string[]; footer: string }): string {
+export function renderMailLayout(mail: {
+  language: string;
+  title: string;
+  htmlBlocks: string[];
+  footer: string;
+}): string {
   const title = escapeHtml(mail.title);
   return `<!doctype html>
-<html lang="en">
+<html lang="${mail.language}">
 <head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1"><title>${title}</title></head>
 <body style="margin:0;background:#ECEEFA">
 <table role="presentation" width="100%" cellpadding="0" cellspacing="0"><tr><td align="center" style="padding:32px 16px">

@@ -13,6 +13,15 @@ describe('syncAccount', () => {
     expect(getRequests('patch', '/me')).toEqual([]);
   });
 
+  it("reports the app's language when the server has another", async () => {
+    mockApi('get', '/me', buildUser({ language: 'es' }));
+    mockApi('patch', '/me', buildUser());
+
+    await syncAccount();
+
+    expect(getRequests('patch', '/me')).toMatchObject([{ body: { language: 'en' } }]);
+  });
+
   it('returns the account although the report fails', async () => {
     mockApi('get', '/me', buildUser({ role: 'admin', timeZone: null }));
     mockNetworkError('patch', '/me');
@@ -25,6 +34,7 @@ describe('storeAccount', () => {
   it.each([
     { changes: { tagIds: ['north'] }, isInvalidated: true },
     { changes: { kind: 'partner' as const }, isInvalidated: true },
+    { changes: { language: 'es' as const }, isInvalidated: true },
     { changes: { pointBalance: 5 }, isInvalidated: false },
   ])(
     'sets isInvalidated of loaded content to $isInvalidated after $changes',

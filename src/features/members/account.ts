@@ -1,20 +1,21 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { getCalendars } from 'expo-localization';
 import { getAccount, updateProfile } from '@/api/members.api';
+import { getLanguage } from '@/i18n/i18n';
 import { getLocale } from '@/lib/format';
 import { setCurrentUser, useUserStore, type User } from '@/stores/session-store';
 
 export const accountKeys = { all: ['account'] as const };
 
-function getAccessKey({ tagIds, kind }: User): string {
-  return JSON.stringify([tagIds, kind]);
+function getViewKey({ tagIds, kind, language }: User): string {
+  return JSON.stringify([tagIds, kind, language]);
 }
 
-/** Stores the signed-in member's account. When their tags or kind have changed, so has everything that they see. */
+/** Stores the signed-in member's account. When their tags, kind or language have changed, so has what they see. */
 export function storeAccount(queryClient: QueryClient, user: User): void {
   const previousUser = useUserStore.getState().user;
   setCurrentUser(user);
-  if (previousUser && getAccessKey(previousUser) !== getAccessKey(user)) {
+  if (previousUser && getViewKey(previousUser) !== getViewKey(user)) {
     void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== accountKeys.all[0] });
   }
 }
@@ -26,14 +27,15 @@ export async function storeSavedAccount(queryClient: QueryClient, user: User): P
   storeAccount(queryClient, user);
 }
 
-/** Loads the account, and reports the phone's time zone and locale when the server has others. */
+/** Loads the account, and reports the time zone, locale and language when the server has others. */
 export async function syncAccount(): Promise<User> {
   const user = await getAccount();
   const timeZone = getCalendars()[0].timeZone ?? undefined;
   const locale = getLocale();
-  if (timeZone === user.timeZone && locale === user.locale) {
+  const language = getLanguage();
+  if (timeZone === user.timeZone && locale === user.locale && language === user.language) {
     return user;
   }
   // A failed report is repeated at the next sync.
-  return updateProfile({ timeZone, locale }).catch(() => user);
+  return updateProfile({ timeZone, locale, language }).catch(() => user);
 }

@@ -234,6 +234,7 @@ export const courseAdmin = {
     notFoundMessage: 'Nobody holds the code {{code}}. Codes never contain 0, O, 1, I or L.',
   },
   errors: {
+    course_version_conflict: 'Someone saved this course after you opened it',
     course_incomplete: "This course isn't ready to publish. Open it to see what is missing.",
   },
 };

@@ -200,6 +200,10 @@ export const imports = {
       'This file would create too many tags. Check that the sector, region, job role and project columns hold the right values.',
   },
   errors: {
+    upload_link_used: 'Choose the file again',
+    import_not_completed: 'Wait until the import has finished',
+    import_confirmed: 'This import has already been confirmed',
+    import_date_order_required: 'Choose how the birthdays are written first',
     import_deactivation_refused: 'One of the ticked accounts has changed. Tick who has left again.',
   },
 };

@@ -15,6 +15,7 @@ export const media = {
   pickFailed: "Couldn't open that file. Try another one.",
   waitForUploads: 'Wait for the uploads to finish, or remove those that failed',
   errors: {
+    already_uploaded: 'This file has already been uploaded',
     unsupported_image: "This picture can't be read. Try a JPEG or PNG.",
     wrong_file_kind: "This kind of file can't be used here",
     file_unavailable: 'A file is no longer available. Remove it and add it again.',

@@ -242,6 +242,7 @@ export const courseAdmin: typeof en.courseAdmin = {
     notFoundMessage: 'Nadie tiene el código {{code}}. Los códigos nunca contienen 0, O, 1, I ni L.',
   },
   errors: {
+    course_version_conflict: 'Alguien guardó este curso después de que lo abriste',
     course_incomplete: 'Este curso aún no se puede publicar. Ábrelo para ver qué falta.',
   },
 };

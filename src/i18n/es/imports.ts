@@ -209,6 +209,10 @@ export const imports: typeof en.imports = {
       'Este archivo crearía demasiadas etiquetas. Revisa que las columnas de sector, región, puesto y proyecto tengan los valores correctos.',
   },
   errors: {
+    upload_link_used: 'Vuelve a elegir el archivo',
+    import_not_completed: 'Espera a que termine la importación',
+    import_confirmed: 'Esta importación ya se confirmó',
+    import_date_order_required: 'Primero elige cómo están escritos los cumpleaños',
     import_deactivation_refused: 'Una de las cuentas marcadas cambió. Vuelve a marcar a quienes se fueron.',
   },
 };

@@ -17,6 +17,7 @@ export const media: typeof en.media = {
   pickFailed: 'No se pudo abrir ese archivo. Prueba con otro.',
   waitForUploads: 'Espera a que terminen las subidas o quita las que fallaron',
   errors: {
+    already_uploaded: 'Este archivo ya se subió',
     unsupported_image: 'No se puede leer esta imagen. Prueba con un JPEG o PNG.',
     wrong_file_kind: 'Este tipo de archivo no se puede usar aquí',
     file_unavailable: 'Un archivo ya no está disponible. Quítalo y vuelve a agregarlo.',

@@ -23,6 +23,10 @@ export const members: typeof en.members = {
     redemptionsHint: 'Recompensas de la tienda',
     notifications: 'Ajustes de notificaciones',
     notificationsHint: 'Elige qué llega a tu teléfono',
+    language: 'Idioma',
+    phoneLanguage: 'Idioma del teléfono',
+    languageHint:
+      'También se usa en las notificaciones. Las publicaciones y los cursos quedan en el idioma en que se escribieron.',
     theme: 'Tema',
     themes: { dark: 'Oscuro', light: 'Claro', system: 'Automático' },
     saved: 'Perfil guardado',

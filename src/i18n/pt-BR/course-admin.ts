@@ -242,6 +242,7 @@ export const courseAdmin: typeof en.courseAdmin = {
     notFoundMessage: 'Ninguém tem o código {{code}}. Os códigos nunca contêm 0, O, 1, I ou L.',
   },
   errors: {
+    course_version_conflict: 'Alguém salvou este curso depois que você o abriu',
     course_incomplete: 'Este curso ainda não pode ser publicado. Abra-o para ver o que falta.',
   },
 };

@@ -205,6 +205,10 @@ export const imports: typeof en.imports = {
       'Este arquivo criaria tags demais. Confira se as colunas de setor, região, cargo e projeto têm os valores certos.',
   },
   errors: {
+    upload_link_used: 'Escolha o arquivo de novo',
+    import_not_completed: 'Espere a importação terminar',
+    import_confirmed: 'Esta importação já foi confirmada',
+    import_date_order_required: 'Escolha primeiro como os aniversários estão escritos',
     import_deactivation_refused: 'Uma das contas marcadas mudou. Marque de novo quem saiu.',
   },
 };

@@ -17,6 +17,7 @@ export const media: typeof en.media = {
   pickFailed: 'Não foi possível abrir esse arquivo. Tente outro.',
   waitForUploads: 'Espere os envios terminarem ou remova os que falharam',
   errors: {
+    already_uploaded: 'Este arquivo já foi enviado',
     unsupported_image: 'Não foi possível ler esta imagem. Tente um JPEG ou PNG.',
     wrong_file_kind: 'Este tipo de arquivo não pode ser usado aqui',
     file_unavailable: 'Um arquivo não está mais disponível. Remova-o e adicione de novo.',

@@ -4,7 +4,7 @@ export const polls: typeof en.polls = {
   title: 'Enquete',
   closesToday: 'Encerra hoje, {{time}}',
   closesTomorrow: 'Encerra amanhã, {{time}}',
-  closesOn: 'Encerra em {{date}}, {{time}}',
+  closesOn: 'Encerra {{date}}, {{time}}',
   closedAt: 'Encerrada em {{date}}',
   vote: 'Votar',
   voteForPoints_one: 'Votar · +{{count, number}} ponto',

@@ -1,32 +1,15 @@
 import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
-import { t } from 'i18next';
 import { Platform } from 'react-native';
 import type { NotificationData, NotificationPermission, PushNotifications } from '../push-notifications';
+import { BLOCKED_CHANNEL, PUSH_CHANNEL, saveAndroidChannel } from './android-channels';
 import { hasFirebase } from './firebase';
-
-// The server names this channel in each FCM message.
-const ANDROID_CHANNEL_ID = 'updates';
-// The `defaultChannel` of app.config.ts, which FCM uses for a message whose own channel does not exist.
-const ANDROID_BLOCKED_CHANNEL_ID = 'signed-out';
-
-async function createAndroidChannel(): Promise<void> {
-  if (Platform.OS === 'android') {
-    await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
-      name: t('notifications.channelName'),
-      importance: Notifications.AndroidImportance.HIGH,
-    });
-  }
-}
 
 /** Needs no connection. Android restores the member's settings for the deleted channel when it is created again. */
 async function blockAndroidPushes(): Promise<void> {
   if (Platform.OS === 'android') {
-    await Notifications.setNotificationChannelAsync(ANDROID_BLOCKED_CHANNEL_ID, {
-      name: t('notifications.blockedChannelName'),
-      importance: Notifications.AndroidImportance.NONE,
-    });
-    await Notifications.deleteNotificationChannelAsync(ANDROID_CHANNEL_ID);
+    await saveAndroidChannel(BLOCKED_CHANNEL);
+    await Notifications.deleteNotificationChannelAsync(PUSH_CHANNEL.id);
   }
 }
 
@@ -58,7 +41,7 @@ export const pushNotifications: PushNotifications = {
   },
 
   async requestPermission() {
-    await createAndroidChannel();
+    await saveAndroidChannel(PUSH_CHANNEL);
     return convertPermission(await Notifications.requestPermissionsAsync());
   },
 
@@ -66,7 +49,7 @@ export const pushNotifications: PushNotifications = {
     if (Platform.OS === 'android' && !hasFirebase()) {
       return null;
     }
-    await createAndroidChannel();
+    await saveAndroidChannel(PUSH_CHANNEL);
     const { data } = await Notifications.getDevicePushTokenAsync();
     return { platform: Platform.OS === 'ios' ? 'ios' : 'android', token: data };
   },

@@ -18,7 +18,7 @@ export const authEndpoints = [
       // The mail follows the response, whose timing would otherwise reveal that the account exists.
       response.status(202).end();
       if (hasAccount) {
-        await sendSignInCode(context, body.email, code);
+        await sendSignInCode(context, body, code);
       }
     },
   }),

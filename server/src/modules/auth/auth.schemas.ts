@@ -1,7 +1,12 @@
 import { z } from 'zod';
+import { DEFAULT_LANGUAGE, languageSchema } from '../../i18n/i18n.ts';
 import { emailSchema, userSchema } from '../members/members.schemas.ts';
 
-export const requestCodeSchema = z.strictObject({ email: emailSchema });
+export const requestCodeSchema = z.strictObject({
+  email: emailSchema,
+  language: languageSchema.default(DEFAULT_LANGUAGE),
+});
+export type RequestCodeInput = z.output<typeof requestCodeSchema>;
 
 export const verifyCodeSchema = z.strictObject({
   email: emailSchema,

@@ -5,7 +5,7 @@ import { ForbiddenError, InvalidInputError } from '../../http/errors.ts';
 import { addMilliseconds, MINUTE_MS } from '../../lib/time.ts';
 import { findUserIdByEmail, lockUsers, updateUserRow } from '../members/members.repository.ts';
 import { getUser } from '../members/members.service.ts';
-import type { Session, VerifyCodeInput } from './auth.schemas.ts';
+import type { RequestCodeInput, Session, VerifyCodeInput } from './auth.schemas.ts';
 import { consumeRateLimit, refundRateLimit } from './rate-limits.service.ts';
 import { createSession } from './sessions.service.ts';
 import { deleteMatchingCode, recordCodeAttempt, replaceCode } from './sign-in-codes.repository.ts';
@@ -31,10 +31,14 @@ export async function issueSignInCode(context: Context, email: string) {
 }
 
 /** Logs a failure instead of throwing, because the response has already been sent. */
-export async function sendSignInCode({ config, mailer, logger }: Context, email: string, code: string) {
+export async function sendSignInCode(
+  { config, mailer, logger }: Context,
+  input: RequestCodeInput,
+  code: string,
+) {
   const companyName = config.COMPANY_NAME;
   await mailer
-    .sendMail(createSignInMail({ email, code, companyName, lifetimeMinutes: CODE_LIFETIME_MINUTES }))
+    .sendMail(createSignInMail({ ...input, code, companyName, lifetimeMinutes: CODE_LIFETIME_MINUTES }))
     .catch((error: unknown) => logger.error({ err: error }, 'sending a sign-in code failed'));
 }
 

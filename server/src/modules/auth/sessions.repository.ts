@@ -1,4 +1,5 @@
 import { executeStatement, insertRow, selectRow, type Database } from '../../database/sql.ts';
+import type { Language } from '../../i18n/i18n.ts';
 import type { Role, UserKind } from '../../lib/schemas.ts';
 
 interface SessionRow {
@@ -6,6 +7,7 @@ interface SessionRow {
   role: Role;
   kind: UserKind;
   timeZone: string | null;
+  language: Language;
   tagIds: string[] | null;
   createdAt: Date;
   lastUsedAt: Date;
@@ -31,7 +33,7 @@ export function findActiveUserSession(
 ): Promise<SessionRow | undefined> {
   return selectRow<SessionRow>(
     database,
-    `SELECT users.id AS userId, users.role, users.kind, users.time_zone AS timeZone,
+    `SELECT users.id AS userId, users.role, users.kind, users.time_zone AS timeZone, users.language,
        sessions.created_at AS createdAt, sessions.last_used_at AS lastUsedAt,
        (SELECT JSON_ARRAYAGG(tag_id) FROM user_tags WHERE user_id = users.id) AS tagIds
      FROM sessions JOIN users ON users.id = sessions.user_id

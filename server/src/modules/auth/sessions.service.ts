@@ -45,6 +45,7 @@ export async function findSessionActor(
     kind: session.kind,
     tagIds: session.tagIds ?? [],
     timeZone: session.timeZone ?? config.COMPANY_TIME_ZONE,
+    language: session.language,
     sessionTokenHash,
   };
 }

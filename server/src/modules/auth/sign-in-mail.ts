@@ -1,24 +1,34 @@
 import type { Mail } from '../../adapters/mailer.ts';
+import { getTranslator, type Language } from '../../i18n/i18n.ts';
 import { renderHighlight, renderMailLayout, renderParagraph } from '../../lib/mail-layout.ts';
 
 interface SignInMailInput {
   email: string;
+  language: Language;
   code: string;
   lifetimeMinutes: number;
   companyName: string;
 }
 
-export function createSignInMail({ email, code, lifetimeMinutes, companyName }: SignInMailInput): Mail {
-  const subject = `${code} is your Crewglow sign-in code`;
-  const instruction = `Enter this code in the app to sign in to ${companyName}.`;
-  const validity = `It works once and expires in ${lifetimeMinutes} minutes. Never share it with anyone.`;
-  const footer = "Didn't ask for a code? You can ignore this.";
+export function createSignInMail({
+  email,
+  language,
+  code,
+  lifetimeMinutes,
+  companyName,
+}: SignInMailInput): Mail {
+  const t = getTranslator(language);
+  const subject = t('signInMail.subject', { code });
+  const instruction = t('signInMail.instruction', { companyName });
+  const validity = t('signInMail.validity', { lifetimeMinutes });
+  const footer = t('signInMail.footer');
   return {
     to: email,
     subject,
     text: [`${subject}.`, instruction, validity, footer].join('\n\n'),
     html: renderMailLayout({
-      title: 'Your sign-in code',
+      language,
+      title: t('signInMail.title'),
       htmlBlocks: [renderParagraph(instruction), renderHighlight(code, 36), renderParagraph(validity)],
       footer,
     }),

@@ -8,6 +8,7 @@ import { createContent, lockContent, updateContent } from '../content/content.se
 import { presentMedia } from '../media/media.presenter.ts';
 import { requireAttachableFiles } from '../media/media.service.ts';
 import { lockUsers } from '../members/members.repository.ts';
+import { presentName } from '../members/person.ts';
 import {
   findAdminCourse,
   insertCourse,
@@ -30,7 +31,12 @@ import { completeFinishedMembersJobType } from './progress.service.ts';
 import { assertPublishable } from './publish-blockers.ts';
 
 function presentAdminCourse(context: Context, row: AdminCourseRow): AdminCourseSummary {
-  return { ...row, ...presentAdminAudience(row), cover: row.cover && presentMedia(context, row.cover) };
+  return {
+    ...row,
+    ...presentAdminAudience(row),
+    editorName: presentName(context, row.editorName),
+    cover: row.cover && presentMedia(context, row.cover),
+  };
 }
 
 /** Checks the cover and the lessons' files, and returns the ids of them all. */

@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import type { ActorContext, Context } from '../../context.ts';
 import { requireFound } from '../../http/errors.ts';
 import { createId } from '../../lib/ids.ts';
+import { presentName } from '../members/person.ts';
 import {
   findCertificateByCode,
   findUserCertificate,
@@ -19,8 +20,12 @@ export function createCertificateCode(): string {
   return Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
 }
 
-export function presentCertificate({ config }: Context, row: CertificateRow): Certificate {
-  return { ...row, companyName: config.COMPANY_NAME };
+export function presentCertificate(context: Context, row: CertificateRow): Certificate {
+  return {
+    ...row,
+    recipientName: presentName(context, row.recipientName),
+    companyName: context.config.COMPANY_NAME,
+  };
 }
 
 /** Generates another code when one is already in use. */

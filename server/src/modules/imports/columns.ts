@@ -14,19 +14,52 @@ const HEADERS_BY_COLUMN: Record<Column, string[]> = {
     'workemailaddress',
     'businessemail',
     'companyemail',
+    'enderecodeemail',
+    'correo',
+    'correoelectronico',
     'mail',
     'address',
   ],
-  name: ['name', 'fullname', 'displayname', 'employeename', 'membername'],
-  firstName: ['firstname', 'givenname', 'forename'],
-  lastName: ['lastname', 'surname', 'familyname'],
-  kind: ['kind', 'membertype', 'accounttype'],
-  phone: ['phone', 'phonenumber', 'mobile', 'mobilephone', 'mobilenumber', 'telephone', 'workphone'],
-  birthday: ['birthday', 'dateofbirth', 'birthdate', 'dob'],
-  sector: ['sector', 'sectors', 'department'],
-  region: ['region', 'regions'],
-  role: ['jobrole', 'jobroles', 'role', 'roles', 'jobtitle'],
-  project: ['project', 'projects'],
+  name: [
+    'name',
+    'fullname',
+    'displayname',
+    'employeename',
+    'membername',
+    'nomecompleto',
+    'nombrecompleto',
+    'nome',
+    'nombre',
+  ],
+  firstName: ['firstname', 'givenname', 'forename', 'primeironome', 'nombredepila', 'nombres'],
+  lastName: ['lastname', 'surname', 'familyname', 'sobrenome', 'apellido', 'apellidos'],
+  kind: ['kind', 'membertype', 'accounttype', 'tipo'],
+  phone: [
+    'phone',
+    'phonenumber',
+    'mobile',
+    'mobilephone',
+    'mobilenumber',
+    'telephone',
+    'workphone',
+    'celular',
+    'telefone',
+    'telefono',
+  ],
+  birthday: [
+    'birthday',
+    'dateofbirth',
+    'birthdate',
+    'dob',
+    'datadenascimento',
+    'cumpleanos',
+    'fechadenacimiento',
+    'aniversario',
+  ],
+  sector: ['sector', 'sectors', 'department', 'setor', 'departamento'],
+  region: ['region', 'regions', 'regiao'],
+  role: ['jobrole', 'jobroles', 'role', 'roles', 'jobtitle', 'cargo', 'puesto'],
+  project: ['project', 'projects', 'projeto', 'proyecto'],
 };
 
 export interface Header {
@@ -69,6 +102,12 @@ export function parseHeader(cells: string[]): Header {
   if (nameIndex !== undefined && normalizedHeaders[nameIndex] === 'name') {
     if (indexesByColumn.has('firstName') && !indexesByColumn.has('lastName')) {
       indexesByColumn.set('lastName', nameIndex).delete('name');
+    }
+  }
+  // Beside a family name, the Portuguese and Spanish words for "name" mean the given name.
+  if (nameIndex !== undefined && ['nome', 'nombre'].includes(normalizedHeaders[nameIndex] ?? '')) {
+    if (indexesByColumn.has('lastName') && !indexesByColumn.has('firstName')) {
+      indexesByColumn.set('firstName', nameIndex).delete('name');
     }
   }
   if (indexesByColumn.has('name') || !indexesByColumn.has('firstName') || !indexesByColumn.has('lastName')) {

@@ -24,6 +24,8 @@ describe('reading a file', () => {
     ['empty rows', '\n\nEmail,Name,Region\n,,\n\nana@example.com,Silva; Şule 李,South\n , ,\n'],
     ['a title', 'Staff, "March\nEmail\n\nEmail;Name;Region\nana@example.com;"Silva; Şule 李";South'],
     ['first and last names', 'Email,First name,Last name,Region\nana@example.com,Silva;,Şule 李,South'],
+    ['Portuguese headers', 'E-mail,Nome,Região\nana@example.com,Silva; Şule 李,South'],
+    ['Spanish headers', 'Correo,Nombre,Apellidos,Región\nana@example.com,Silva;,Şule 李,South'],
     ['decomposed accents', 'Email,Name,Region\nana@example.com,Silva;\u00A0S\u0327ule 李,South'],
   ])('reads a file with %s', async (_description, text) => {
     const rows = await parseRows(text);
@@ -31,6 +33,15 @@ describe('reading a file', () => {
     expect(rows).toMatchObject([
       { email: 'ana@example.com', name: 'Silva; Şule 李', tagCells: { region: 'South' }, problems: [] },
     ]);
+  });
+
+  it.each([
+    ['Colaborador', 'employee'],
+    ['parceiro', 'partner'],
+    ['Empleado', 'employee'],
+    ['externo', 'partner'],
+  ])('reads the kind %s as %s', async (text, kind) => {
+    expect(await parseRows(`Email,Tipo\nana@example.com,${text}`)).toMatchObject([{ kind, problems: [] }]);
   });
 
   it('keeps characters whole throughout a long file', async () => {

@@ -13,6 +13,12 @@ const MAX_CELL_LENGTH = 12_500;
 const GARBLED_TEXT_PATTERN = /\uFFFD|(?!\s)\p{Cc}/u;
 // Printable ASCII words with single spaces between them and no leading apostrophe.
 const NORMALIZED_ASCII_PATTERN = /^(?!')[!-~]+(?: [!-~]+)*$/;
+const KINDS_BY_TRANSLATED_NAME = new Map<string, UserKind>([
+  ['colaborador', 'employee'],
+  ['empleado', 'employee'],
+  ['parceiro', 'partner'],
+  ['externo', 'partner'],
+]);
 
 /** A field is undefined when its cell is empty, absent or refused. */
 export interface ParsedRow {
@@ -88,6 +94,11 @@ export function parseRow(cells: string[], lineNumber: number, header: Header, de
     return parseValue(titleSchema, text, 'long_name');
   }
 
+  function readKind(): UserKind | undefined {
+    const text = readCell('kind')?.toLowerCase() ?? '';
+    return KINDS_BY_TRANSLATED_NAME.get(text) ?? parseValue(userKindSchema, text, 'invalid_kind');
+  }
+
   function readPhone(): string | undefined {
     const text = readCell('phone')
       ?.replace(/^'/, '')
@@ -118,7 +129,7 @@ export function parseRow(cells: string[], lineNumber: number, header: Header, de
     lineNumber,
     email,
     name: readName(),
-    kind: parseValue(userKindSchema, readCell('kind')?.toLowerCase(), 'invalid_kind'),
+    kind: readKind(),
     phone: readPhone(),
     birthday: readBirthday(),
     tagCells: Object.fromEntries(TAG_DIMENSIONS.map((dimension) => [dimension, readCell(dimension)])),

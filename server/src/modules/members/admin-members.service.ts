@@ -41,7 +41,7 @@ export async function listUsers(context: Context, query: UsersQuery): Promise<Pa
 }
 
 export async function inviteUser(
-  context: Context,
+  context: ActorContext,
   { tagIds, endDate, ...account }: InviteUserInput,
 ): Promise<User> {
   assertEndDateNotPassed(context, endDate);

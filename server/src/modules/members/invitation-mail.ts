@@ -1,24 +1,31 @@
 import type { Mail } from '../../adapters/mailer.ts';
 import type { Config } from '../../config.ts';
+import { DEFAULT_LANGUAGE, getTranslator, type Language } from '../../i18n/i18n.ts';
 import { renderButton, renderHighlight, renderMailLayout, renderParagraph } from '../../lib/mail-layout.ts';
 
 type InvitationConfig = Pick<Config, 'COMPANY_NAME' | 'IOS_INSTALL_URL' | 'ANDROID_INSTALL_URL'>;
 
-export function createInvitationMail(config: InvitationConfig, user: { email: string; name: string }): Mail {
+export function createInvitationMail(
+  config: InvitationConfig,
+  user: { email: string; name: string },
+  language: Language = DEFAULT_LANGUAGE,
+): Mail {
+  const t = getTranslator(language);
+  const companyName = config.COMPANY_NAME;
   const installLinks = [
-    { label: 'Get the app for iPhone', url: config.IOS_INSTALL_URL },
-    { label: 'Get the app for Android', url: config.ANDROID_INSTALL_URL },
+    { label: t('invitationMail.iosLink'), url: config.IOS_INSTALL_URL },
+    { label: t('invitationMail.androidLink'), url: config.ANDROID_INSTALL_URL },
   ].flatMap(({ label, url }) => (url ? [{ label, url }] : []));
 
-  const title = `Welcome, ${user.name}`;
-  const introduction = `${config.COMPANY_NAME} has invited you to Crewglow, the app for your team's news, training and rewards.`;
-  const instruction = 'Install Crewglow on your phone and sign in with this address:';
-  const codeNote = "There is no password. We'll e-mail you a code when you sign in.";
-  const footer = `You received this e-mail because ${config.COMPANY_NAME} created an account for you.`;
+  const title = t('invitationMail.title', { name: user.name });
+  const introduction = t('invitationMail.introduction', { companyName });
+  const instruction = t('invitationMail.instruction');
+  const codeNote = t('invitationMail.codeNote');
+  const footer = t('invitationMail.footer', { companyName });
 
   return {
     to: user.email,
-    subject: `Join ${config.COMPANY_NAME} on Crewglow`,
+    subject: t('invitationMail.subject', { companyName }),
     text: [
       title,
       introduction,
@@ -28,6 +35,7 @@ export function createInvitationMail(config: InvitationConfig, user: { email: st
       footer,
     ].join('\n\n'),
     html: renderMailLayout({
+      language,
       title,
       htmlBlocks: [
         renderParagraph(introduction),

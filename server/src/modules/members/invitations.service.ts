@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import type { Context } from '../../context.ts';
+import type { ActorContext, Context } from '../../context.ts';
 import { ConflictError } from '../../http/errors.ts';
+import { languageSchema } from '../../i18n/i18n.ts';
 import { defineJobType, enqueueJob } from '../../jobs/job.ts';
 import { idSchema } from '../../lib/schemas.ts';
 import { recordAuditEvent } from '../audit/audit.service.ts';
@@ -9,14 +10,17 @@ import { findUser, lockUsers, updateUserRow } from './members.repository.ts';
 import type { User } from './members.schemas.ts';
 import { getUser } from './members.service.ts';
 
-export const invitationJobType = defineJobType('send_invitation', z.object({ userId: idSchema }));
+// An invitee has never signed in and so has reported no language. `language` is the inviting admin's.
+const invitationSchema = z.object({ userId: idSchema, language: languageSchema.optional() });
 
-export async function queueInvitation(context: Context, userId: string): Promise<void> {
+export const invitationJobType = defineJobType('send_invitation', invitationSchema);
+
+export async function queueInvitation(context: ActorContext, userId: string): Promise<void> {
   await updateUserRow(context.database, userId, { invitedAt: context.now });
-  await enqueueJob(context, invitationJobType, { userId });
+  await enqueueJob(context, invitationJobType, { userId, language: context.actor.language });
 }
 
-export async function resendInvitation(context: Context, userId: string): Promise<User> {
+export async function resendInvitation(context: ActorContext, userId: string): Promise<User> {
   await lockUsers(context.database, [userId]);
   const user = await getUser(context, userId);
   if (!user.active) {
@@ -39,9 +43,12 @@ export async function resendInvitation(context: Context, userId: string): Promis
   return getUser(context, userId);
 }
 
-export async function sendInvitation({ database, config, mailer }: Context, userId: string): Promise<void> {
+export async function sendInvitation(
+  { database, config, mailer }: Context,
+  { userId, language }: z.output<typeof invitationSchema>,
+): Promise<void> {
   const user = await findUser(database, userId);
   if (user?.isActive) {
-    await mailer.sendMail(createInvitationMail(config, user));
+    await mailer.sendMail(createInvitationMail(config, user, language));
   }
 }

@@ -4,6 +4,6 @@ import { deactivateEndedAccounts } from './end-dates.service.ts';
 import { invitationJobType, sendInvitation } from './invitations.service.ts';
 
 export const memberJobHandlers = [
-  defineJobHandler(invitationJobType, (context, { userId }) => sendInvitation(context, userId)),
+  defineJobHandler(invitationJobType, sendInvitation),
   defineRecurringJob('deactivate_ended_accounts', MINUTE_MS, deactivateEndedAccounts),
 ];

@@ -8,6 +8,7 @@ import {
   type Database,
   type SqlBoolean,
 } from '../../database/sql.ts';
+import type { Language } from '../../i18n/i18n.ts';
 import type { Role, UserKind } from '../../lib/schemas.ts';
 import type { Tag } from '../tags/tags.schemas.ts';
 
@@ -27,6 +28,7 @@ export interface UserRow {
   timeZone: string | null;
   timeZoneChangedAt: Date | null;
   locale: string | null;
+  language: Language;
   isProfileComplete: SqlBoolean;
   invitedAt: Date | null;
   lastSignedInAt: Date | null;
@@ -40,7 +42,7 @@ export const USER_COLUMNS = `users.id, users.email, users.name, users.phone, use
   users.birthday_month AS birthdayMonth, users.is_birthday_hidden AS isBirthdayHidden,
   users.photo_file_id AS photoFileId, users.role, users.kind, users.is_active AS isActive,
   users.point_balance AS pointBalance, users.time_zone AS timeZone,
-  users.time_zone_changed_at AS timeZoneChangedAt, users.locale,
+  users.time_zone_changed_at AS timeZoneChangedAt, users.locale, users.language,
   users.is_profile_complete AS isProfileComplete, users.invited_at AS invitedAt,
   users.last_signed_in_at AS lastSignedInAt, users.created_at AS createdAt,
   users.end_date AS endDate, users.terms_accepted_at AS termsAcceptedAt,
@@ -89,6 +91,7 @@ export function updateUserRow(database: Database, id: string, changes: UserChang
     time_zone: changes.timeZone,
     time_zone_changed_at: changes.timeZoneChangedAt,
     locale: changes.locale,
+    language: changes.language,
     is_profile_complete: changes.isProfileComplete,
     invited_at: changes.invitedAt,
     last_signed_in_at: changes.lastSignedInAt,

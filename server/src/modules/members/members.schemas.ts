@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { languageSchema } from '../../i18n/i18n.ts';
 import {
   defineNullableText,
   idSchema,
@@ -52,6 +53,7 @@ export const userSchema = z
     active: z.boolean(),
     timeZone: z.string().nullable(),
     locale: z.string().nullable(),
+    language: languageSchema,
     isProfileComplete: z.boolean(),
     invitedAt: z.date().nullable(),
     lastSignedInAt: z.date().nullable(),
@@ -75,6 +77,7 @@ export const updateProfileSchema = z
     photoFileId: idSchema.nullable(),
     timeZone: timeZoneSchema.meta({ description: 'Ignored within 24 hours of the previous change.' }),
     locale: localeSchema,
+    language: languageSchema,
     isTermsAccepted: z.literal(true),
   })
   .partial();

@@ -1,10 +1,8 @@
-import type { Context } from '../../context.ts';
+import type { ViewerContext } from '../../context.ts';
 import { requireFound } from '../../http/errors.ts';
 import { findUser, type UserRow } from './members.repository.ts';
 import type { User } from './members.schemas.ts';
 import { presentPerson } from './person.ts';
-
-type ViewerContext = Context & { actor?: { id: string } };
 
 export function presentUser(context: ViewerContext, row: UserRow): User {
   const tags = (row.tags ?? []).toSorted((first, second) => first.name.localeCompare(second.name));

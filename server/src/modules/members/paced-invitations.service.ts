@@ -1,4 +1,4 @@
-import type { Context } from '../../context.ts';
+import type { ViewerContext } from '../../context.ts';
 import { enqueueJobs } from '../../jobs/job.ts';
 import { MINUTE_MS } from '../../lib/time.ts';
 import { invitationJobType } from './invitations.service.ts';
@@ -15,7 +15,7 @@ const BATCH_SIZE = 500;
  * signed in or already have a queued invitation. Returns the invited ids and the time of the last mail.
  */
 export async function queuePacedInvitations(
-  context: Context,
+  context: ViewerContext,
   userIds: string[],
 ): Promise<{ invitedUserIds: string[]; lastSendAt: Date | null }> {
   const { database, config, now } = context;
@@ -33,7 +33,7 @@ export async function queuePacedInvitations(
   for (let startIndex = 0; startIndex < invitedUserIds.length; startIndex += BATCH_SIZE) {
     const batchIds = invitedUserIds.slice(startIndex, startIndex + BATCH_SIZE);
     const jobs = batchIds.map((userId, index) => ({
-      payload: { userId },
+      payload: { userId, language: context.actor?.language },
       runAt: getSendTime(startIndex + index),
     }));
     await updateInvitedAt(database, batchIds, now);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import type { Context } from '../../context.ts';
+import type { ViewerContext } from '../../context.ts';
+import { translateStoredText } from '../../i18n/stored-texts.ts';
 import { idSchema } from '../../lib/schemas.ts';
 import { signMediaUrl } from '../media/media-links.ts';
 
@@ -21,6 +22,16 @@ export function buildPersonColumn(alias: string): string {
   return `JSON_OBJECT('id', ${alias}.id, 'name', ${alias}.name, 'photoFileId', ${alias}.photo_file_id)`;
 }
 
-export function presentPerson(context: Context, { id, name, photoFileId }: PersonRow): Person {
-  return { id, name, photoFileId, photoUrl: photoFileId && signMediaUrl(context, photoFileId) };
+/** Translates the name that a deleted account is given. */
+export function presentName(context: ViewerContext, name: string): string {
+  return translateStoredText(context, 'formerMember', name);
+}
+
+export function presentPerson(context: ViewerContext, { id, name, photoFileId }: PersonRow): Person {
+  return {
+    id,
+    name: presentName(context, name),
+    photoFileId,
+    photoUrl: photoFileId && signMediaUrl(context, photoFileId),
+  };
 }

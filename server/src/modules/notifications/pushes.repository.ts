@@ -1,5 +1,6 @@
 import type { PushPlatform } from '../../adapters/push-channel.ts';
 import { executeStatement, selectRows, type Database, type SqlBoolean } from '../../database/sql.ts';
+import type { Language } from '../../i18n/i18n.ts';
 import {
   buildUnreadCountColumn,
   COMMENT_COUNT,
@@ -14,6 +15,7 @@ export interface DeviceRow {
   platform: PushPlatform;
   userId: string;
   timeZone: string | null;
+  language: Language;
   session: { createdAt: Date; lastUsedAt: Date };
   /** Null while quiet hours are off. */
   quietHours: Omit<QuietHours, 'isEnabled'> | null;
@@ -51,7 +53,7 @@ export async function selectDevices(database: Database, pushTokenIds: string[]):
   const rows = await selectRows<Omit<DeviceRow, 'session'> & DeviceRow['session']>(
     database,
     `SELECT push_tokens.id, push_tokens.token, push_tokens.platform, users.id AS userId, users.time_zone AS timeZone,
-       sessions.created_at AS createdAt, sessions.last_used_at AS lastUsedAt,
+       users.language, sessions.created_at AS createdAt, sessions.last_used_at AS lastUsedAt,
        (SELECT JSON_OBJECT('startTime', start_time, 'endTime', end_time) FROM quiet_hours
         WHERE user_id = users.id AND is_enabled) AS quietHours,
        (SELECT JSON_ARRAYAGG(topic) FROM muted_push_topics WHERE user_id = users.id) AS mutedTopics,

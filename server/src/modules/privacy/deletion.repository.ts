@@ -1,6 +1,5 @@
 import { buildValueList, executeStatement, selectRows, type Database } from '../../database/sql.ts';
-
-const FORMER_MEMBER_NAME = 'Former member';
+import { en } from '../../i18n/en.ts';
 
 // Deleting a session also deletes its push token and pending pushes, and deleting an enrollment its completed steps.
 const TABLES_DELETED_BY_USER_ID = [
@@ -72,7 +71,7 @@ export async function deleteStoredResponses(database: Database, { id, name }: Us
 /** Clears the name and the free-text notes on the records that stay. */
 export async function anonymizeRecords(database: Database, userId: string): Promise<void> {
   await executeStatement(database, 'UPDATE certificates SET recipient_name = ? WHERE user_id = ?', [
-    FORMER_MEMBER_NAME,
+    en.formerMember,
     userId,
   ]);
   await executeStatement(
@@ -93,9 +92,9 @@ export async function anonymizeUser(database: Database, userId: string, deletedA
     database,
     `UPDATE users SET name = ?, email = NULL, phone = NULL, birthday_day = NULL, birthday_month = NULL,
        is_birthday_hidden = FALSE, photo_file_id = NULL, role = 'member', is_active = FALSE, time_zone = NULL,
-       time_zone_changed_at = NULL, locale = NULL, invited_at = NULL, last_signed_in_at = NULL, end_date = NULL,
-       terms_accepted_at = NULL, deleted_at = ?
+       time_zone_changed_at = NULL, locale = NULL, language = DEFAULT, invited_at = NULL, last_signed_in_at = NULL,
+       end_date = NULL, terms_accepted_at = NULL, deleted_at = ?
      WHERE id = ?`,
-    [FORMER_MEMBER_NAME, deletedAt, userId],
+    [en.formerMember, deletedAt, userId],
   );
 }

@@ -7,6 +7,7 @@ import { recordAuditEvent } from '../audit/audit.service.ts';
 import { createContent, lockContent, updateContent } from '../content/content.service.ts';
 import { requireAttachableFiles } from '../media/media.service.ts';
 import { drawRaffleJobType, drawWinner } from './draw.service.ts';
+import { normalizeRules } from './raffle-rules.ts';
 import { presentAdminRaffle } from './raffles.presenter.ts';
 import {
   findAdminRaffle,
@@ -18,12 +19,6 @@ import {
 } from './raffles.repository.ts';
 import type { AdminRaffle, CreateRaffleInput, RafflesQuery, UpdateRaffleInput } from './raffles.schemas.ts';
 import { lockOpenRaffle } from './raffles.service.ts';
-
-const DEFAULT_RULES = [
-  'Entry is free and costs no points. Each person can enter once, until the draw.',
-  'One winner is picked at random from the entries of active members. Everyone who can see this raffle sees the name of the winner.',
-  'Apple and Google are not sponsors of this raffle and are not involved in it in any way.',
-].join('\n\n');
 
 /** Checks the picture and returns the raffle's file list, or undefined when the request leaves the picture as it is. */
 async function requireImageFileIds(
@@ -57,7 +52,7 @@ export async function createRaffle(context: ActorContext, input: CreateRaffleInp
   const fileIds = await requireImageFileIds(context, input.imageFileId);
 
   const id = await createContent(context, 'raffle', { ...input, fileIds, status: 'published' });
-  await insertRaffle(context.database, id, { ...input, rules: input.rules ?? DEFAULT_RULES });
+  await insertRaffle(context.database, id, { ...input, rules: normalizeRules(input.rules) });
   await scheduleDraw(context, id, input.drawAt);
   return getAdminRaffle(context, id);
 }
@@ -77,7 +72,7 @@ export async function updateRaffle(
   await updateContent(context, 'raffle', id, { ...input, fileIds });
   await updateRaffleRow(context.database, id, {
     ...input,
-    rules: input.rules === null ? DEFAULT_RULES : input.rules,
+    rules: input.rules === undefined ? undefined : normalizeRules(input.rules),
   });
   return getAdminRaffle(context, id);
 }

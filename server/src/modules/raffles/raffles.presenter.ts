@@ -1,22 +1,24 @@
 import type { ActorContext, Context } from '../../context.ts';
+import { translateStoredText } from '../../i18n/stored-texts.ts';
 import {
   presentAdminAudience,
   presentContentFiles,
   presentMemberAudience,
 } from '../content/content.presenter.ts';
-import { presentPerson } from '../members/person.ts';
+import { presentName, presentPerson } from '../members/person.ts';
 import type { AdminRaffleRow, MemberRaffleRow, RaffleRow } from './raffles.repository.ts';
 import type { AdminRaffle, Raffle } from './raffles.schemas.ts';
 
-function presentSharedFields(context: Context, { raffleStatus, files, winner }: RaffleRow) {
+function presentSharedFields(context: Context, { raffleStatus, files, rules, winner }: RaffleRow) {
   const [image = null] = presentContentFiles(context, files);
   return {
     status: raffleStatus,
+    rules: translateStoredText(context, 'defaultRaffleRules', rules),
     image,
     imageUrl: image?.url ?? null,
     winner: winner && presentPerson(context, winner),
     winnerId: winner?.id ?? null,
-    winnerName: winner?.name ?? null,
+    winnerName: winner && presentName(context, winner.name),
   };
 }
 

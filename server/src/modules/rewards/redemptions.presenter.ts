@@ -1,13 +1,17 @@
 import type { Context } from '../../context.ts';
 import { presentMedia } from '../media/media.presenter.ts';
-import { presentPerson } from '../members/person.ts';
+import { presentName, presentPerson } from '../members/person.ts';
 import type { RedemptionRow } from './redemptions.repository.ts';
 import { redemptionStatusSchema, type AdminRedemption, type Redemption } from './redemptions.schemas.ts';
 
 export function presentRedemption(context: Context, row: RedemptionRow): Redemption {
   const timeline = redemptionStatusSchema.options
     .flatMap((status) => row.events.filter((event) => event.status === status))
-    .map((event) => ({ ...event, createdAt: new Date(event.createdAt) }));
+    .map((event) => ({
+      ...event,
+      actorName: presentName(context, event.actorName),
+      createdAt: new Date(event.createdAt),
+    }));
   return {
     ...row,
     itemImage: row.itemImage && presentMedia(context, row.itemImage),

@@ -2,6 +2,7 @@ import type { ActorContext } from '../../context.ts';
 import { buildPage, type Page } from '../../http/pagination.ts';
 import { presentContentFiles } from '../content/content.presenter.ts';
 import { getVisibleFileItems } from '../files/files.service.ts';
+import { presentName } from '../members/person.ts';
 import { createSnippet, highlightMatches, parseTerms } from './matching.ts';
 import { selectSearchResults, type SearchResultRow } from './search.repository.ts';
 import {
@@ -27,6 +28,7 @@ async function presentResults(
       ...row,
       title: highlightMatches(row.title ?? '', terms),
       snippet: highlightMatches(createSnippet(text, terms), terms),
+      authorName: row.authorName && presentName(context, row.authorName),
       isYearly: Boolean(row.isYearly),
       thumbnail: presentContentFiles(context, row.files).find((media) => media.blurhash !== null) ?? null,
       fileItem: fileItems.find((fileItem) => fileItem.id === row.id) ?? null,

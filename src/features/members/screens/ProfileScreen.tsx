@@ -18,6 +18,7 @@ import { useCurrentUser } from '@/stores/current-user';
 import { formatBirthday, getBirthday } from '../birthday';
 import { ContactCard } from '../components/ContactCard';
 import { DetailRow } from '../components/DetailRow';
+import { LanguageCard } from '../components/LanguageCard';
 import { MemberHero } from '../components/MemberHero';
 import { ThemeCard } from '../components/ThemeCard';
 import { useAccount } from '../queries';
@@ -110,6 +111,7 @@ export function ProfileScreen() {
           </Text>
         </Card>
         <ThemeCard />
+        <LanguageCard />
         <Button variant="danger" icon="log-out-outline" label={t('auth.signOut')} onPress={confirmSignOut} />
       </ScrollContent>
     </Screen>

@@ -1,0 +1,48 @@
+export const en = {
+  signInMail: {
+    subject: '{{code}} is your Crewglow sign-in code',
+    title: 'Your sign-in code',
+    instruction: 'Enter this code in the app to sign in to {{companyName}}.',
+    validity: 'It works once and expires in {{lifetimeMinutes}} minutes. Never share it with anyone.',
+    footer: "Didn't ask for a code? You can ignore this.",
+  },
+  invitationMail: {
+    subject: 'Join {{companyName}} on Crewglow',
+    title: 'Welcome, {{name}}',
+    introduction:
+      "{{companyName}} has invited you to Crewglow, the app for your team's news, training and rewards.",
+    instruction: 'Install Crewglow on your phone and sign in with this address:',
+    codeNote: "There is no password. We'll e-mail you a code when you sign in.",
+    iosLink: 'Get the app for iPhone',
+    androidLink: 'Get the app for Android',
+    footer: 'You received this e-mail because {{companyName}} created an account for you.',
+  },
+  push: {
+    titles: {
+      post: 'New post',
+      must_read: 'Please read',
+      comment: 'New comment',
+      poll: 'New poll',
+      raffle: 'New raffle',
+      raffle_win: 'You won a raffle!',
+      course: 'New course',
+      course_due: 'Course due soon',
+      event_moved: 'Event moved',
+      event_cancelled: 'Event cancelled',
+      redemption_approved: 'Redemption approved',
+      redemption_delivered: 'Reward delivered',
+      redemption_rejected: 'Redemption rejected',
+    },
+    urgentTitle: 'Urgent: please read',
+    commentsTitle: '{{commentCount}} new comments',
+    untitledBody: 'Open Crewglow to see it.',
+    digestTitle: '{{pushCount}} new notifications',
+    digestRemainder: 'and {{omittedCount}} more',
+  },
+  formerMember: 'Former member',
+  defaultRaffleRules: [
+    'Entry is free and costs no points. Each person can enter once, until the draw.',
+    'One winner is picked at random from the entries of active members. Everyone who can see this raffle sees the name of the winner.',
+    'Apple and Google are not sponsors of this raffle and are not involved in it in any way.',
+  ].join('\n\n'),
+};
