@@ -2,9 +2,10 @@ import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import type { Express } from 'express';
 import type { Dependencies } from './context.ts';
+import { createMonitoredPool } from './database/monitored-pool.ts';
 import { createHttpServer } from './http/http-server.ts';
 import { jobHandlers } from './jobs/handlers.ts';
-import { startJobWorker } from './jobs/worker.ts';
+import { JOB_POOL_SIZE, startJobWorker } from './jobs/worker.ts';
 import { SECOND_MS } from './lib/time.ts';
 import { createMetricsApp } from './modules/health/metrics.ts';
 
@@ -33,14 +34,16 @@ export async function startServer(dependencies: Dependencies, app: Express): Pro
     servers.push(await bindServer(metricsServer, config.METRICS_PORT, config.METRICS_HOST));
     logger.info({ address: metricsServer.address() }, 'metrics server listening');
   }
-  const jobWorker = await startJobWorker(dependencies, jobHandlers);
+  // Jobs have connections of their own, so that a long one takes none from requests.
+  const jobPool = createMonitoredPool({ ...config, DATABASE_POOL_SIZE: JOB_POOL_SIZE }, logger);
+  const jobWorker = await startJobWorker({ ...dependencies, pool: jobPool }, jobHandlers);
   logger.info({ address: apiServer.address() }, 'server listening');
 
   async function shutDown(signal: string): Promise<void> {
     logger.info({ signal }, 'server shutting down');
     setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
     await Promise.all([...servers.map(closeServer), jobWorker.stop()]);
-    await pool.end();
+    await Promise.all([pool.end(), jobPool.end()]);
   }
 
   process.once('SIGINT', (signal) => void shutDown(signal));

@@ -83,7 +83,8 @@ export function createFcmChannel({ origin, projectId, getAccessToken }: FcmOptio
         await axios.post(
           url,
           { message: buildMessage(token, message) },
-          { headers, timeout: PUSH_REQUEST_TIMEOUT_MS },
+          // FCM never redirects, and without redirects axios uses Node's client directly, which costs less CPU.
+          { headers, timeout: PUSH_REQUEST_TIMEOUT_MS, maxRedirects: 0 },
         );
         return { status: 'sent' };
       } catch (error) {

@@ -14,6 +14,8 @@ const MAX_RETRY_DELAY_MS = HOUR_MS;
 const MAX_ATTEMPT_COUNT = 80;
 // A slow mail or push server then delays only its own jobs.
 const CONCURRENCY = 3;
+// One connection stays free for a job that needs a second one.
+export const JOB_POOL_SIZE = CONCURRENCY + 1;
 
 function leaseDueJob(context: Context): Promise<JobRow | undefined> {
   return runTransaction(context, async ({ database, now }) => {

@@ -4,6 +4,7 @@ import type { PushResult } from '../../adapters/push-channel.ts';
 import type { Context } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { defineJobType, enqueueJob } from '../../jobs/job.ts';
+import { createEventLoopLimit } from '../../lib/event-loop-limit.ts';
 import { addMilliseconds, MINUTE_MS } from '../../lib/time.ts';
 import { isSessionExpired } from '../auth/sessions.service.ts';
 import { NOTIFICATION_KINDS } from './notification-kinds.ts';
@@ -29,6 +30,9 @@ const LEASE_DURATION_MS = 5 * MINUTE_MS;
 const FIRST_RETRY_DELAY_MS = MINUTE_MS;
 const MAX_JITTER_RATIO = 0.2;
 const MAX_ATTEMPT_COUNT = 6;
+
+// A send costs about as much CPU as a small request, so without this limit an announcement would delay every request.
+const waitForSendSlot = createEventLoopLimit(2);
 
 export const sendPushesJobType = defineJobType('send_pushes', z.object({}));
 
@@ -59,6 +63,10 @@ async function leaseDeliveries(context: Context): Promise<Delivery[]> {
   }
 
   const duePushes = await selectDuePushes(database, pushTokenIds, now);
+  // Another worker has leased them while this one waited for the locks.
+  if (duePushes.length === 0) {
+    return [];
+  }
   const droppedPushes: PendingPushRow[] = [];
   const deliveries: Delivery[] = [];
   for (const device of await selectDevices(database, pushTokenIds)) {
@@ -122,6 +130,7 @@ async function recordResults(
 export async function sendDuePushes(context: Context): Promise<void> {
   const deliveries = await runTransaction(context, leaseDeliveries);
   const results = await pLimit(SEND_CONCURRENCY).map(deliveries, async ({ device, pushes }) => {
+    await waitForSendSlot();
     const result = await context.pushSender.sendPush(device, buildPushMessage(device, pushes));
     return { device, pushes, result };
   });
