@@ -5,6 +5,7 @@ import { seedCalendar } from './calendar.seed.ts';
 import { seedCourses } from './courses.seed.ts';
 import { seedFiles } from './files.seed.ts';
 import { seedImports } from './imports.seed.ts';
+import { seedActiveDates } from './insights.seed.ts';
 import { seedModeration } from './moderation.seed.ts';
 import { seedNotifications } from './notifications.seed.ts';
 import { seedPolls } from './polls.seed.ts';
@@ -26,6 +27,7 @@ const SEED_STEPS = [
   seedCalendar,
   seedFiles,
   seedRewards,
+  seedActiveDates,
   seedImports,
   seedAuditLog,
   seedNotifications,

@@ -1,6 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import type { Actor, Context } from '../../context.ts';
-import { addMilliseconds, DAY_MS } from '../../lib/time.ts';
+import { addMilliseconds, DAY_MS, getLocalDate } from '../../lib/time.ts';
+import { insertActiveDate } from '../insights/active-dates.repository.ts';
 import {
   deleteSessionsOlderThan,
   findActiveUserSession,
@@ -10,13 +11,12 @@ import {
 
 const MAX_IDLE_MS = 90 * DAY_MS;
 const MAX_AGE_MS = 365 * DAY_MS;
-// Recording every use would turn each read request into a write.
-const USE_RECORDING_INTERVAL_MS = DAY_MS;
 
 /** Starts a session and returns its token. Only the token's hash is stored. */
-export async function createSession({ database, now }: Context, userId: string): Promise<string> {
+export async function createSession({ database, config, now }: Context, userId: string): Promise<string> {
   const token = randomBytes(32).toString('base64url');
   await insertSession(database, hash('sha256', token), userId, now);
+  await insertActiveDate(database, userId, getLocalDate(now, config.COMPANY_TIME_ZONE));
   return token;
 }
 
@@ -35,7 +35,10 @@ export async function findSessionActor(
     return undefined;
   }
 
-  if (now.getTime() - session.lastUsedAt.getTime() >= USE_RECORDING_INTERVAL_MS) {
+  // Only the first use of a date is recorded, so that other read requests write nothing.
+  const today = getLocalDate(now, config.COMPANY_TIME_ZONE);
+  if (getLocalDate(session.lastUsedAt, config.COMPANY_TIME_ZONE) < today) {
+    await insertActiveDate(database, session.userId, today);
     await updateSessionLastUsedAt(database, sessionTokenHash, now);
   }
 

@@ -4,23 +4,26 @@ import { IS_IN_AUDIENCE } from '../content/visibility.repository.ts';
 import { IS_CONFIRMED } from '../reach/confirmations.repository.ts';
 import type { DailyTotals } from './insights.schemas.ts';
 
-const LATEST_VIEW_JOIN = `LEFT JOIN (SELECT user_id, MAX(seen_at) AS seen_at FROM post_views GROUP BY user_id)
-  AS latest_views ON latest_views.user_id = users.id`;
-
 export interface ActivityCounts {
   memberCount: number;
   activeMemberCount: number;
 }
 
-/** Signing out deletes the session, so a sign-in and a seen post also count as use. */
-export function countActiveMembers(database: Database, since: Date): Promise<ActivityCounts> {
+export function countActiveMembers(database: Database, firstDate: string): Promise<ActivityCounts> {
   return selectRequiredRow<ActivityCounts>(
     database,
     `SELECT COUNT(*) AS memberCount,
-       COALESCE(SUM(users.last_signed_in_at >= ? OR latest_views.seen_at >= ?
-         OR EXISTS (SELECT 1 FROM sessions WHERE user_id = users.id AND last_used_at >= ?)), 0) AS activeMemberCount
-     FROM users ${LATEST_VIEW_JOIN} WHERE users.is_active`,
-    [since, since, since],
+       COALESCE(SUM(EXISTS (SELECT 1 FROM active_dates WHERE user_id = users.id AND date >= ?)), 0) AS activeMemberCount
+     FROM users WHERE is_active`,
+    [firstDate],
+  );
+}
+
+export function countActiveMembersByDate(database: Database, dates: string[]) {
+  return selectRows<Pick<DailyTotals, 'date' | 'activeMemberCount'>>(
+    database,
+    'SELECT date, COUNT(*) AS activeMemberCount FROM active_dates WHERE date IN (?) GROUP BY date',
+    [dates],
   );
 }
 
@@ -35,7 +38,10 @@ export function countReachedMembersByTag(database: Database, since: Date): Promi
     database,
     `SELECT user_tags.tag_id AS tagId, COUNT(*) AS memberCount,
        COALESCE(SUM(latest_views.seen_at >= ?), 0) AS reachedMemberCount
-     FROM users ${LATEST_VIEW_JOIN} JOIN user_tags ON user_tags.user_id = users.id
+     FROM users
+     LEFT JOIN (SELECT user_id, MAX(seen_at) AS seen_at FROM post_views GROUP BY user_id) AS latest_views
+       ON latest_views.user_id = users.id
+     JOIN user_tags ON user_tags.user_id = users.id
      WHERE users.is_active GROUP BY user_tags.tag_id`,
     [since],
   );
@@ -43,7 +49,7 @@ export function countReachedMembersByTag(database: Database, since: Date): Promi
 
 /** Looks each member's dates up in `point_entries_daily`, since an index by date alone would slow every like. */
 export function sumPointsByDate(database: Database, dates: string[]) {
-  return selectRows<Omit<DailyTotals, 'certificateCount'>>(
+  return selectRows<Pick<DailyTotals, 'date' | 'issuedPoints' | 'spentPoints'>>(
     database,
     `SELECT STRAIGHT_JOIN dates.date,
        SUM(IF(reason IN ('redemption', 'refund'), 0, amount)) AS issuedPoints,

@@ -9,7 +9,13 @@ export const overviewQuerySchema = z.object({
 });
 
 const dailyTotalsSchema = z
-  .object({ date: z.string(), issuedPoints: z.int(), spentPoints: z.int(), certificateCount: z.int() })
+  .object({
+    date: z.string(),
+    activeMemberCount: z.int(),
+    issuedPoints: z.int(),
+    spentPoints: z.int(),
+    certificateCount: z.int(),
+  })
   .meta({ id: 'DailyTotals' });
 export type DailyTotals = z.output<typeof dailyTotalsSchema>;
 
@@ -41,6 +47,7 @@ export const adminTasksSchema = z
   .object({
     setup: z.object({ hasTags: z.boolean(), hasInvitedMembers: z.boolean(), hasPublishedPost: z.boolean() }),
     pendingRedemptionCount: z.int(),
+    approvedRedemptionCount: z.int(),
     oldestPendingRedemptionAt: z.date().nullable(),
     reportedCommentCount: z.int(),
     outOfStockItemCount: z.int(),

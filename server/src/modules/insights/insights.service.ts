@@ -13,7 +13,7 @@ import {
 
 const MUST_READ_TASK_COUNT = 3;
 
-function sumField(days: DailyTotals[], field: Exclude<keyof DailyTotals, 'date'>): number {
+function sumField(days: DailyTotals[], field: 'issuedPoints' | 'spentPoints' | 'certificateCount'): number {
   return days.reduce((sum, day) => sum + day[field], 0);
 }
 
@@ -21,7 +21,14 @@ export async function getOverview({ database, config, now }: Context, dayCount: 
   const dates = listDates(getLocalDate(now, config.COMPANY_TIME_ZONE), 2 * dayCount);
   const rowsByDate = new Map((await selectDailyTotals(database, dates)).map((row) => [row.date, row]));
   const allDays = dates.map(
-    (date) => rowsByDate.get(date) ?? { date, issuedPoints: 0, spentPoints: 0, certificateCount: 0 },
+    (date) =>
+      rowsByDate.get(date) ?? {
+        date,
+        activeMemberCount: 0,
+        issuedPoints: 0,
+        spentPoints: 0,
+        certificateCount: 0,
+      },
   );
   const days = allDays.slice(dayCount);
   const activity = await findActivityTotals(database, dayCount);

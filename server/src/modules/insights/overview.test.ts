@@ -6,6 +6,9 @@ import { createPost, createPosts, likePosts } from '../../../test/factories/post
 import { reportViews } from '../../../test/factories/reach.ts';
 import { createStoreItem, redeemItem } from '../../../test/factories/rewards.ts';
 import { clock, dependencies, runDueJobs } from '../../../test/test-server.ts';
+import { createContext } from '../../context.ts';
+import { selectRows } from '../../database/sql.ts';
+import { createSession } from '../auth/sessions.service.ts';
 import type { Overview } from './insights.schemas.ts';
 
 /** Creates its admin after the job has run, so the figures do not include that admin. */
@@ -13,6 +16,13 @@ async function getOverview(dayCount: number): Promise<Overview> {
   await runDueJobs();
   const { client } = await createAdmin();
   return requireSuccess(client.get(`/admin/overview?dayCount=${dayCount}`));
+}
+
+function setCompanyTimeZone(timeZone: string): void {
+  dependencies.config.COMPANY_TIME_ZONE = timeZone;
+  onTestFinished(() => {
+    dependencies.config.COMPANY_TIME_ZONE = 'UTC';
+  });
 }
 
 async function deactivateMember({ id }: { id: string }): Promise<void> {
@@ -52,6 +62,58 @@ describe('active members', () => {
     expect(await getOverview(7)).toMatchObject({ activeMemberCount: 1, memberCount: 2 });
   });
 
+  it('are counted once a day, whatever the number of requests and sessions', async () => {
+    const [firstMember, secondMember] = [await createMember(), await createMember()];
+    clock.setTime('2027-03-12T12:00:00Z');
+    await requireSuccess(firstMember.client.get('/me'));
+    await requireSuccess(firstMember.client.get('/me'));
+    await createSession(createContext(dependencies), firstMember.id);
+    clock.setTime('2027-03-13T12:00:00Z');
+    await requireSuccess(firstMember.client.get('/me'));
+    await requireSuccess(secondMember.client.get('/me'));
+    clock.setTime('2027-03-16T12:00:00Z');
+
+    const { days } = await getOverview(7);
+
+    expect(days.map((day) => day.activeMemberCount)).toEqual([2, 0, 1, 2, 0, 0, 0]);
+  });
+
+  it("count on both sides of the company's midnight", async () => {
+    setCompanyTimeZone('Asia/Kathmandu');
+    clock.setTime('2027-03-10T18:14:00Z');
+    const member = await createMember();
+    clock.setTime('2027-03-10T18:15:00Z');
+    await requireSuccess(member.client.get('/me'));
+
+    expect((await getOverview(7)).days.slice(-2)).toMatchObject([
+      { date: '2027-03-10', activeMemberCount: 1 },
+      { date: '2027-03-11', activeMemberCount: 1 },
+    ]);
+  });
+
+  it("include the period's first date and not the one before it", async () => {
+    clock.setTime('2027-03-10T23:59:00Z');
+    await createMember();
+    clock.setTime('2027-03-11T00:00:00Z');
+    await createMember();
+    clock.setTime('2027-03-17T12:00:00Z');
+
+    expect(await getOverview(7)).toMatchObject({ activeMemberCount: 1, memberCount: 2 });
+  });
+
+  it('are recorded for 90 days', async () => {
+    await createMember();
+    clock.setTime('2027-03-11T12:00:00Z');
+    await createMember();
+    clock.setTime('2027-06-08T12:00:00Z');
+
+    await runDueJobs();
+
+    expect(await selectRows(dependencies.pool, 'SELECT date FROM active_dates')).toEqual([
+      { date: '2027-03-11' },
+    ]);
+  });
+
   it('leave out a deactivated member', async () => {
     await deactivateMember(await createMember());
 
@@ -72,10 +134,7 @@ describe('certificates', () => {
   });
 
   it("count on their date in the company's time zone", async () => {
-    dependencies.config.COMPANY_TIME_ZONE = 'Asia/Kathmandu';
-    onTestFinished(() => {
-      dependencies.config.COMPANY_TIME_ZONE = 'UTC';
-    });
+    setCompanyTimeZone('Asia/Kathmandu');
     await issueCertificates(['2027-03-10T18:14:00Z', '2027-03-10T18:15:00Z', '2027-03-10T18:16:00Z']);
 
     expect((await getOverview(7)).days.slice(-2)).toMatchObject([

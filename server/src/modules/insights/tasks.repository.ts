@@ -8,6 +8,7 @@ export function getTaskCounts(database: Database): Promise<TaskCountsRow> {
   return selectRequiredRow<TaskCountsRow>(
     database,
     `SELECT COUNT(*) AS pendingRedemptionCount, MIN(created_at) AS oldestPendingRedemptionAt,
+       (SELECT COUNT(*) FROM redemptions WHERE status = 'approved') AS approvedRedemptionCount,
        (SELECT COUNT(*) FROM store_items WHERE is_active AND stock = 0) AS outOfStockItemCount,
        (SELECT COUNT(*) FROM users WHERE is_active AND last_signed_in_at IS NULL) AS neverSignedInCount,
        EXISTS (SELECT 1 FROM tags) AS hasTags,

@@ -53,6 +53,14 @@ describe('waiting work', () => {
     });
   });
 
+  it('counts approved redemptions that wait for delivery', async () => {
+    await createPendingRedemption();
+    const { id } = await createPendingRedemption();
+    await requireSuccess((await createAdmin()).client.post(`/admin/redemptions/${id}/approve`, {}));
+
+    expect((await getTasks()).approvedRedemptionCount).toBe(1);
+  });
+
   it('counts a comment with two reports once', async () => {
     const comment = await createComment(await createMember(), await createPost());
     await reportComment(await createMember(), comment);

@@ -45,6 +45,7 @@ export async function replaceDailyTotals(database: Database, days: DailyTotals[]
   ]);
   const rows = days.map((day) => ({
     date: day.date,
+    active_member_count: day.activeMemberCount,
     issued_points: day.issuedPoints,
     spent_points: day.spentPoints,
     certificate_count: day.certificateCount,
@@ -70,7 +71,8 @@ export async function findLastTotalsDate(database: Database, today: string): Pro
 export function selectDailyTotals(database: Database, dates: string[]): Promise<DailyTotals[]> {
   return selectRows<DailyTotals>(
     database,
-    `SELECT date, issued_points AS issuedPoints, spent_points AS spentPoints, certificate_count AS certificateCount
+    `SELECT date, active_member_count AS activeMemberCount, issued_points AS issuedPoints,
+       spent_points AS spentPoints, certificate_count AS certificateCount
      FROM daily_totals WHERE date IN (?)`,
     [dates],
   );

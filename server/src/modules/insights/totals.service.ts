@@ -1,8 +1,10 @@
 import type { Context } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { addMilliseconds, DAY_MS, getLocalDate } from '../../lib/time.ts';
+import { deleteActiveDatesBefore } from './active-dates.repository.ts';
 import {
   countActiveMembers,
+  countActiveMembersByDate,
   countCertificatesByQuarterHour,
   countReachedMembersByTag,
   countUnconfirmedMembers,
@@ -18,11 +20,16 @@ import {
   type PeriodTotals,
 } from './totals.repository.ts';
 
+const LONGEST_PERIOD_DAY_COUNT = Math.max(...PERIOD_DAY_COUNTS);
 // The longest period is compared with the one before it.
-const HISTORY_DAY_COUNT = 2 * Math.max(...PERIOD_DAY_COUNTS);
+const HISTORY_DAY_COUNT = 2 * LONGEST_PERIOD_DAY_COUNT;
 // Points count on the member's own date, which can be this many days behind the company's.
 const LATE_ENTRY_DAY_COUNT = 2;
 const MUST_READ_POST_COUNT = 10;
+
+function getFirstPeriodDate({ config, now }: Context, dayCount: number): string {
+  return addDays(getLocalDate(now, config.COMPANY_TIME_ZONE), 1 - dayCount);
+}
 
 /** Computes the totals of every date that may have changed since the last run. */
 async function computeDailyTotals({ database, config, now }: Context): Promise<DailyTotals[]> {
@@ -32,6 +39,7 @@ async function computeDailyTotals({ database, config, now }: Context): Promise<D
     (date) => lastDate === null || date >= addDays(lastDate, -LATE_ENTRY_DAY_COUNT),
   );
 
+  const activityRows = await countActiveMembersByDate(database, dates);
   const pointRows = await sumPointsByDate(database, dates);
   const since = addMilliseconds(now, -(dates.length + 1) * DAY_MS);
   const certificateCountsByDate = new Map<string, number>();
@@ -42,15 +50,17 @@ async function computeDailyTotals({ database, config, now }: Context): Promise<D
 
   return dates.map((date) => ({
     ...(pointRows.find((row) => row.date === date) ?? { date, issuedPoints: 0, spentPoints: 0 }),
+    activeMemberCount: activityRows.find((row) => row.date === date)?.activeMemberCount ?? 0,
     certificateCount: certificateCountsByDate.get(date) ?? 0,
   }));
 }
 
-async function computePeriodTotals({ database, now }: Context): Promise<PeriodTotals[]> {
+async function computePeriodTotals(context: Context): Promise<PeriodTotals[]> {
+  const { database, now } = context;
   const periods = [];
   for (const dayCount of PERIOD_DAY_COUNTS) {
     const since = addMilliseconds(now, -dayCount * DAY_MS);
-    const activityCounts = await countActiveMembers(database, since);
+    const activityCounts = await countActiveMembers(database, getFirstPeriodDate(context, dayCount));
     periods.push({ dayCount, ...activityCounts, tags: await countReachedMembersByTag(database, since) });
   }
   return periods;
@@ -66,4 +76,5 @@ export async function updateTotals(context: Context): Promise<void> {
     await replaceDailyTotals(database, days);
     await replaceMustReadTotals(database, mustReads);
   });
+  await deleteActiveDatesBefore(context.database, getFirstPeriodDate(context, LONGEST_PERIOD_DAY_COUNT));
 }

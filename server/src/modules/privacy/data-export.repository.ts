@@ -14,6 +14,7 @@ function buildStatements(userId: string): Record<string, string> {
     sessions: `SELECT created_at AS signedInAt, last_used_at AS lastUsedAt, platform AS pushPlatform
       FROM sessions LEFT JOIN push_tokens ON session_token_hash = token_hash
       WHERE user_id = ${id} ORDER BY created_at`,
+    activeDates: `SELECT date FROM active_dates WHERE user_id = ${id} ORDER BY date`,
     comments: `SELECT post_id AS postId, ${buildTitle('post_id')} AS postTitle, text, created_at AS createdAt
       FROM comments WHERE user_id = ${id} AND NOT is_deleted ORDER BY created_at`,
     likes: `SELECT post_id AS postId, ${buildTitle('post_id')} AS postTitle, created_at AS createdAt

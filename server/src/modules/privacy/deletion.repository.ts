@@ -4,6 +4,7 @@ import { en } from '../../i18n/en.ts';
 // Deleting a session also deletes its push token and pending pushes, and deleting an enrollment its completed steps.
 const TABLES_DELETED_BY_USER_ID = [
   'sessions',
+  'active_dates',
   'user_tags',
   'notifications',
   'muted_push_topics',

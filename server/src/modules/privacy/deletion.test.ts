@@ -134,6 +134,16 @@ describe('deleting an account', () => {
     expect(await selectRows(dependencies.pool, 'SELECT 1 FROM ??', [table])).toEqual([]);
   });
 
+  it('removes the dates on which it used the app', async () => {
+    const member = await createMember();
+
+    await deleteOwnAccount(member);
+
+    expect(
+      await selectRows(dependencies.pool, 'SELECT 1 FROM active_dates WHERE user_id = ?', [member.id]),
+    ).toEqual([]);
+  });
+
   it.each(['original', 'display', 'thumbnail'] as const)(
     'removes the %s object of its photo',
     async (variant) => {
