@@ -1,12 +1,14 @@
-import type { AdminTasks } from '../../src/api/insights.api';
-import { createSession } from '../support/api';
-import { openOverview, openSearch, typeSearch } from '../support/insights';
-import { captureScreen, captureStates, fulfillJson, interceptApi, scrollBy } from '../support/screenshots';
+import type { Page } from '@playwright/test';
+import type { AdminTasks, Overview } from '@/api/insights.api';
+import { callApi, createSession } from '../support/api';
+import { openOverview } from '../support/insights';
+import { captureScreen, captureStates, fulfillJson, interceptApi } from '../support/screenshots';
 import { expect, getButton, getText, test } from '../support/test';
 
 const NO_TASKS: AdminTasks = {
   setup: { hasTags: true, hasInvitedMembers: true, hasPublishedPost: true },
   pendingRedemptionCount: 0,
+  approvedRedemptionCount: 0,
   oldestPendingRedemptionAt: null,
   reportedCommentCount: 0,
   outOfStockItemCount: 0,
@@ -14,43 +16,22 @@ const NO_TASKS: AdminTasks = {
   mustReads: [],
 };
 
-test('search', async ({ page }) => {
-  await openSearch(page, await createSession('sam'));
-  await captureScreen(page, 'search/start');
+function scrollToText(page: Page, text: string): Promise<void> {
+  return getText(page, text).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
 
-  await typeSearch(page, 'safe');
-  await expect(page.getByRole('heading', { name: 'Courses' })).toBeVisible();
-  await captureScreen(page, 'search/results');
-
-  await typeSearch(page, 'an');
-  await expect(getButton(page, 'See all: Posts')).toBeVisible();
-  await captureScreen(page, 'search/many-results');
-  await scrollBy(page, 2_000);
-  await captureScreen(page, 'search/many-results-end');
-
-  await getButton(page, 'See all: Files').click();
-  await expect(page.getByRole('button', { name: /PDF/ }).first()).toBeVisible();
-  await captureScreen(page, 'search/one-kind');
-
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Search').click();
-  await expect(getText(page, 'Recent searches')).toBeVisible();
-  await captureScreen(page, 'search/recent');
-});
-
-test('search states', async ({ page }) => {
-  const session = await createSession('sam');
-  await captureStates(page, {
-    name: 'search/results',
-    apiPath: '/search',
-    emptyBody: { groups: [] },
-    async openScreen() {
-      await openSearch(page, session);
-      await typeSearch(page, 'parking permit');
-      await expect(page.getByRole('radio', { name: 'All' })).toBeVisible();
-    },
-  });
-});
+/** Opens the Overview with nothing to do, and with the real figures after `changeOverview`. */
+async function openChangedOverview(
+  page: Page,
+  changeOverview: (overview: Overview) => Overview,
+): Promise<void> {
+  const session = await createSession('alex');
+  const overview = changeOverview(await callApi(session, 'get', '/admin/overview'));
+  await interceptApi(page, '/admin/tasks', (route) => fulfillJson(route, NO_TASKS));
+  await interceptApi(page, '/admin/overview', (route) => fulfillJson(route, overview));
+  await openOverview(page, session);
+  await expect(getText(page, "You're all caught up")).toBeVisible();
+}
 
 test('overview', async ({ page }) => {
   await openOverview(page, await createSession('alex'));
@@ -62,27 +43,66 @@ test('overview', async ({ page }) => {
   await page.getByRole('radio', { name: 'Sector' }).click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 
+  await scrollToText(page, 'Quick actions');
+  await captureScreen(page, 'overview/tasks');
+
   for (const dayCount of [7, 30, 90]) {
-    await getText(page, `${dayCount} days`).click();
-    await scrollBy(page, 2_000);
+    await page.getByRole('tab', { name: `${dayCount} days` }).click();
+    await expect(getText(page, `Last ${dayCount} days`)).toBeVisible();
+    await scrollToText(page, 'Points, running total');
     await captureScreen(page, `overview/charts-${dayCount}-days`);
   }
 });
 
-test('overview on a small phone with nothing to do', async ({ page }) => {
-  await page.setViewportSize({ width: 320, height: 568 });
-  await interceptApi(page, '/admin/tasks', (route) => fulfillJson(route, NO_TASKS));
+test('overview of a large company with a long tag name', async ({ page }) => {
+  const name = 'Northern coast and the offshore islands '.repeat(3);
+  await openChangedOverview(page, (overview) => ({
+    ...overview,
+    memberCount: 48_200,
+    activeMemberCount: 39_514,
+    certificateCount: 12_318,
+    tags: overview.tags.map((tag, index) => ({
+      ...tag,
+      dimension: 'region',
+      name: index === 0 ? name : tag.name,
+      memberCount: 12_000,
+      reachedMemberCount: 6_100 + 350 * index,
+    })),
+  }));
+  await captureScreen(page, 'overview/large-company');
+});
+
+test('overview without activity', async ({ page }) => {
+  const totals = { activeMemberCount: 0, certificateCount: 0, issuedPoints: 0, spentPoints: 0 };
+  await openChangedOverview(page, (overview) => ({
+    ...overview,
+    ...totals,
+    days: overview.days.map(({ date }) => ({ date, ...totals })),
+    tags: [],
+  }));
+  await scrollToText(page, 'Certificates per day');
+  await captureScreen(page, 'overview/charts-empty');
+});
+
+test('overview before the first count', async ({ page }) => {
+  await openChangedOverview(page, (overview) => ({ ...overview, computedAt: null }));
+  await captureScreen(page, 'overview/figures-pending');
+});
+
+test('overview whose figures fail', async ({ page }) => {
+  await interceptApi(page, '/admin/overview', (route) =>
+    fulfillJson(route, { code: 'internal_error', message: '' }, 500),
+  );
   await openOverview(page, await createSession('alex'));
-  await expect(getText(page, 'Reach by region')).toBeVisible();
-  await captureScreen(page, 'overview/small-phone');
-  await scrollBy(page, 400);
-  await captureScreen(page, 'overview/caught-up');
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await expect(getText(page, 'Needs you')).toBeVisible();
+  await captureScreen(page, 'overview/figures-error');
 });
 
 test('overview states', async ({ page }) => {
   const session = await createSession('alex');
   await captureStates(page, {
-    name: 'overview/figures',
+    name: 'overview/screen',
     apiPath: '/admin/tasks',
     emptyBody: { ...NO_TASKS, setup: { hasTags: true, hasInvitedMembers: false, hasPublishedPost: false } },
     openScreen: () => openOverview(page, session),

@@ -1,7 +1,7 @@
-import type { Page } from '@playwright/test';
-import { createSession } from '../support/api';
-import { openPointAdjustment, openStore } from '../support/rewards';
-import { captureScreen, captureStates } from '../support/screenshots';
+import type { Page, Route } from '@playwright/test';
+import { callApi, createSession } from '../support/api';
+import { failWrites, openPointAdjustment, openStore } from '../support/rewards';
+import { captureScreen, captureStates, fulfillJson, interceptApi, scrollBy } from '../support/screenshots';
 import { expect, getButton, getText, launchApp, openAdminSection, test } from '../support/test';
 
 async function openFromStore(page: Page, buttonName: string | RegExp): Promise<void> {
@@ -22,6 +22,28 @@ test('point history', async ({ page }) => {
   await captureStates(page, { name: 'points/history', apiPath: '/me/point-entries', openScreen });
 });
 
+test('point history pages', async ({ page }) => {
+  const { items } = await callApi(await createSession('sam'), 'get', '/me/point-entries');
+  const nextPageRoute = new Promise<Route>((resolve) => {
+    void interceptApi(page, '/me/point-entries', (route) =>
+      new URL(route.request().url()).searchParams.get('cursor')
+        ? resolve(route)
+        : fulfillJson(route, { items: items.slice(0, 12), nextCursor: 'next' }),
+    );
+  });
+  await openFromStore(page, /Open the point history/);
+  await expect(getText(page, 'Redeemed').first()).toBeVisible();
+  await scrollBy(page, 2_000);
+  const route = await nextPageRoute;
+  await scrollBy(page, 2_000);
+  await captureScreen(page, 'points/history-next-page');
+
+  await fulfillJson(route, { code: 'internal_error', message: '' }, 500);
+  await expect(getText(page, "Couldn't load more")).toBeVisible();
+  await scrollBy(page, 2_000);
+  await captureScreen(page, 'points/history-next-page-error');
+});
+
 test('how to earn points', async ({ page }) => {
   const openScreen = () => openFromStore(page, 'How to earn points');
   await openScreen();
@@ -37,6 +59,14 @@ test('point rules', async ({ page }) => {
 
   await getButton(page, /Comment.*Up to 10 a day/).click();
   await captureScreen(page, 'points/rule-editor');
+
+  const amountField = page.getByRole('textbox', { name: 'Points each time' });
+  await amountField.fill('3');
+  await failWrites(page, '/admin/point-rules/comment');
+  await getButton(page, 'Save changes').click();
+  await expect(getText(page, 'Something went wrong. Try again.')).toBeVisible();
+  await expect(amountField).toHaveValue('3');
+  await captureScreen(page, 'points/rule-editor-failed');
 });
 
 test('point rule states', async ({ page }) => {
@@ -50,13 +80,19 @@ test('point rule states', async ({ page }) => {
 
 test('point adjustment', async ({ page }) => {
   await openPointAdjustment(page, 'Sam Ito');
+  await getButton(page, 'Add points').click();
+  await expect(getText(page, 'Fill this in').first()).toBeVisible();
+  await captureScreen(page, 'points/adjustment-errors');
+
   await page.getByRole('textbox', { name: 'Points' }).fill('150');
   await page.getByRole('textbox', { name: 'Note' }).fill('Covered the night shift');
-  await captureScreen(page, 'points/adjustment');
-
   await getButton(page, 'Add points').click();
   await captureScreen(page, 'points/adjustment-confirm');
-  await getButton(page, 'Cancel').click();
+  await failWrites(page, /point-adjustments$/);
+  await getButton(page, 'Confirm').click();
+  await expect(getText(page, 'Something went wrong. Try again.')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Note' })).toHaveValue('Covered the night shift');
+  await captureScreen(page, 'points/adjustment-failed');
 
   await page.getByRole('tab', { name: 'Remove' }).click();
   await page.getByRole('textbox', { name: 'Points' }).fill('5000');

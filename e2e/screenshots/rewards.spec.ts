@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { callApi, createMember, createSession } from '../support/api';
-import { openRedeemSheet, openStore, pressListButton } from '../support/rewards';
+import { failWrites, openRedeemSheet, openStore, pressListButton } from '../support/rewards';
 import { captureScreen, captureStates, fulfillJson, interceptApi, scrollBy } from '../support/screenshots';
 import { expect, getButton, getText, launchApp, openAdminSection, test } from '../support/test';
 
@@ -98,6 +98,7 @@ test('redeem sheet', async ({ page }) => {
 
   await page.unrouteAll();
   await openRedeemSheet(page, session, 'Crew T-shirt');
+  await page.getByRole('textbox', { name: 'Note' }).fill('Size L, South depot');
   await interceptApi(page, '/redemptions', (route) => route.abort());
   await getButton(page, 'Confirm').click();
   await expect(getButton(page, 'Try again')).toBeVisible();
@@ -133,19 +134,26 @@ test('redemption queue', async ({ page }) => {
   await expect(getText(page, 'Size M, North office')).toBeVisible();
   await captureScreen(page, 'redemptions/queue-pending');
 
-  for (const action of ['Approve', 'Reject']) {
-    await getButton(page, `${action}: Crew T-shirt for Nadia Osei`).click();
-    await captureScreen(page, `redemptions/queue-${action.toLowerCase()}`);
-    await getButton(page, 'Cancel').click();
-    await expect(page.getByRole('dialog')).toHaveCount(0);
-  }
-
   await page.getByRole('tab', { name: 'Approved' }).click();
   await expect(getText(page, 'Locker 14')).toBeVisible();
   await captureScreen(page, 'redemptions/queue-approved');
   await page.getByRole('tab', { name: 'Closed' }).click();
   await expect(getText(page, 'Cinema night for two')).toBeVisible();
   await captureScreen(page, 'redemptions/queue-closed');
+});
+
+test('redemption review', async ({ page }) => {
+  await openAdminScreen(page, 'Redemptions');
+  await getButton(page, 'Reject: Crew T-shirt for Nadia Osei').click();
+  await captureScreen(page, 'redemptions/review-reject');
+  await getButton(page, 'Cancel').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await getButton(page, 'Approve: Crew T-shirt for Nadia Osei').click();
+  await page.getByRole('textbox', { name: 'Note to the member' }).fill('At reception from Monday');
+  await interceptApi(page, /\/approve$/, () => undefined);
+  await getButton(page, 'Approve').click();
+  await captureScreen(page, 'redemptions/review-sending');
 });
 
 test('redemption queue states', async ({ page }) => {
@@ -166,6 +174,14 @@ test('store item list and editor', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Cost in points' }).fill('0');
   await getButton(page, 'Add to the store').click();
   await captureScreen(page, 'store-admin/editor-errors');
+
+  await page.getByRole('textbox', { name: 'Name' }).fill('Umbrella');
+  await page.getByRole('textbox', { name: 'Cost in points' }).fill('120');
+  await page.getByRole('textbox', { name: 'Stock' }).fill('15');
+  await failWrites(page, '/admin/store-items');
+  await getButton(page, 'Add to the store').click();
+  await expect(getText(page, 'Something went wrong. Try again.')).toBeVisible();
+  await captureScreen(page, 'store-admin/editor-failed');
   await getButton(page, 'Back').click();
   await getButton(page, 'Discard').click();
 
@@ -200,20 +216,19 @@ test('store item editor states', async ({ page }) => {
   });
 });
 
-test('store on a small phone with a long name', async ({ page }) => {
-  await page.setViewportSize({ width: 320, height: 568 });
-  await interceptItem(page, ITEM_PATH, {
-    name: 'Limited anniversary edition '.repeat(5).slice(0, 120),
-    image: null,
-  });
-  await openStore(page, await createSession('sam'));
-  await expect(getText(page, 'Coffee on us')).toBeVisible();
-  await captureScreen(page, 'store/small-list');
-  await pressListButton(page, 'Coffee on us');
-  await getButton(page, 'Redeem').click();
-  await captureScreen(page, 'store/small-redeem');
+test('store with a long name', async ({ page }) => {
+  const session = await createSession('sam');
+  const longName = { name: 'Limited anniversary edition '.repeat(5).slice(0, 120), image: null };
+  const { items } = await callApi(session, 'get', '/store-items');
+  await interceptApi(page, '/store-items', (route) =>
+    fulfillJson(route, { items: [{ ...items[0], ...longName }, ...items.slice(1)], nextCursor: null }),
+  );
+  await interceptItem(page, ITEM_PATH, longName);
+  await openStore(page, session);
+  await expect(getText(page, longName.name)).toBeVisible();
+  await captureScreen(page, 'store/list-long-name');
 
-  await openAdminScreen(page, 'Redemptions');
-  await expect(getText(page, 'Size M, North office')).toBeVisible();
-  await captureScreen(page, 'redemptions/small-queue');
+  await pressListButton(page, 'Limited anniversary');
+  await getButton(page, 'Redeem').click();
+  await captureScreen(page, 'store/redeem-long-name');
 });

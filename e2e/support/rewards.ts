@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import type { Schemas } from '@/api/types';
 import { callApi, createSession, type Session } from './api';
-import { scrollBy } from './screenshots';
+import { fulfillJson, interceptApi, scrollBy } from './screenshots';
 import { expect, getButton, launchApp, openAdminSection, openTab, test as baseTest } from './test';
 
 type StoreItem = Schemas['AdminStoreItem'];
@@ -39,6 +39,15 @@ async function updateStoreItem(id: string, body: Partial<Pick<StoreItem, 'cost' 
 
 export function redeemItem(member: Session, item: StoreItem) {
   return callApi(member, 'post', '/redemptions', { body: { itemId: item.id, expectedCost: item.cost } });
+}
+
+/** Answers the writes to `pathPattern` with a 500, and lets its reads through. */
+export function failWrites(page: Page, pathPattern: string | RegExp) {
+  return interceptApi(page, pathPattern, (route) =>
+    route.request().method() === 'GET'
+      ? route.fallback()
+      : fulfillJson(route, { code: 'internal_error', message: '' }, 500),
+  );
 }
 
 export async function openStore(page: Page, session: Session): Promise<void> {

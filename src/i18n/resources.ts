@@ -40,7 +40,6 @@ function mergeErrors({ commonErrors, ...sections }: typeof en) {
       ...sections.members.errors,
       ...sections.moderation.errors,
       ...sections.notifications.errors,
-      ...sections.points.errors,
       ...sections.polls.errors,
       ...sections.posts.errors,
       ...sections.raffles.errors,

@@ -14,7 +14,7 @@ import type { PostRoutes, PostAdminRoutes } from '@/features/posts/routes';
 import type { PrivacyAdminRoutes, PrivacyRoutes } from '@/features/privacy/routes';
 import type { RaffleRoutes, RaffleAdminRoutes } from '@/features/raffles/routes';
 import type { ReachRoutes, ReachAdminRoutes } from '@/features/reach/routes';
-import type { RewardRoutes, RewardAdminRoutes } from '@/features/rewards/routes';
+import type { RewardRoutes, RewardAdminRoutes, RewardSectionRoutes } from '@/features/rewards/routes';
 import type { SearchRoutes } from '@/features/search/routes';
 import type { TagAdminRoutes } from '@/features/tags/routes';
 import type { shell } from '@/i18n/en/shell';
@@ -22,8 +22,9 @@ import type { shell } from '@/i18n/en/shell';
 export type TabRoutes = Record<keyof typeof shell.tabs, undefined>;
 
 export type AdminSectionName = keyof typeof shell.adminSections;
-export type AdminSectionRoutes = Record<Exclude<AdminSectionName, keyof MemberSectionRoutes>, undefined> &
-  MemberSectionRoutes;
+type SectionRoutesWithParams = MemberSectionRoutes & RewardSectionRoutes;
+export type AdminSectionRoutes = Record<Exclude<AdminSectionName, keyof SectionRoutesWithParams>, undefined> &
+  SectionRoutesWithParams;
 
 type ShellRoutes = {
   SignIn: undefined;

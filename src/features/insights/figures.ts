@@ -23,5 +23,8 @@ function roundUpLimit(value: number): number {
 /** Returns the range of a chart's value axis. It includes 0, and goes below it after a day of refunds. */
 export function calculateAxisRange(values: number[]): { min: number; max: number } {
   const lowestValue = Math.min(0, ...values);
-  return { min: lowestValue, max: roundUpLimit(Math.max(1, ...values)) };
+  return {
+    min: lowestValue < 0 ? -roundUpLimit(-lowestValue) : 0,
+    max: roundUpLimit(Math.max(1, ...values)),
+  };
 }

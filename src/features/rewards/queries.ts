@@ -54,7 +54,7 @@ export function useStoreItem(id: string) {
 }
 
 export function useRedemptions() {
-  return usePagedQuery({ queryKey: rewardKeys.redemptions, getPage: listRedemptions });
+  return usePagedQuery({ queryKey: rewardKeys.redemptions, getPage: listRedemptions, staleTime: 0 });
 }
 
 export function useCreateRedemption() {
@@ -76,9 +76,10 @@ export function useAdminStoreItem(id: string) {
   return useQuery({ queryKey: rewardKeys.adminItem(id), queryFn: () => getAdminStoreItem(id), gcTime: 0 });
 }
 
+/** A save waits for the reload, so that the list behind the editor already shows it. */
 export function useCreateStoreItem() {
   const reloadRewards = useReloadRewards();
-  return useApiMutation({ mutationFn: createStoreItem, onSuccess: () => void reloadRewards() });
+  return useApiMutation({ mutationFn: createStoreItem, onSuccess: reloadRewards });
 }
 
 export function useUpdateStoreItem() {
@@ -86,7 +87,7 @@ export function useUpdateStoreItem() {
   return useApiMutation({
     mutationFn: updateStoreItem,
     isErrorShownInline: (error) => hasErrorCode(error, 'stock_changed'),
-    onSuccess: () => void reloadRewards(),
+    onSuccess: reloadRewards,
   });
 }
 
@@ -99,6 +100,7 @@ export function useRedemptionQueue(status: QueueStatus) {
   return usePagedQuery({
     queryKey: rewardKeys.queue(status),
     getPage: (cursor) => listAdminRedemptions(status, cursor),
+    staleTime: 0,
   });
 }
 

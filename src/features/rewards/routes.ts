@@ -1,4 +1,4 @@
-import type { RedemptionResult } from '@/api/rewards.api';
+import type { QueueStatus, RedemptionResult } from '@/api/rewards.api';
 import type { ScreenMap } from '@/lib/screen-types';
 import { RedeemedScreen } from './screens/RedeemedScreen';
 import { RedemptionsScreen } from './screens/RedemptionsScreen';
@@ -15,6 +15,10 @@ export const rewardScreens: ScreenMap<RewardRoutes> = {
   StoreItem: StoreItemScreen,
   Redeemed: RedeemedScreen,
   Redemptions: RedemptionsScreen,
+};
+
+export type RewardSectionRoutes = {
+  AdminRedemptions: { status: QueueStatus } | undefined;
 };
 
 export type RewardAdminRoutes = {

@@ -41,7 +41,7 @@ export function useRedeemFlow(item: StoreItem) {
     isOpen,
     seenCost,
     conflictMessage,
-    isUnconfirmed: unconfirmedInput !== undefined,
+    unconfirmedInput,
     isPending: createRedemption.isPending,
     open() {
       setSeenCost(item.cost);

@@ -21,5 +21,6 @@ export function useSearchResults(text: string, kind: SearchKind) {
   return usePagedQuery({
     queryKey: searchKeys.results(text, kind),
     getPage: (cursor) => listSearchResults(text, kind, cursor),
+    staleTime: 0,
   });
 }

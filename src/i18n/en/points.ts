@@ -66,5 +66,4 @@ export const points = {
   adjusted: '{{name}} now has {{balance}}',
   noEntries: 'No points earned or spent yet.',
   showMore: 'Show more',
-  errors: {},
 };

@@ -1,6 +1,7 @@
 export const rewards = {
   rewards: 'Rewards',
   reward: 'Reward',
+  newReward: 'New reward',
   raffles: 'Raffles',
   withinBalance: 'Within my balance',
   showAll: 'Show all',

@@ -1,5 +1,6 @@
 export const search = {
   title: 'Search',
+  kindFilter: 'Kind of result',
   all: 'All',
   kinds: { post: 'Posts', poll: 'Polls', course: 'Courses', event: 'Events', file_item: 'Files' },
   seeAll: 'See all',

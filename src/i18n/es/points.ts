@@ -68,5 +68,4 @@ export const points: typeof en.points = {
   adjusted: '{{name}} ahora tiene {{balance}}',
   noEntries: 'Aún no hay puntos ganados ni gastados.',
   showMore: 'Mostrar más',
-  errors: {},
 };

@@ -3,6 +3,7 @@ import type * as en from '../en';
 export const rewards: typeof en.rewards = {
   rewards: 'Recompensas',
   reward: 'Recompensa',
+  newReward: 'Nueva recompensa',
   raffles: 'Sorteos',
   withinBalance: 'A mi alcance',
   showAll: 'Mostrar todo',

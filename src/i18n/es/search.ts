@@ -2,6 +2,7 @@ import type * as en from '../en';
 
 export const search: typeof en.search = {
   title: 'Buscar',
+  kindFilter: 'Tipo de resultado',
   all: 'Todo',
   kinds: {
     post: 'Publicaciones',

@@ -68,5 +68,4 @@ export const points: typeof en.points = {
   adjusted: '{{name}} agora tem {{balance}}',
   noEntries: 'Nenhum ponto ganho ou gasto ainda.',
   showMore: 'Mostrar mais',
-  errors: {},
 };

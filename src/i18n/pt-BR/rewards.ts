@@ -3,6 +3,7 @@ import type * as en from '../en';
 export const rewards: typeof en.rewards = {
   rewards: 'Recompensas',
   reward: 'Recompensa',
+  newReward: 'Nova recompensa',
   raffles: 'Sorteios',
   withinBalance: 'Cabe no meu saldo',
   showAll: 'Mostrar tudo',

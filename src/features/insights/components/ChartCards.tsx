@@ -1,99 +1,130 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Overview } from '@/api/insights.api';
 import { Card } from '@/components/ui/Card';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Icon, type IconProps } from '@/components/ui/Icon';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatNumber } from '@/lib/format';
-import type { Tone } from '@/theme/colors';
 import { calculateRunningTotals } from '../figures';
 import { DailyChart } from './DailyChart';
 
-interface SeriesTotalProps {
-  /** Shows the shape in which the chart draws the series. */
-  icon: IconName;
-  tone: Tone;
+interface ChartFigureProps {
   label: string;
-  total: number;
+  value: number;
+  /** Shows the line style in which the chart draws this figure's series. */
+  legendIcon?: Pick<IconProps, 'name' | 'tone'>;
 }
 
-function SeriesTotal({ icon, tone, label, total }: SeriesTotalProps) {
+function ChartFigure({ label, value, legendIcon }: ChartFigureProps) {
   return (
-    <Column gap="none" isFlexible>
-      <Row gap="xs">
-        <Icon name={icon} size={18} tone={tone} />
+    <Column accessible gap="none" isFlexible justify="space-between">
+      <Row gap="xs" isWrapping>
+        {legendIcon && <Icon {...legendIcon} size={18} />}
         <Text variant="caption" tone="muted">
           {label}
         </Text>
       </Row>
       <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
-        {formatNumber(total)}
+        {formatNumber(value)}
       </Text>
     </Column>
   );
 }
 
-export function PointsCard({ overview: { days, issuedPoints, spentPoints } }: { overview: Overview }) {
-  const { t } = useTranslation();
-  const hasPoints = days.some((day) => day.issuedPoints !== 0 || day.spentPoints !== 0);
+interface ChartCardProps {
+  title: string;
+  isEmpty: boolean;
+  emptyMessage: string;
+  children: ReactNode;
+}
+
+function ChartCard({ title, isEmpty, emptyMessage, children }: ChartCardProps) {
   return (
     <Card>
-      <SectionHeader variant="cardTitle" title={t('insights.points.title')} />
-      {hasPoints ? (
-        <>
-          <Row>
-            <SeriesTotal
-              icon="remove"
-              tone="points"
-              label={t('insights.points.issued')}
-              total={issuedPoints}
-            />
-            <SeriesTotal
-              icon="ellipsis-horizontal"
-              tone="accent"
-              label={t('insights.points.spent')}
-              total={spentPoints}
-            />
-          </Row>
-          <DailyChart
-            label={t('insights.points.chartLabel', { issued: issuedPoints, spent: spentPoints })}
-            dates={days.map((day) => day.date)}
-            series={[
-              {
-                variant: 'area',
-                tone: 'points',
-                values: calculateRunningTotals(days.map((day) => day.issuedPoints)),
-              },
-              {
-                variant: 'dashedLine',
-                tone: 'accent',
-                values: calculateRunningTotals(days.map((day) => day.spentPoints)),
-              },
-            ]}
-          />
-        </>
-      ) : (
-        <Text tone="secondary">{t('insights.points.empty')}</Text>
-      )}
+      <SectionHeader variant="cardTitle" title={title} />
+      {isEmpty ? <Text tone="secondary">{emptyMessage}</Text> : children}
     </Card>
+  );
+}
+
+export function ActiveMembersCard({ overview: { days } }: { overview: Overview }) {
+  const { t } = useTranslation();
+  const counts = days.map((day) => day.activeMemberCount);
+  const highestCount = Math.max(...counts);
+  return (
+    <ChartCard
+      title={t('insights.activityChart.title')}
+      isEmpty={highestCount === 0}
+      emptyMessage={t('insights.activityChart.empty')}
+    >
+      <Row align="stretch">
+        <ChartFigure label={t('insights.activityChart.today')} value={counts.at(-1) ?? 0} />
+        <ChartFigure label={t('insights.activityChart.busiestDay')} value={highestCount} />
+      </Row>
+      <DailyChart
+        label={t('insights.activityChart.chartLabel', { lowestCount: Math.min(...counts), highestCount })}
+        dates={days.map((day) => day.date)}
+        series={[{ variant: 'bars', tone: 'accent', values: counts }]}
+      />
+    </ChartCard>
+  );
+}
+
+export function PointsCard({ overview: { days, issuedPoints, spentPoints } }: { overview: Overview }) {
+  const { t } = useTranslation();
+  return (
+    <ChartCard
+      title={t('insights.points.title')}
+      isEmpty={days.every((day) => day.issuedPoints === 0 && day.spentPoints === 0)}
+      emptyMessage={t('insights.points.empty')}
+    >
+      <Row align="stretch">
+        <ChartFigure
+          legendIcon={{ name: 'remove', tone: 'points' }}
+          label={t('insights.points.issued')}
+          value={issuedPoints}
+        />
+        <ChartFigure
+          legendIcon={{ name: 'ellipsis-horizontal', tone: 'accent' }}
+          label={t('insights.points.spent')}
+          value={spentPoints}
+        />
+      </Row>
+      <DailyChart
+        label={t('insights.points.chartLabel', { issued: issuedPoints, spent: spentPoints })}
+        dates={days.map((day) => day.date)}
+        series={[
+          {
+            variant: 'area',
+            tone: 'points',
+            values: calculateRunningTotals(days.map((day) => day.issuedPoints)),
+          },
+          {
+            variant: 'dashedLine',
+            tone: 'accent',
+            values: calculateRunningTotals(days.map((day) => day.spentPoints)),
+          },
+        ]}
+      />
+    </ChartCard>
   );
 }
 
 export function CertificatesCard({ overview: { days, certificateCount } }: { overview: Overview }) {
   const { t } = useTranslation();
   return (
-    <Card>
-      <SectionHeader variant="cardTitle" title={t('insights.certificateChart.title')} />
-      {certificateCount > 0 ? (
-        <DailyChart
-          label={t('insights.certificateChart.chartLabel', { total: certificateCount })}
-          dates={days.map((day) => day.date)}
-          series={[{ variant: 'bars', tone: 'success', values: days.map((day) => day.certificateCount) }]}
-        />
-      ) : (
-        <Text tone="secondary">{t('insights.certificateChart.empty')}</Text>
-      )}
-    </Card>
+    <ChartCard
+      title={t('insights.certificateChart.title')}
+      isEmpty={certificateCount === 0}
+      emptyMessage={t('insights.certificateChart.empty')}
+    >
+      <DailyChart
+        label={t('insights.certificateChart.chartLabel', { total: certificateCount })}
+        dates={days.map((day) => day.date)}
+        series={[{ variant: 'bars', tone: 'success', values: days.map((day) => day.certificateCount) }]}
+      />
+    </ChartCard>
   );
 }

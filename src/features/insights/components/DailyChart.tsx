@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { formatDateParts, formatNumber } from '@/lib/format';
 import { applyOpacity, type Tone } from '@/theme/colors';
 import { useColors } from '@/theme/theme';
-import { fontFamilies, spacing } from '@/theme/tokens';
+import { COMPACT_FONT_SCALE_LIMIT, fontFamilies, spacing } from '@/theme/tokens';
 import { calculateAxisRange } from '../figures';
 
 const HEIGHT = 132;
@@ -33,7 +33,9 @@ export function DailyChart({ dates, series, label }: DailyChartProps) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const { min, max } = calculateAxisRange(series.flatMap(({ values }) => values));
-  const axisWidth = formatNumber(max).length * LABEL_CHARACTER_WIDTH + spacing.sm;
+  const gridValues = [min, (min + max) / 2, max];
+  const axisWidth =
+    Math.max(...gridValues.map((value) => formatNumber(value).length)) * LABEL_CHARACTER_WIDTH + spacing.sm;
   const dayWidth = Math.max(0, width - axisWidth) / dates.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, dayWidth * 0.65);
   const getX = (index: number) => axisWidth + (index + 0.5) * dayWidth;
@@ -104,14 +106,20 @@ export function DailyChart({ dates, series, label }: DailyChartProps) {
       <Svg width="100%" height={HEIGHT}>
         {width > 0 && (
           <G>
-            {[0, max / 2, max].map(renderGridLine)}
+            {gridValues.map(renderGridLine)}
             {series.map((item) => (item.variant === 'bars' ? renderBars(item) : renderLine(item)))}
           </G>
         )}
       </Svg>
       <Row justify="space-between" style={{ paddingLeft: axisWidth }}>
         {labelledIndexes.map((index) => (
-          <Text key={index} variant="caption" tone="muted" style={styles.date}>
+          <Text
+            key={index}
+            variant="caption"
+            tone="muted"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            style={styles.date}
+          >
             {formatDateParts(dates[index], { day: 'numeric', month: 'short' })}
           </Text>
         ))}

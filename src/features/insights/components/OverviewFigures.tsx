@@ -1,18 +1,18 @@
-import { t } from 'i18next';
-import type { ReactNode } from 'react';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Overview } from '@/api/insights.api';
 import { MetricCard } from '@/components/ui/MetricCard';
 import { Notice } from '@/components/ui/Notice';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatDateTime, formatNumber } from '@/lib/format';
 import { calculatePercent } from '../figures';
-import { CertificatesCard, PointsCard } from './ChartCards';
+import { ActiveMembersCard, CertificatesCard, PointsCard } from './ChartCards';
 import { ReachCard } from './ReachCard';
 
-function formatCertificateChange({ certificateCount, previousCertificateCount }: Overview): string {
-  const difference = certificateCount - previousCertificateCount;
+function formatChange(t: TFunction, difference: number): string {
   if (difference === 0) {
     return t('insights.sameAsBefore');
   }
@@ -25,44 +25,47 @@ export interface OverviewFiguresProps {
   overview: Overview;
   /** Set while `overview` is still that of the previously chosen period. */
   isOutdated: boolean;
-  /** Shown between the key figures and the charts. */
-  children: ReactNode;
 }
 
-export function OverviewFigures({ overview, isOutdated, children }: OverviewFiguresProps) {
-  const { computedAt, activeMemberCount, memberCount } = overview;
+export function KeyFigures({ overview, isOutdated }: OverviewFiguresProps) {
+  const { t } = useTranslation();
+  const { computedAt, activeMemberCount, memberCount, certificateCount, previousCertificateCount } = overview;
   if (!computedAt) {
-    return (
-      <>
-        <Notice icon="hourglass" message={t('insights.pendingFigures')} />
-        {children}
-      </>
-    );
+    return <Notice icon="hourglass" message={t('insights.pendingFigures')} />;
   }
   return (
     <Column aria-busy={isOutdated} style={isOutdated && styles.outdated}>
-      <Row align="stretch">
+      <Row align="stretch" isStackedForLargeText>
         <MetricCard
           icon="people"
           label={t('insights.activeMembers')}
-          value={t('insights.percent', { percent: calculatePercent(activeMemberCount, memberCount) })}
+          value={t('common.percent', { value: calculatePercent(activeMemberCount, memberCount) })}
           caption={t('insights.share', { part: activeMemberCount, total: memberCount })}
         />
         <MetricCard
           icon="school"
           tone="success"
           label={t('insights.certificates')}
-          value={formatNumber(overview.certificateCount)}
-          caption={formatCertificateChange(overview)}
+          value={formatNumber(certificateCount)}
+          caption={formatChange(t, certificateCount - previousCertificateCount)}
         />
       </Row>
       <ReachCard tags={overview.tags} />
-      {children}
-      <PointsCard overview={overview} />
-      <CertificatesCard overview={overview} />
       <Text variant="caption" tone="muted" isCentered>
         {t('insights.updatedAt', { time: formatDateTime(computedAt) })}
       </Text>
+    </Column>
+  );
+}
+
+export function Trends({ overview, isOutdated }: OverviewFiguresProps) {
+  const { t } = useTranslation();
+  return (
+    <Column aria-busy={isOutdated} style={isOutdated && styles.outdated}>
+      <SectionHeader title={t('insights.lastDays', { count: overview.days.length })} />
+      <ActiveMembersCard overview={overview} />
+      <PointsCard overview={overview} />
+      <CertificatesCard overview={overview} />
     </Column>
   );
 }

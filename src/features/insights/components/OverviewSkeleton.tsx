@@ -14,8 +14,6 @@ export function OverviewSkeleton() {
         </Column>
       </Row>
       <SkeletonBlock height={170} radius={radii.card} />
-      <SkeletonBlock width="35%" height={18} />
-      <SkeletonBlock height={196} radius={radii.card} />
     </Skeleton>
   );
 }

@@ -21,21 +21,24 @@ function ReachBar({ name, reachedMemberCount, memberCount }: TagReachTotals) {
   const { t } = useTranslation();
   const percent = calculatePercent(reachedMemberCount, memberCount);
   return (
-    <Row gap="sm">
-      <Text variant="caption" tone="secondary" numberOfLines={2} style={styles.name}>
-        {name}
-      </Text>
-      <Column isFlexible>
-        <ProgressBar
-          percent={percent}
-          tone={percent < LOW_REACH_PERCENT ? 'warning' : 'accent'}
-          label={t('insights.reach.barLabel', { name, part: reachedMemberCount, total: memberCount })}
-        />
-      </Column>
-      <Text variant="label" style={styles.percent}>
-        {t('insights.percent', { percent })}
-      </Text>
-    </Row>
+    <Column gap="xs">
+      <Row gap="sm" align="baseline">
+        <Text variant="caption" tone="secondary" numberOfLines={2} style={styles.name}>
+          {name}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {t('insights.share', { part: reachedMemberCount, total: memberCount })}
+        </Text>
+        <Text variant="label" style={styles.percent}>
+          {t('common.percent', { value: percent })}
+        </Text>
+      </Row>
+      <ProgressBar
+        percent={percent}
+        tone={percent < LOW_REACH_PERCENT ? 'warning' : 'accent'}
+        label={t('insights.reach.barLabel', { name, part: reachedMemberCount, total: memberCount })}
+      />
+    </Column>
   );
 }
 
@@ -104,7 +107,7 @@ export function ReachCard({ tags }: { tags: TagReachTotals[] }) {
         onClose={() => setIsPickerOpen(false)}
         title={t('insights.reach.pickerTitle')}
       >
-        <Column gap="sm" role="radiogroup">
+        <Column gap="sm" role="radiogroup" aria-label={t('insights.reach.pickerTitle')}>
           {dimensions.map((option) => (
             <OptionRow
               key={option}
@@ -120,6 +123,6 @@ export function ReachCard({ tags }: { tags: TagReachTotals[] }) {
 }
 
 const styles = StyleSheet.create({
-  name: { width: '28%' },
+  name: { flex: 1 },
   percent: { minWidth: 40, fontSize: 13, textAlign: 'right' },
 });

@@ -31,7 +31,18 @@ function useOpenTasks(tasks: AdminTasks): Task[] {
       subtitle: oldestPendingRedemptionAt
         ? t('insights.tasks.oldestRedemption', { time: formatTimeAgo(oldestPendingRedemptionAt) })
         : undefined,
-      onPress: () => navigation.navigate('Admin', { screen: 'AdminRedemptions' }),
+      onPress: () =>
+        navigation.navigate('Admin', { screen: 'AdminRedemptions', params: { status: 'pending' } }),
+    },
+    {
+      id: 'deliveries',
+      count: tasks.approvedRedemptionCount,
+      icon: 'cube',
+      tone: 'points',
+      title: t('insights.tasks.deliveries', { count: tasks.approvedRedemptionCount }),
+      subtitle: t('insights.tasks.deliveriesHint'),
+      onPress: () =>
+        navigation.navigate('Admin', { screen: 'AdminRedemptions', params: { status: 'approved' } }),
     },
     ...mustReadTasks,
     {
@@ -59,7 +70,8 @@ function useOpenTasks(tasks: AdminTasks): Task[] {
       tone: 'success',
       title: t('insights.tasks.neverSignedIn', { count: tasks.neverSignedInCount }),
       subtitle: t('insights.tasks.neverSignedInHint'),
-      onPress: () => navigation.navigate('Admin', { screen: 'AdminMembers' }),
+      onPress: () =>
+        navigation.navigate('Admin', { screen: 'AdminMembers', params: { status: 'neverSignedIn' } }),
     },
   ];
   return allTasks.filter((task) => task.count > 0);

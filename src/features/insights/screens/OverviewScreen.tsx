@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { PERIOD_DAY_COUNTS, type AdminTasks, type PeriodDayCount } from '@/api/insights.api';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
-import { QueryState } from '@/components/states/QueryState';
+import { getShownData, QueryState } from '@/components/states/QueryState';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { AdminHeader } from '@/features/shell/components/MainHeader';
 import { FirstSteps, WelcomeCard } from '../components/FirstSteps';
-import { OverviewFigures } from '../components/OverviewFigures';
+import { KeyFigures, Trends } from '../components/OverviewFigures';
 import { OverviewSkeleton } from '../components/OverviewSkeleton';
+import { QuickActions } from '../components/QuickActions';
 import { TaskList } from '../components/TaskList';
 import { useAdminTasks, useOverview } from '../queries';
 
@@ -32,19 +33,20 @@ export function OverviewScreen() {
         </>
       );
     }
+    const overview = getShownData(overviewQuery);
+    const isOutdated = overviewQuery.isPlaceholderData;
     // One banner is enough when both requests have failed.
-    const figuresError = tasksQuery.error && overviewQuery.data ? null : overviewQuery.error;
+    const figuresError = tasksQuery.error && overview ? null : overviewQuery.error;
     return (
       <>
         {!tasks.setup.hasInvitedMembers && <FirstSteps setup={tasks.setup} />}
         <SegmentedControl options={periodOptions} value={dayCount} onChange={setDayCount} />
         <QueryState query={{ ...overviewQuery, error: figuresError }} skeleton={<OverviewSkeleton />}>
-          {(overview) => (
-            <OverviewFigures overview={overview} isOutdated={overviewQuery.isPlaceholderData}>
-              <TaskList tasks={tasks} />
-            </OverviewFigures>
-          )}
+          {(data) => <KeyFigures overview={data} isOutdated={isOutdated} />}
         </QueryState>
+        <TaskList tasks={tasks} />
+        <QuickActions />
+        {overview?.computedAt && <Trends overview={overview} isOutdated={isOutdated} />}
       </>
     );
   }

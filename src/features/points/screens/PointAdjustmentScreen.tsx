@@ -7,6 +7,7 @@ import { QueryScreen } from '@/components/layout/QueryScreen';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Avatar } from '@/components/media/Avatar';
+import { FormSkeleton } from '@/components/states/Skeleton';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
@@ -75,7 +76,11 @@ function AdjustmentForm({ member }: { member: User }) {
 export function PointAdjustmentScreen({ route }: ScreenProps<'PointAdjustment'>) {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('points.adjustTitle')} query={useMember(route.params.userId)}>
+    <QueryScreen
+      title={t('points.adjustTitle')}
+      query={useMember(route.params.userId)}
+      skeleton={<FormSkeleton />}
+    >
       {(member) => <AdjustmentForm member={member} />}
     </QueryScreen>
   );

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { StoreItem } from '@/api/rewards.api';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
@@ -17,7 +18,7 @@ export interface CostAndStockProps {
 export function CostAndStock({ item: { cost, stock }, isLarge }: CostAndStockProps) {
   const { t } = useTranslation();
   return (
-    <Row gap="xs" justify="space-between" isWrapping style={{ minHeight: 24 }}>
+    <Row gap="xs" justify="space-between" isWrapping style={styles.row}>
       <Row gap="xs">
         <Icon name="sparkles" size={isLarge ? 20 : 14} tone="points" />
         <Text variant={isLarge ? 'section' : 'label'} tone="points">
@@ -34,3 +35,6 @@ export function CostAndStock({ item: { cost, stock }, isLarge }: CostAndStockPro
     </Row>
   );
 }
+
+// The height of the chip, so that cards with and without one align.
+const styles = StyleSheet.create({ row: { minHeight: 24 } });

@@ -60,7 +60,7 @@ export function QueueCard({ redemption, onReview }: QueueCardProps) {
         </>
       )}
       {isOpen && (
-        <Row align="stretch">
+        <Row align="stretch" isStackedForLargeText>
           {ACTIONS[status].map((action) => (
             <Button
               key={action}

@@ -8,6 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { BalanceBreakdown } from '@/features/points/components/BalanceBreakdown';
 import { findUnavailableReason, formatStock } from '../availability';
 import type { RedeemFlow } from '../use-redeem-flow';
+import { NoteBubble } from './NoteBubble';
 import { RewardSummary } from './RewardSummary';
 import { SheetButtons } from './SheetButtons';
 
@@ -72,12 +73,13 @@ export function RedeemSheet(props: RedeemSheetProps) {
   const { item, flow } = props;
   return (
     <Sheet isOpen={flow.isOpen} title={t('rewards.confirmTitle')} onClose={flow.close}>
-      {flow.isUnconfirmed && (
+      {flow.unconfirmedInput && (
         <Notice tone="warning" icon="cloud-offline" message={t('rewards.unconfirmed')} />
       )}
       <RewardSummary image={item.image} name={item.name} caption={formatStock(item.stock)} />
+      {flow.unconfirmedInput?.memberNote ? <NoteBubble text={flow.unconfirmedInput.memberNote} /> : null}
       {/* The reloaded stock and balance may already include an unconfirmed redemption, so they do not block its retry. */}
-      {flow.isUnconfirmed ? (
+      {flow.unconfirmedInput ? (
         <Button label={t('common.tryAgain')} isLoading={flow.isPending} onPress={flow.confirm} />
       ) : (
         <RedeemForm {...props} />

@@ -3,6 +3,7 @@ import type { Media } from '@/api/media.api';
 import { Thumbnail } from '@/components/media/Thumbnail';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useIsTextLarge } from '@/theme/font-scale';
 
 export interface RewardSummaryProps {
   image: Media | null;
@@ -13,6 +14,7 @@ export interface RewardSummaryProps {
 
 /** A reward's thumbnail and name at the top of a card or a sheet. */
 export function RewardSummary({ image, name, caption, trailing }: RewardSummaryProps) {
+  const isTextLarge = useIsTextLarge();
   return (
     <Row>
       <Thumbnail media={image} icon="gift" />
@@ -23,8 +25,9 @@ export function RewardSummary({ image, name, caption, trailing }: RewardSummaryP
         <Text variant="caption" tone="muted">
           {caption}
         </Text>
+        {isTextLarge && <Row>{trailing}</Row>}
       </Column>
-      {trailing}
+      {!isTextLarge && trailing}
     </Row>
   );
 }

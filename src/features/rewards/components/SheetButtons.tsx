@@ -10,7 +10,7 @@ export interface SheetButtonsProps extends Pick<ButtonProps, 'label' | 'variant'
 export function SheetButtons({ onCancel, ...actionProps }: SheetButtonsProps) {
   const { t } = useTranslation();
   return (
-    <Row align="stretch">
+    <Row align="stretch" isStackedForLargeText>
       <Button
         isFlexible
         variant="secondary"

@@ -38,7 +38,7 @@ export function StoreItemForm({ item }: { item?: AdminStoreItem }) {
           placeholder={t('rewards.editor.namePlaceholder')}
           characterLimit={LIMITS.titleLength}
         />
-        <Row gap="lg" align="flex-start">
+        <Row gap="lg" align="flex-start" isStackedForLargeText>
           <Column isFlexible>
             <FormTextField
               control={control}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { QueueStatus } from '@/api/rewards.api';
 import { PagedList } from '@/components/layout/PagedList';
@@ -12,13 +12,15 @@ import { useSummary } from '@/features/shell/queries';
 import { QueueCard } from '../components/QueueCard';
 import { ReviewSheet } from '../components/ReviewSheet';
 import { useRedemptionQueue } from '../queries';
+import type { RewardSectionRoutes } from '../routes';
 import { useReviewFlow } from '../use-review-flow';
 
 const QUEUE_STATUSES: QueueStatus[] = ['pending', 'approved', 'closed'];
 
 export function AdminRedemptionsScreen() {
   const { t } = useTranslation();
-  const [status, setStatus] = useState<QueueStatus>('pending');
+  const navigation = useNavigation<NavigationProp<RewardSectionRoutes>>();
+  const status = useRoute<RouteProp<RewardSectionRoutes>>().params?.status ?? 'pending';
   const queueQuery = useRedemptionQueue(status);
   const summaryQuery = useSummary();
   const reviewFlow = useReviewFlow();
@@ -40,7 +42,11 @@ export function AdminRedemptionsScreen() {
         header={
           <Row gap="sm">
             <Column isFlexible>
-              <SegmentedControl options={options} value={status} onChange={setStatus} />
+              <SegmentedControl
+                options={options}
+                value={status}
+                onChange={(value) => navigation.setParams({ status: value })}
+              />
             </Column>
             <ExportButton source={{ kind: 'redemptions', filters: { status } }} />
           </Row>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { QueryScreen } from '@/components/layout/QueryScreen';
-import { CardsSkeleton } from '@/components/states/Skeleton';
+import { FormSkeleton } from '@/components/states/Skeleton';
 import type { ScreenProps } from '@/lib/screen-types';
 import { StoreItemForm } from '../components/StoreItemForm';
 import { useAdminStoreItem } from '../queries';
@@ -11,7 +11,7 @@ function SavedItemEditor({ itemId }: { itemId: string }) {
     <QueryScreen
       title={t('rewards.editor.editItem')}
       query={useAdminStoreItem(itemId)}
-      skeleton={<CardsSkeleton cardCount={1} />}
+      skeleton={<FormSkeleton />}
     >
       {(item) => <StoreItemForm item={item} />}
     </QueryScreen>

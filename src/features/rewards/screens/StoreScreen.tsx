@@ -9,6 +9,8 @@ import { BalanceAction, BalanceCard } from '@/features/points/components/Balance
 import { usePointBalance } from '@/features/points/queries';
 import { TabHeader } from '@/features/shell/components/MainHeader';
 import { useSummary } from '@/features/shell/queries';
+import { useCurrentUser } from '@/stores/current-user';
+import { useIsTextLarge } from '@/theme/font-scale';
 import { StoreGridSkeleton, StoreItemCard } from '../components/StoreItemCard';
 import { useStoreItems } from '../queries';
 
@@ -19,6 +21,15 @@ export function StoreScreen() {
   const balance = usePointBalance();
   const [isFiltered, setIsFiltered] = useState(false);
   const itemsQuery = useStoreItems(isFiltered ? balance : undefined);
+
+  const isTextLarge = useIsTextLarge();
+  const canAddRewards = useCurrentUser().role !== 'member';
+  const isStoreEmpty = !isFiltered && itemsQuery.data?.length === 0;
+  const filterAction = {
+    label: t(isFiltered ? 'rewards.showAll' : 'rewards.withinBalance'),
+    onPress: () => setIsFiltered(!isFiltered),
+  };
+  const addAction = { label: t('rewards.newReward'), onPress: () => navigation.navigate('StoreItemEditor') };
 
   const header = (
     <>
@@ -36,10 +47,7 @@ export function StoreScreen() {
       </BalanceCard>
       <SectionHeader
         title={t(isFiltered ? 'rewards.withinBalance' : 'rewards.rewards')}
-        action={{
-          label: t(isFiltered ? 'rewards.showAll' : 'rewards.withinBalance'),
-          onPress: () => setIsFiltered(!isFiltered),
-        }}
+        action={isStoreEmpty ? undefined : filterAction}
       />
     </>
   );
@@ -49,7 +57,7 @@ export function StoreScreen() {
       <PagedList
         query={itemsQuery}
         otherQueries={[summaryQuery]}
-        columnCount={2}
+        columnCount={isTextLarge ? 1 : 2}
         header={header}
         renderItem={(item) => <StoreItemCard item={item} />}
         skeleton={<StoreGridSkeleton />}
@@ -58,6 +66,7 @@ export function StoreScreen() {
             icon="gift"
             title={t(isFiltered ? 'rewards.noneAffordableTitle' : 'rewards.emptyTitle')}
             message={t(isFiltered ? 'rewards.noneAffordableMessage' : 'rewards.emptyMessage')}
+            action={isStoreEmpty && canAddRewards ? addAction : undefined}
           />
         }
       />

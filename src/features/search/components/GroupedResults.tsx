@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { SearchGroup } from '@/api/search.api';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { QueryState } from '@/components/states/QueryState';
@@ -28,7 +28,12 @@ export function GroupedResults({ text, onChangeKind }: GroupedResultsProps) {
       onPress: () => onChangeKind(kind),
     };
     return (
-      <Column key={kind} gap="sm">
+      <Column
+        key={kind}
+        gap="sm"
+        aria-busy={query.isPlaceholderData}
+        style={query.isPlaceholderData && styles.outdated}
+      >
         <SectionHeader title={title} action={hasMore ? action : undefined} />
         <RowGroup>
           {items.map((result) => (
@@ -63,3 +68,5 @@ export function GroupedResults({ text, onChangeKind }: GroupedResultsProps) {
     </ScrollContent>
   );
 }
+
+const styles = StyleSheet.create({ outdated: { opacity: 0.6 } });

@@ -30,6 +30,7 @@ export function KindFilter({ kind, onChangeKind }: KindFilterProps) {
       onContentSizeChange={revealSelectedChip}
       horizontal
       role="radiogroup"
+      aria-label={t('search.kindFilter')}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
