@@ -47,8 +47,11 @@ test('overview', async ({ page }) => {
   await captureScreen(page, 'overview/tasks');
 
   for (const dayCount of [7, 30, 90]) {
-    await page.getByRole('tab', { name: `${dayCount} days` }).click();
-    await expect(getText(page, `Last ${dayCount} days`)).toBeVisible();
+    await page
+      .getByRole('tab', { name: `${dayCount} days` })
+      .last()
+      .click();
+    await expect(page.locator('[aria-busy="true"]')).toHaveCount(0);
     await scrollToText(page, 'Points, running total');
     await captureScreen(page, `overview/charts-${dayCount}-days`);
   }

@@ -1,8 +1,7 @@
 export const insights = {
   period_one: '{{count, number}} day',
   period_other: '{{count, number}} days',
-  lastDays_one: 'Last {{count, number}} day',
-  lastDays_other: 'Last {{count, number}} days',
+  trends: 'Day by day',
   quickActions: 'Quick actions',
   share: '{{part, number}} of {{total, number}}',
   activeMembers: 'Active members',

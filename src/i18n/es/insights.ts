@@ -3,8 +3,7 @@ import type * as en from '../en';
 export const insights: typeof en.insights = {
   period_one: '{{count, number}} día',
   period_other: '{{count, number}} días',
-  lastDays_one: 'Último {{count, number}} día',
-  lastDays_other: 'Últimos {{count, number}} días',
+  trends: 'Día a día',
   quickActions: 'Acciones rápidas',
   share: '{{part, number}} de {{total, number}}',
   activeMembers: 'Miembros activos',

@@ -3,8 +3,7 @@ import type * as en from '../en';
 export const insights: typeof en.insights = {
   period_one: '{{count, number}} dia',
   period_other: '{{count, number}} dias',
-  lastDays_one: 'Último {{count, number}} dia',
-  lastDays_other: 'Últimos {{count, number}} dias',
+  trends: 'Dia a dia',
   quickActions: 'Ações rápidas',
   share: '{{part, number}} de {{total, number}}',
   activeMembers: 'Membros ativos',

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import type { Overview } from '@/api/insights.api';
 import { MetricCard } from '@/components/ui/MetricCard';
 import { Notice } from '@/components/ui/Notice';
-import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatDateTime, formatNumber } from '@/lib/format';
@@ -58,11 +57,9 @@ export function KeyFigures({ overview, isOutdated }: OverviewFiguresProps) {
   );
 }
 
-export function Trends({ overview, isOutdated }: OverviewFiguresProps) {
-  const { t } = useTranslation();
+export function DailyCharts({ overview, isOutdated }: OverviewFiguresProps) {
   return (
     <Column aria-busy={isOutdated} style={isOutdated && styles.outdated}>
-      <SectionHeader title={t('insights.lastDays', { count: overview.days.length })} />
       <ActiveMembersCard overview={overview} />
       <PointsCard overview={overview} />
       <CertificatesCard overview={overview} />

@@ -1,8 +1,8 @@
-import { Skeleton, SkeletonBlock } from '@/components/states/Skeleton';
+import { RowsSkeleton, Skeleton, SkeletonBlock } from '@/components/states/Skeleton';
 import { Column, Row } from '@/components/ui/Stack';
-import { radii } from '@/theme/tokens';
+import { radii, sizes } from '@/theme/tokens';
 
-export function OverviewSkeleton() {
+export function FiguresSkeleton() {
   return (
     <Skeleton>
       <Row>
@@ -15,5 +15,15 @@ export function OverviewSkeleton() {
       </Row>
       <SkeletonBlock height={170} radius={radii.card} />
     </Skeleton>
+  );
+}
+
+export function OverviewSkeleton() {
+  return (
+    <>
+      <SkeletonBlock height={sizes.touchTarget} />
+      <FiguresSkeleton />
+      <RowsSkeleton rowCount={3} />
+    </>
   );
 }

@@ -11,6 +11,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useIsTextLarge } from '@/theme/font-scale';
 import { calculatePercent } from '../figures';
 
 const DIMENSIONS: TagDimension[] = ['region', 'sector', 'role', 'project'];
@@ -20,15 +21,19 @@ const LOW_REACH_PERCENT = 60;
 function ReachBar({ name, reachedMemberCount, memberCount }: TagReachTotals) {
   const { t } = useTranslation();
   const percent = calculatePercent(reachedMemberCount, memberCount);
+  const isTextLarge = useIsTextLarge();
+  const memberCounts = (
+    <Text variant="caption" tone="muted">
+      {t('insights.share', { part: reachedMemberCount, total: memberCount })}
+    </Text>
+  );
   return (
     <Column gap="xs">
       <Row gap="sm" align="baseline">
         <Text variant="caption" tone="secondary" numberOfLines={2} style={styles.name}>
           {name}
         </Text>
-        <Text variant="caption" tone="muted">
-          {t('insights.share', { part: reachedMemberCount, total: memberCount })}
-        </Text>
+        {!isTextLarge && memberCounts}
         <Text variant="label" style={styles.percent}>
           {t('common.percent', { value: percent })}
         </Text>
@@ -38,6 +43,7 @@ function ReachBar({ name, reachedMemberCount, memberCount }: TagReachTotals) {
         tone={percent < LOW_REACH_PERCENT ? 'warning' : 'accent'}
         label={t('insights.reach.barLabel', { name, part: reachedMemberCount, total: memberCount })}
       />
+      {isTextLarge && memberCounts}
     </Column>
   );
 }
@@ -124,5 +130,5 @@ export function ReachCard({ tags }: { tags: TagReachTotals[] }) {
 
 const styles = StyleSheet.create({
   name: { flex: 1 },
-  percent: { minWidth: 40, fontSize: 13, textAlign: 'right' },
+  percent: { flexShrink: 0, minWidth: 40, fontSize: 13, textAlign: 'right' },
 });

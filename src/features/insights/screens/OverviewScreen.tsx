@@ -4,11 +4,12 @@ import { PERIOD_DAY_COUNTS, type AdminTasks, type PeriodDayCount } from '@/api/i
 import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { getShownData, QueryState } from '@/components/states/QueryState';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { AdminHeader } from '@/features/shell/components/MainHeader';
 import { FirstSteps, WelcomeCard } from '../components/FirstSteps';
-import { KeyFigures, Trends } from '../components/OverviewFigures';
-import { OverviewSkeleton } from '../components/OverviewSkeleton';
+import { DailyCharts, KeyFigures } from '../components/OverviewFigures';
+import { FiguresSkeleton, OverviewSkeleton } from '../components/OverviewSkeleton';
 import { QuickActions } from '../components/QuickActions';
 import { TaskList } from '../components/TaskList';
 import { useAdminTasks, useOverview } from '../queries';
@@ -22,6 +23,8 @@ export function OverviewScreen() {
     value,
     label: t('insights.period', { count: Number(value) }),
   }));
+  // Shown twice, because the charts are more than a screen below the key figures.
+  const periodControl = <SegmentedControl options={periodOptions} value={dayCount} onChange={setDayCount} />;
 
   function renderContent(tasks: AdminTasks) {
     if (!tasks.setup.hasPublishedPost) {
@@ -40,13 +43,19 @@ export function OverviewScreen() {
     return (
       <>
         {!tasks.setup.hasInvitedMembers && <FirstSteps setup={tasks.setup} />}
-        <SegmentedControl options={periodOptions} value={dayCount} onChange={setDayCount} />
-        <QueryState query={{ ...overviewQuery, error: figuresError }} skeleton={<OverviewSkeleton />}>
+        {periodControl}
+        <QueryState query={{ ...overviewQuery, error: figuresError }} skeleton={<FiguresSkeleton />}>
           {(data) => <KeyFigures overview={data} isOutdated={isOutdated} />}
         </QueryState>
         <TaskList tasks={tasks} />
         <QuickActions />
-        {overview?.computedAt && <Trends overview={overview} isOutdated={isOutdated} />}
+        {overview?.computedAt && (
+          <>
+            <SectionHeader title={t('insights.trends')} />
+            {periodControl}
+            <DailyCharts overview={overview} isOutdated={isOutdated} />
+          </>
+        )}
       </>
     );
   }

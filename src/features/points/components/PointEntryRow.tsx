@@ -5,6 +5,7 @@ import { IconCircle } from '@/components/ui/IconCircle';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatDay, formatSignedNumber, joinCaption } from '@/lib/format';
+import { useIsTextLarge } from '@/theme/font-scale';
 import { spacing } from '@/theme/tokens';
 import { REASON_APPEARANCE } from '../reasons';
 
@@ -15,9 +16,10 @@ function getTitle({ reason, isReversal }: PointEntry): string {
   return t(`points.reasons.${reason}`);
 }
 
-/** An item's title is shortened to keep the date in view. An admin's note is shown whole, since it is nowhere else. */
+/** Truncates an item's title to keep the date on its line. Large text wraps, as does an admin's note, which is nowhere else. */
 function Caption({ entry: { reason, description, createdAt } }: { entry: PointEntry }) {
-  if (reason === 'admin' || !description) {
+  const isTextLarge = useIsTextLarge();
+  if (reason === 'admin' || !description || isTextLarge) {
     return (
       <Text variant="caption" tone="muted">
         {joinCaption([description, formatDay(createdAt)])}

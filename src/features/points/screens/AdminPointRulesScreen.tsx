@@ -12,12 +12,14 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { AdminHeader } from '@/features/shell/components/MainHeader';
 import { formatSignedNumber } from '@/lib/format';
+import { useIsTextLarge } from '@/theme/font-scale';
 import { usePointRules } from '../queries';
 import { REASON_APPEARANCE } from '../reasons';
 
 function PointRuleRow({ rule }: { rule: PointRule }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   return (
     <ListRow
       {...REASON_APPEARANCE[rule.reason]}
@@ -32,7 +34,7 @@ function PointRuleRow({ rule }: { rule: PointRule }) {
           ) : (
             <Chip tone="points" icon="sparkles" label={formatSignedNumber(rule.amount)} />
           )}
-          <Icon name="chevron-forward" size={18} tone="muted" />
+          {!isTextLarge && <Icon name="chevron-forward" size={18} tone="muted" />}
         </Row>
       }
       onPress={() => navigation.navigate('PointRuleEditor', { rule })}
