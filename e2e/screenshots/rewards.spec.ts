@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { callApi, createMember, createSession } from '../support/api';
+import { callApi, createSession } from '../support/api';
 import { failWrites, openRedeemSheet, openStore, pressListButton } from '../support/rewards';
 import { captureScreen, captureStates, fulfillJson, interceptApi, scrollBy } from '../support/screenshots';
 import { expect, getButton, getText, launchApp, openAdminSection, test } from '../support/test';
@@ -33,7 +33,12 @@ test('store', async ({ page }) => {
   await expect(getText(page, 'Coffee on us')).toBeVisible();
   await captureScreen(page, 'store/list-filtered');
 
-  await openStore(page, await createMember());
+  await interceptApi(page, '/store-items', (route) =>
+    new URL(route.request().url()).searchParams.has('maxCost')
+      ? fulfillJson(route, { items: [], nextCursor: null })
+      : route.fallback(),
+  );
+  await openStore(page, await createSession('priya'));
   await getButton(page, 'Within my balance').click();
   await expect(getText(page, 'Nothing in reach yet')).toBeVisible();
   await captureScreen(page, 'store/list-filtered-empty');

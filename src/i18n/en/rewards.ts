@@ -28,6 +28,7 @@ export const rewards = {
   memberNote: 'Note',
   memberNotePlaceholder: 'Size, pickup site…',
   costChanged: 'The cost changed from {{previousCost, number}} to {{points}}. Nothing was charged.',
+  notCharged: 'No points were taken from your balance.',
   unconfirmed: "We couldn't confirm your request. Try again: you won't be charged twice.",
 
   redeemedHeader: 'Redeemed',

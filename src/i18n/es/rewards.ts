@@ -30,6 +30,7 @@ export const rewards: typeof en.rewards = {
   memberNote: 'Nota',
   memberNotePlaceholder: 'Talla, lugar de entrega…',
   costChanged: 'El costo cambió de {{previousCost, number}} a {{points}}. No se cobró nada.',
+  notCharged: 'No se descontaron puntos de tu saldo.',
   unconfirmed: 'No pudimos confirmar tu solicitud. Vuelve a intentarlo: no se te cobrará dos veces.',
 
   redeemedHeader: 'Canjeado',

@@ -30,6 +30,7 @@ export const rewards: typeof en.rewards = {
   memberNote: 'Observação',
   memberNotePlaceholder: 'Tamanho, local de retirada…',
   costChanged: 'O custo mudou de {{previousCost, number}} para {{points}}. Nada foi cobrado.',
+  notCharged: 'Nenhum ponto foi descontado do seu saldo.',
   unconfirmed: 'Não conseguimos confirmar seu pedido. Tente de novo: não haverá cobrança em dobro.',
 
   redeemedHeader: 'Resgatado',

@@ -5,6 +5,7 @@ import { FormTextField } from '@/components/forms/FormTextField';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import { BalanceBreakdown } from '@/features/points/components/BalanceBreakdown';
 import { findUnavailableReason, formatStock } from '../availability';
 import type { RedeemFlow } from '../use-redeem-flow';
@@ -36,6 +37,7 @@ function RedeemForm({ item, balance, flow }: RedeemSheetProps) {
       <>
         {costNotice}
         <Notice tone="danger" icon="alert-circle" message={unavailableReason} />
+        {!costNotice && <Text tone="secondary">{t('rewards.notCharged')}</Text>}
         <Button variant="secondary" label={t('common.close')} onPress={flow.close} />
       </>
     );

@@ -1,9 +1,13 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Media } from '@/api/media.api';
 import { Thumbnail } from '@/components/media/Thumbnail';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useIsTextLarge } from '@/theme/font-scale';
+import { spacing } from '@/theme/tokens';
+
+// Below this width, measured at the normal text size, `trailing` would leave the name a few letters a line.
+const MIN_SINGLE_ROW_WIDTH = 360;
 
 export interface RewardSummaryProps {
   image: Media | null;
@@ -14,7 +18,8 @@ export interface RewardSummaryProps {
 
 /** A reward's thumbnail and name at the top of a card or a sheet. */
 export function RewardSummary({ image, name, caption, trailing }: RewardSummaryProps) {
-  const isTextLarge = useIsTextLarge();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_SINGLE_ROW_WIDTH;
   return (
     <Row>
       <Thumbnail media={image} icon="gift" />
@@ -25,9 +30,11 @@ export function RewardSummary({ image, name, caption, trailing }: RewardSummaryP
         <Text variant="caption" tone="muted">
           {caption}
         </Text>
-        {isTextLarge && <Row>{trailing}</Row>}
+        {isNarrow && trailing && <Row style={styles.trailingLine}>{trailing}</Row>}
       </Column>
-      {!isTextLarge && trailing}
+      {!isNarrow && trailing}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ trailingLine: { marginTop: spacing.xs } });
