@@ -1,6 +1,6 @@
-import { useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import type { SearchKind } from '@/api/search.api';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { spacing } from '@/theme/tokens';
@@ -16,18 +16,21 @@ export interface KindFilterProps {
 export function KindFilter({ kind, onChangeKind }: KindFilterProps) {
   const { t } = useTranslation();
   const scrollRef = useRef<ScrollView>(null);
+  const { width } = useWindowDimensions();
+  const [selectedChipX, setSelectedChipX] = useState(0);
 
-  // The last two chips are beyond the edge of a narrow screen.
-  function revealSelectedChip() {
-    if (KINDS.slice(-2).includes(kind)) {
-      scrollRef.current?.scrollToEnd({ animated: false });
-    }
+  // The selected chip can be beyond the screen's edge. It is centred, so that its neighbours show too.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: Math.max(0, selectedChipX - width / 2), animated: false });
+  }, [selectedChipX, width]);
+
+  function saveChipCenter({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    setSelectedChipX(layout.x + layout.width / 2);
   }
 
   return (
     <ScrollView
       ref={scrollRef}
-      onContentSizeChange={revealSelectedChip}
       horizontal
       role="radiogroup"
       aria-label={t('search.kindFilter')}
@@ -37,13 +40,14 @@ export function KindFilter({ kind, onChangeKind }: KindFilterProps) {
       contentContainerStyle={styles.chips}
     >
       {KINDS.map((option) => (
-        <ChoiceChip
-          key={option ?? 'all'}
-          role="radio"
-          label={option ? t(`search.kinds.${option}`) : t('search.all')}
-          isSelected={option === kind}
-          onPress={() => onChangeKind(option)}
-        />
+        <View key={option ?? 'all'} onLayout={option === kind ? saveChipCenter : undefined}>
+          <ChoiceChip
+            role="radio"
+            label={option ? t(`search.kinds.${option}`) : t('search.all')}
+            isSelected={option === kind}
+            onPress={() => onChangeKind(option)}
+          />
+        </View>
       ))}
     </ScrollView>
   );

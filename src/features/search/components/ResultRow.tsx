@@ -12,6 +12,7 @@ import { DocumentRow } from '@/features/files/components/DocumentRow';
 import { buildDocument } from '@/features/files/document';
 import { formatDate, formatDateTime, formatTimeAgo, joinCaption } from '@/lib/format';
 import type { Tone } from '@/theme/colors';
+import { useIsTextLarge } from '@/theme/font-scale';
 import { spacing } from '@/theme/tokens';
 import { HighlightedText } from './HighlightedText';
 
@@ -40,6 +41,7 @@ export function ResultRow({ result }: { result: SearchResult }) {
   const navigation = useNavigation();
   const { id, kind, title, snippet, thumbnail, fileItem } = result;
   const caption = formatCaption(result);
+  const lineCount = useIsTextLarge() ? 4 : 2;
 
   function openResult() {
     Keyboard.dismiss();
@@ -64,15 +66,15 @@ export function ResultRow({ result }: { result: SearchResult }) {
     <Touchable onPress={openResult} style={styles.row}>
       <Thumbnail media={thumbnail} size={40} {...ICONS[kind]} />
       <Column gap="none" isFlexible>
-        <HighlightedText segments={title} variant="label" numberOfLines={2} />
+        <HighlightedText segments={title} variant="label" numberOfLines={lineCount} />
         <HighlightedText
           segments={snippet}
           variant={title.length > 0 ? 'caption' : 'body'}
           tone={title.length > 0 ? 'secondary' : 'text'}
-          numberOfLines={2}
+          numberOfLines={lineCount}
         />
         {caption ? (
-          <Text variant="caption" tone="muted" numberOfLines={1}>
+          <Text variant="caption" tone="muted" numberOfLines={2}>
             {caption}
           </Text>
         ) : null}
