@@ -1,4 +1,5 @@
 import { callApi, createMember, createSession } from '../support/api';
+import { scrollUntilVisible } from '../support/feed';
 import { PHOTO_PATH } from '../support/members';
 import {
   createTeam,
@@ -8,7 +9,6 @@ import {
   publishPost,
   VIDEO_PATH,
 } from '../support/posts';
-import { scrollBy } from '../support/screenshots';
 import {
   chooseAudience,
   chooseFiles,
@@ -103,10 +103,9 @@ test('the feed loads its second page on scrolling', async ({ page }) => {
   }
   await launchApp(page, member);
 
-  await expect(async () => {
-    await scrollBy(page, 400);
-    await expect(getText(page, 'The oldest post')).toBeInViewport({ timeout: 300 });
-  }).toPass({ intervals: [50] });
+  await scrollUntilVisible(page, getText(page, 'The oldest post'), 400);
+
+  await expect(getText(page, 'The oldest post')).toBeVisible();
 });
 
 test('a comment earns two points, and deleting it takes them back', async ({ page }) => {

@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import { callApi, createSession } from '../support/api';
+import { suspendWrites } from '../support/feed';
 import { chooseCommentAction, createCommentedPost } from '../support/moderation';
+import { deletePost } from '../support/posts';
 import { captureScreen, captureStates } from '../support/screenshots';
 import { expect, getButton, getText, launchApp, openAdminSection, test } from '../support/test';
 
@@ -31,6 +33,12 @@ test('reporting and blocking', async ({ page }) => {
   await page.getByRole('radio', { name: 'Bullying or harassment' }).click();
   await captureScreen(page, 'moderation/report');
 
+  const failWrites = await suspendWrites(page, /\/reports?$/);
+  await page.getByRole('switch', { name: 'Also block Dana Reed' }).click();
+  await getButton(page, 'Send report').click();
+  await failWrites();
+  await captureScreen(page, 'moderation/report-failed');
+
   await page.reload();
   await getText(page, post.body).click();
   await chooseCommentAction(page, 'Dana Reed', 'Block Dana Reed');
@@ -39,6 +47,7 @@ test('reporting and blocking', async ({ page }) => {
   await getButton(page, 'Block').click();
   await expect(getText(page, 'No comments to show')).toBeVisible();
   await captureScreen(page, 'moderation/blocked');
+  await deletePost(post);
 });
 
 test('comments switched off while a member writes', async ({ page }) => {
@@ -58,6 +67,7 @@ test('comments switched off while a member writes', async ({ page }) => {
   await commentField.clear();
   await expect(commentField).toHaveCount(0);
   await captureScreen(page, 'moderation/comments-off');
+  await deletePost(post);
 });
 
 test('blocked people', async ({ page }) => {

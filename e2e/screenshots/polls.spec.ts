@@ -1,4 +1,5 @@
 import { callApi, createMember, createSession, createTag } from '../support/api';
+import { suspendWrites } from '../support/feed';
 import { createPoll } from '../support/polls';
 import { captureScreen, captureStates, scrollBy } from '../support/screenshots';
 import { expect, getButton, getText, launchApp, openAdminSection, test } from '../support/test';
@@ -33,8 +34,12 @@ test('voting', async ({ page }) => {
   await captureScreen(page, 'polls/poll-open');
 
   await page.getByRole('radio', { name: 'Friday lunch' }).click();
-  await captureScreen(page, 'polls/poll-chosen');
+  const failWrites = await suspendWrites(page, /\/vote$/);
+  await getButton(page, 'Vote · +5 points').click();
+  await failWrites();
+  await captureScreen(page, 'polls/poll-vote-failed');
 
+  await page.unrouteAll();
   await getButton(page, 'Vote · +5 points').click();
   await expect(getText(page, '6 votes · You voted')).toBeVisible();
   await captureScreen(page, 'polls/poll-voted');
@@ -57,17 +62,16 @@ test('closed poll', async ({ page }) => {
   await captureScreen(page, 'polls/poll-closed');
 });
 
-test('long texts on a small phone', async ({ page }) => {
+test('long texts', async ({ page }) => {
   const tag = await createTag('Night shift');
 
   const poll = await createPoll(tag.id, { question: LONG_TEXT, options: [LONG_TEXT, 'No'] });
-  await page.setViewportSize({ width: 320, height: 568 });
   await launchApp(page, await createMember({ tagIds: [tag.id] }), `/polls/${poll.id}`);
   await expect(page.getByRole('heading', { name: 'Poll', exact: true })).toBeVisible();
   await page.getByRole('radio', { name: LONG_TEXT }).click();
   await getButton(page, 'Vote · +5 points').click();
   await expect(getText(page, '1 vote · You voted')).toBeVisible();
-  await captureScreen(page, 'polls/poll-small-phone');
+  await captureScreen(page, 'polls/poll-long-texts');
   await deletePoll(poll.id);
 });
 
@@ -109,6 +113,12 @@ test('admin list and editor', async ({ page }) => {
   await getButton(page, 'Continue editing').click();
   await expect(page.getByRole('textbox', { name: 'Option 3' })).toBeVisible();
   await captureScreen(page, 'polls/editor-draft');
+
+  const failWrites = await suspendWrites(page, /^\/admin\/polls\/\w+$/);
+  await page.getByRole('textbox', { name: 'Option 3' }).fill('No preference');
+  await getButton(page, 'Save draft').click();
+  await failWrites();
+  await captureScreen(page, 'polls/editor-failed');
 });
 
 test('new poll', async ({ page }) => {

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import dayjs from 'dayjs';
 import { callApi, createSession, createTag } from '../support/api';
+import { suspendWrites } from '../support/feed';
 import { createEntrant, createRaffle } from '../support/raffles';
 import { captureScreen, captureStates, scrollBy } from '../support/screenshots';
 import { expect, getButton, getText, launchApp, openAdminSection, test } from '../support/test';
@@ -61,18 +62,17 @@ test('raffle during its draw', async ({ page }) => {
   await captureScreen(page, 'raffles/raffle-drawing');
 });
 
-test('long texts on a small phone', async ({ page }) => {
+test('long texts', async ({ page }) => {
   const drawAt = dayjs().add(20, 'day').startOf('hour').toISOString();
   const raffle = await createRaffle((await createTag('Lakeside')).id, {
     title: LONG_TEXT,
     prize: LONG_TEXT,
     drawAt,
   });
-  await page.setViewportSize({ width: 320, height: 568 });
   await launchApp(page, await createEntrant(raffle, 'Robin Park'), '/raffles');
   await expect(getText(page, 'Ride to work month')).toBeVisible();
   await scrollBy(page, 1_000);
-  await captureScreen(page, 'raffles/list-small-phone');
+  await captureScreen(page, 'raffles/list-long-texts');
   await callApi(await createSession('lia'), 'delete', '/admin/raffles/{id}', { params: { id: raffle.id } });
 });
 
@@ -126,7 +126,10 @@ test('editor', async ({ page }) => {
   await expect(page.getByRole('textbox', { name: 'Prize' })).toHaveValue('City bike');
   await captureScreen(page, 'raffles/editor-edit');
   await scrollBy(page, 600);
-  await captureScreen(page, 'raffles/editor-rules');
+  const failWrites = await suspendWrites(page, /^\/admin\/raffles\/\w+$/);
+  await getButton(page, 'Save changes').click();
+  await failWrites();
+  await captureScreen(page, 'raffles/editor-failed');
 
   await getButton(page, 'Back').click();
   await getButton(page, 'New raffle').click();

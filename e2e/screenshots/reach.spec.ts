@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import dayjs from 'dayjs';
 import { createSession } from '../support/api';
-import { createTeam, getMessageField, openNewPost, publishPost } from '../support/posts';
+import { createTeam, deletePost, getMessageField, openNewPost, publishPost } from '../support/posts';
 import { openPostAction, pickRowTime } from '../support/reach';
 import { captureScreen, captureStates, scrollBy } from '../support/screenshots';
 import { expect, getButton, getText, launchApp, openAdminSection, test } from '../support/test';
@@ -25,16 +25,28 @@ test('must-read and pinned posts', async ({ page }) => {
   await getText(page, MUST_READ_TITLE).click();
   await captureScreen(page, 'reach/post-unconfirmed');
 
+  await launchApp(page, await createSession('alex'));
+  await expect(getButton(page, /Pinned until/)).toHaveCount(3);
+  await captureScreen(page, 'reach/three-pins');
+});
+
+test('an urgent must-read post before and after its confirmation', async ({ page }) => {
   const { tag, member } = await createTeam();
-  await publishPost(tag, { title: 'Gate B reopens', isMustRead: true, isUrgent: true });
+  const post = await publishPost(tag, { title: 'Gate B reopens', isMustRead: true, isUrgent: true });
+  await openPostAction(page, 'Gate B reopens', 'See reach');
+  await getButton(page, 'See who has and has not confirmed').click();
+  await page.getByRole('tab', { name: /^Confirmed/ }).click();
+  await expect(getText(page, 'No confirmations yet')).toBeVisible();
+  await captureScreen(page, 'reach/confirmed-by-nobody');
+
   await launchApp(page, member);
   await expect(getText(page, 'Read and confirm').first()).toBeVisible();
   await captureScreen(page, 'reach/feed');
-  await page.setViewportSize({ width: 320, height: 568 });
-  await captureScreen(page, 'reach/feed-small');
   await getText(page, 'Gate B reopens').click();
   await getButton(page, "I've read this").click();
-  await captureScreen(page, 'reach/post-confirmed-small');
+  await expect(getText(page, "You confirmed that you've read this")).toBeVisible();
+  await captureScreen(page, 'reach/post-confirmed');
+  await deletePost(post);
 });
 
 test('must-read list states', async ({ page }) => {
@@ -69,10 +81,9 @@ test('editor and scheduled items', async ({ page }) => {
   await scrollBy(page, 900);
   await captureScreen(page, 'reach/poll-editor');
   await getButton(page, 'Back').click();
-  await page.setViewportSize({ width: 320, height: 568 });
   await openAdminSection(page, 'Posts');
   await page.getByRole('tab', { name: 'Scheduled' }).click();
-  await captureScreen(page, 'reach/scheduled-posts-small');
+  await captureScreen(page, 'reach/scheduled-posts');
 });
 
 test('reach and confirmations', async ({ page }) => {
@@ -94,6 +105,9 @@ test('reach and confirmations', async ({ page }) => {
 
   await openPostAction(page, 'Do not use forklifts 4 and 7', 'See reach');
   await captureScreen(page, 'reach/report-reminded');
+  await openPostAction(page, 'Approving overtime', 'See reach');
+  await expect(getText(page, 'Confirmed by tag')).toBeVisible();
+  await captureScreen(page, 'reach/report-all-confirmed');
   await openPostAction(page, 'One million parcels', 'See reach');
   await captureScreen(page, 'reach/report');
 });

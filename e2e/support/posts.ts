@@ -6,6 +6,9 @@ import { getButton, openAdminSection } from './test';
 
 export const VIDEO_PATH = path.join(__dirname, '../../server/dev/demo/assets/green-fleet.mp4');
 
+export const CAROUSEL_TEXT = /^The new distribution centre/;
+export const LONG_NAME = 'Maria Fernanda de Albuquerque Conceição '.repeat(3).trim();
+
 /** Creates a tag and a member who holds only that tag. */
 export async function createTeam(tagName = 'South') {
   const tag = await createTag(tagName);
@@ -16,6 +19,11 @@ export async function publishPost(tag: { id: string }, fields: Partial<NewPost> 
   return callApi(await createSession('lia'), 'post', '/admin/posts', {
     body: { type: 'text', status: 'published', body: 'Gate B is open again', tagIds: [tag.id], ...fields },
   });
+}
+
+/** Keeps a test's own post out of the admin list's screenshots. */
+export async function deletePost({ id }: { id: string }): Promise<void> {
+  await callApi(await createSession('lia'), 'delete', '/admin/posts/{id}', { params: { id } });
 }
 
 export async function openNewPost(page: Page): Promise<void> {

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Dayjs } from 'dayjs';
 import { createSession } from './api';
-import { scrollBy } from './screenshots';
+import { scrollUntilVisible } from './feed';
 import { expect, getButton, launchApp, openAdminSection } from './test';
 
 /** Chooses the time of an editor's "Publish" or pin row. */
@@ -17,11 +17,7 @@ export async function openPostAction(page: Page, title: string, action: string):
   await openAdminSection(page, 'Posts');
   await page.getByRole('tab', { name: 'Live' }).click();
   const menuButton = getButton(page, `Actions for ${title}`);
-  // The list mounts only the rows near the screen.
-  await expect(async () => {
-    await scrollBy(page, 200);
-    await expect(menuButton).toBeVisible({ timeout: 300 });
-  }).toPass({ intervals: [0] });
+  await scrollUntilVisible(page, menuButton, 300);
   await menuButton.click();
   await getButton(page, action).click();
 }
