@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { callApi, createMember, createSession } from '../support/api';
 import { scrollUntilVisible } from '../support/feed';
 import { PHOTO_PATH } from '../support/members';
@@ -9,6 +10,7 @@ import {
   publishPost,
   VIDEO_PATH,
 } from '../support/posts';
+import { interceptApi } from '../support/screenshots';
 import {
   chooseAudience,
   chooseFiles,
@@ -17,6 +19,7 @@ import {
   getText,
   launchApp,
   openAdminSection,
+  openTab,
   test,
 } from '../support/test';
 
@@ -106,6 +109,32 @@ test('the feed loads its second page on scrolling', async ({ page }) => {
   await scrollUntilVisible(page, getText(page, 'The oldest post'), 400);
 
   await expect(getText(page, 'The oldest post')).toBeVisible();
+});
+
+test('opening a tab sends at most two requests, in parallel and none per row', async ({ page }) => {
+  const expectedPathsByTab = [
+    ['Feed', ['/feed', '/me/summary']],
+    ['Learn', ['/courses']],
+    ['Calendar', ['/calendar']],
+    ['Files', ['/file-directories', '/recent-file-items']],
+    ['Store', ['/store-items']],
+  ] as const;
+  const pendingRoutes: Route[] = [];
+  const getPendingPaths = () => pendingRoutes.map((route) => new URL(route.request().url()).pathname).sort();
+  // Pictures, the profile sync at launch and the batch of post views are not requests of a tab.
+  await interceptApi(page, /^(?!\/media\/|\/me$|\/post-views$)/, (route) => pendingRoutes.push(route));
+  // With a fixed clock no query becomes stale during the test.
+  await page.clock.setFixedTime(new Date());
+  await launchApp(page, await createSession('sam'));
+
+  for (const [tabName, expectedPaths] of expectedPathsByTab) {
+    await openTab(page, tabName);
+    await expect.poll(getPendingPaths).toEqual(expectedPaths);
+
+    await Promise.all(pendingRoutes.splice(0).map((route) => route.continue()));
+    await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+    expect(getPendingPaths()).toEqual([]);
+  }
 });
 
 test('a comment earns two points, and deleting it takes them back', async ({ page }) => {

@@ -1,3 +1,5 @@
+import type { Locator, Page, Route } from '@playwright/test';
+import { buildSummary } from '../../test/fixtures/summary';
 import { callApi, createMember, createSession } from '../support/api';
 import {
   CAROUSEL_TEXT,
@@ -7,8 +9,7 @@ import {
   LONG_NAME,
   publishPost,
 } from '../support/posts';
-import { createDeferred, failRequest, scrollUntilVisible } from '../support/feed';
-import { captureScreen, captureStates, interceptApi, scrollBy } from '../support/screenshots';
+import { captureScreen, captureStates, fulfillJson, interceptApi, scrollBy } from '../support/screenshots';
 import { expect, getButton, getText, launchApp, openAdminSection, test } from '../support/test';
 
 test('feed', async ({ page, context }) => {
@@ -33,21 +34,31 @@ test('feed', async ({ page, context }) => {
   }
 });
 
+async function scrollToListEnd(page: Page, footer: Locator): Promise<void> {
+  await expect(async () => {
+    await scrollBy(page, 3_000);
+    await expect(footer).toBeInViewport({ ratio: 1, timeout: 300 });
+  }).toPass();
+  await scrollBy(page, 3_000);
+}
+
 test('next page', async ({ page }) => {
   await launchApp(page, await createSession('sam'));
   await expect(getText(page, CAROUSEL_TEXT)).toBeVisible();
-  const response = createDeferred();
-  await interceptApi(page, '/feed', (route) => response.promise.then(() => failRequest(route)));
-  await scrollUntilVisible(page, page.getByRole('progressbar', { name: 'Loading' }), 3_000);
+  const pendingRoutes: Route[] = [];
+  await interceptApi(page, '/feed', (route) => pendingRoutes.push(route));
+  await scrollToListEnd(page, page.getByRole('progressbar', { name: 'Loading' }));
   await captureScreen(page, 'feed/next-page');
 
-  response.resolve();
-  await scrollUntilVisible(page, getButton(page, 'Try again'), 3_000);
+  await Promise.all(
+    pendingRoutes.map((route) => fulfillJson(route, { code: 'internal_error', message: '' }, 500)),
+  );
+  await scrollToListEnd(page, getButton(page, 'Try again'));
   await captureScreen(page, 'feed/next-page-error');
 
   await page.unrouteAll();
   await getButton(page, 'Try again').click();
-  await scrollUntilVisible(page, getText(page, "You're all caught up"), 3_000);
+  await scrollToListEnd(page, getText(page, "You're all caught up"));
   await captureScreen(page, 'feed/end');
 });
 
@@ -56,7 +67,10 @@ test('feed states', async ({ page }) => {
   await captureStates(page, {
     name: 'feed/list',
     apiPath: '/feed',
-    openScreen: () => launchApp(page, session),
+    async openScreen() {
+      await interceptApi(page, '/me/summary', (route) => fulfillJson(route, buildSummary()));
+      await launchApp(page, session);
+    },
   });
 
   await interceptApi(page, /^\/media\//, (route) => route.abort());

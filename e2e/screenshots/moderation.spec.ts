@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { callApi, createSession } from '../support/api';
-import { suspendWrites } from '../support/feed';
+import { captureFailedWrite } from '../support/failed-write';
 import { chooseCommentAction, createCommentedPost } from '../support/moderation';
 import { deletePost } from '../support/posts';
 import { captureScreen, captureStates } from '../support/screenshots';
@@ -33,11 +33,12 @@ test('reporting and blocking', async ({ page }) => {
   await page.getByRole('radio', { name: 'Bullying or harassment' }).click();
   await captureScreen(page, 'moderation/report');
 
-  const failWrites = await suspendWrites(page, /\/reports?$/);
   await page.getByRole('switch', { name: 'Also block Dana Reed' }).click();
-  await getButton(page, 'Send report').click();
-  await failWrites();
-  await captureScreen(page, 'moderation/report-failed');
+  await captureFailedWrite(page, {
+    name: 'moderation/report',
+    apiPath: /\/report$/,
+    button: getButton(page, 'Send report'),
+  });
 
   await page.reload();
   await getText(page, post.body).click();

@@ -1,5 +1,5 @@
 import { callApi, createMember, createSession, createTag } from '../support/api';
-import { suspendWrites } from '../support/feed';
+import { captureFailedWrite } from '../support/failed-write';
 import { createPoll } from '../support/polls';
 import { captureScreen, captureStates, scrollBy } from '../support/screenshots';
 import { expect, getButton, getText, launchApp, openAdminSection, test } from '../support/test';
@@ -34,12 +34,12 @@ test('voting', async ({ page }) => {
   await captureScreen(page, 'polls/poll-open');
 
   await page.getByRole('radio', { name: 'Friday lunch' }).click();
-  const failWrites = await suspendWrites(page, /\/vote$/);
-  await getButton(page, 'Vote · +5 points').click();
-  await failWrites();
-  await captureScreen(page, 'polls/poll-vote-failed');
+  await captureFailedWrite(page, {
+    name: 'polls/vote',
+    apiPath: /\/vote$/,
+    button: getButton(page, 'Vote · +5 points'),
+  });
 
-  await page.unrouteAll();
   await getButton(page, 'Vote · +5 points').click();
   await expect(getText(page, '6 votes · You voted')).toBeVisible();
   await captureScreen(page, 'polls/poll-voted');
@@ -114,11 +114,12 @@ test('admin list and editor', async ({ page }) => {
   await expect(page.getByRole('textbox', { name: 'Option 3' })).toBeVisible();
   await captureScreen(page, 'polls/editor-draft');
 
-  const failWrites = await suspendWrites(page, /^\/admin\/polls\/\w+$/);
   await page.getByRole('textbox', { name: 'Option 3' }).fill('No preference');
-  await getButton(page, 'Save draft').click();
-  await failWrites();
-  await captureScreen(page, 'polls/editor-failed');
+  await captureFailedWrite(page, {
+    name: 'polls/editor',
+    apiPath: /^\/admin\/polls\/\w+$/,
+    button: getButton(page, 'Save draft'),
+  });
 });
 
 test('new poll', async ({ page }) => {

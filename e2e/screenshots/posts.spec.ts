@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Post } from '@/api/posts.api';
 import { callApi, createSession } from '../support/api';
-import { suspendWrites } from '../support/feed';
+import { captureFailedWrite } from '../support/failed-write';
 import { PHOTO_PATH } from '../support/members';
 import { CAROUSEL_TEXT, getMessageField, openNewPost, VIDEO_PATH } from '../support/posts';
 import { captureScreen, captureStates, fulfillJson, interceptApi, scrollBy } from '../support/screenshots';
@@ -41,20 +41,22 @@ test('post with photos and comments', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Write a comment' }).fill('See you all on Monday! '.repeat(23));
   await captureScreen(page, 'posts/comment-too-long');
 
-  const failWrites = await suspendWrites(page, /\/comments$/);
-  await page.getByRole('textbox', { name: 'Write a comment' }).fill('See you all on Monday!');
-  await getButton(page, 'Send comment').click();
-  await captureScreen(page, 'posts/comment-sending');
-  await failWrites();
-  await captureScreen(page, 'posts/comment-failed');
-
   await getButton(page, 'Delete your comment').click();
   await captureScreen(page, 'posts/comment-delete');
+  await getButton(page, 'Cancel').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await page.getByRole('textbox', { name: 'Write a comment' }).fill('See you all on Monday!');
+  await captureFailedWrite(page, {
+    name: 'posts/comment',
+    apiPath: /\/comments$/,
+    button: getButton(page, 'Send comment'),
+  });
 });
 
 test('post formats', async ({ page }) => {
   for (const type of ['video', 'link', 'text'] as const) {
-    await openPost(page, await findDemoPost((post) => post.type === type));
+    await openPost(page, await findDemoPost((post) => post.type === type && !post.mustRead));
     await captureScreen(page, `posts/${type}`);
   }
 });
@@ -128,11 +130,11 @@ test('post editor with photos', async ({ page }) => {
   await captureScreen(page, 'post-admin/preview');
 
   await getButton(page, 'Back').click();
-  const failWrites = await suspendWrites(page, '/admin/posts');
-  await getButton(page, 'Publish').click();
-  await captureScreen(page, 'post-admin/editor-sending');
-  await failWrites();
-  await captureScreen(page, 'post-admin/editor-failed');
+  await captureFailedWrite(page, {
+    name: 'post-admin/editor',
+    apiPath: '/admin/posts',
+    button: getButton(page, 'Publish'),
+  });
 });
 
 test('post editor with a video and a link', async ({ page }) => {

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import dayjs from 'dayjs';
 import { callApi, createSession, createTag } from '../support/api';
-import { suspendWrites } from '../support/feed';
+import { captureFailedWrite } from '../support/failed-write';
 import { createEntrant, createRaffle } from '../support/raffles';
 import { captureScreen, captureStates, scrollBy } from '../support/screenshots';
 import { expect, getButton, getText, launchApp, openAdminSection, test } from '../support/test';
@@ -126,12 +126,15 @@ test('editor', async ({ page }) => {
   await expect(page.getByRole('textbox', { name: 'Prize' })).toHaveValue('City bike');
   await captureScreen(page, 'raffles/editor-edit');
   await scrollBy(page, 600);
-  const failWrites = await suspendWrites(page, /^\/admin\/raffles\/\w+$/);
-  await getButton(page, 'Save changes').click();
-  await failWrites();
-  await captureScreen(page, 'raffles/editor-failed');
+  await captureFailedWrite(page, {
+    name: 'raffles/editor',
+    apiPath: /^\/admin\/raffles\/\w+$/,
+    button: getButton(page, 'Save changes'),
+  });
+});
 
-  await getButton(page, 'Back').click();
+test('new raffle', async ({ page }) => {
+  await openAdminRaffles(page);
   await getButton(page, 'New raffle').click();
   await captureScreen(page, 'raffles/editor-new');
 

@@ -3,19 +3,17 @@ import dayjs from 'dayjs';
 import { createSession } from '../support/api';
 import { createTeam, deletePost, getMessageField, openNewPost, publishPost } from '../support/posts';
 import { openPostAction, pickRowTime } from '../support/reach';
-import { captureScreen, captureStates, scrollBy } from '../support/screenshots';
+import { captureScreen, captureStates, fulfillJson, interceptApi, scrollBy } from '../support/screenshots';
 import { expect, getButton, getText, launchApp, openAdminSection, test } from '../support/test';
 
-const MUST_READ_TITLE = 'New fire exits';
+// The reported posts have tags, so that the members of other tests are not in their audiences.
+const MUST_READ_TITLE = 'Do not use forklifts 4 and 7';
+const CONFIRMED_TITLE = 'Approving overtime';
+const ORDINARY_TITLE = 'The new distribution centre opens on Monday. Here is a first look inside.';
 
 async function openMustReads(page: Page): Promise<void> {
   await launchApp(page, await createSession('sam'));
   await getButton(page, /posts must-read$/).click();
-}
-
-async function openConfirmations(page: Page): Promise<void> {
-  await openPostAction(page, MUST_READ_TITLE, 'See reach');
-  await getButton(page, 'See who has and has not confirmed').click();
 }
 
 test('must-read and pinned posts', async ({ page }) => {
@@ -68,7 +66,7 @@ test('editor and scheduled items', async ({ page }) => {
   await captureScreen(page, 'reach/editor');
 
   await openPostAction(page, MUST_READ_TITLE, 'Edit post');
-  await getMessageField(page).fill('The east stairwell closes on Tuesday.');
+  await getMessageField(page).fill('Forklift 9 has been recalled too.');
   await getButton(page, 'Save changes').click();
   await captureScreen(page, 'reach/editor-ask-again');
 
@@ -87,6 +85,10 @@ test('editor and scheduled items', async ({ page }) => {
 });
 
 test('reach and confirmations', async ({ page }) => {
+  // The demo data has already sent today's reminder for this post.
+  await interceptApi(page, /\/reach$/, async (route) =>
+    fulfillJson(route, { ...(await (await route.fetch()).json()), nextReminderAt: null }),
+  );
   await openPostAction(page, MUST_READ_TITLE, 'See reach');
   await expect(getText(page, 'Confirmed by tag')).toBeVisible();
   await captureScreen(page, 'reach/report-must-read');
@@ -102,13 +104,17 @@ test('reach and confirmations', async ({ page }) => {
   await page.getByRole('radio', { name: 'Region South' }).click();
   await page.getByRole('tab', { name: /^Confirmed/ }).click();
   await captureScreen(page, 'reach/confirmed');
+});
 
-  await openPostAction(page, 'Do not use forklifts 4 and 7', 'See reach');
+test('other reports', async ({ page }) => {
+  await openPostAction(page, MUST_READ_TITLE, 'See reach');
+  await expect(getText(page, /^You can remind them again/)).toBeVisible();
   await captureScreen(page, 'reach/report-reminded');
-  await openPostAction(page, 'Approving overtime', 'See reach');
+  await openPostAction(page, CONFIRMED_TITLE, 'See reach');
   await expect(getText(page, 'Confirmed by tag')).toBeVisible();
   await captureScreen(page, 'reach/report-all-confirmed');
-  await openPostAction(page, 'One million parcels', 'See reach');
+  await openPostAction(page, ORDINARY_TITLE, 'See reach');
+  await expect(getText(page, 'Seen by tag')).toBeVisible();
   await captureScreen(page, 'reach/report');
 });
 
@@ -125,6 +131,9 @@ test('confirmation list states', async ({ page }) => {
   await captureStates(page, {
     name: 'reach/confirmations',
     apiPath: /\/confirmations$/,
-    openScreen: () => openConfirmations(page),
+    async openScreen() {
+      await openPostAction(page, CONFIRMED_TITLE, 'See reach');
+      await getButton(page, 'See who has and has not confirmed').click();
+    },
   });
 });

@@ -16,8 +16,9 @@ export async function openPostAction(page: Page, title: string, action: string):
   await launchApp(page, await createSession('alex'));
   await openAdminSection(page, 'Posts');
   await page.getByRole('tab', { name: 'Live' }).click();
+  await expect(getButton(page, /^Actions for /).first()).toBeVisible();
   const menuButton = getButton(page, `Actions for ${title}`);
-  await scrollUntilVisible(page, menuButton, 300);
+  await scrollUntilVisible(page, menuButton, 600);
   await menuButton.click();
   await getButton(page, action).click();
 }

@@ -6,6 +6,7 @@ import type { Post } from '@/api/posts.api';
 import { getRequests, mockApi, mockApiError, mockNetworkError } from '../../../test/api-mock';
 import { buildMedia } from '../../../test/fixtures/media';
 import { buildPost } from '../../../test/fixtures/posts';
+import { buildSummary } from '../../../test/fixtures/summary';
 import { relaunchApp, renderApp } from '../../../test/render-app';
 import { videoPlayers } from '../../../test/video-mock';
 
@@ -140,6 +141,21 @@ describe('likes', () => {
     await screen.findByText('Refreshed');
     expect(await findButton('Unlike, 8 likes')).toBeOnTheScreen();
   });
+});
+
+it('opens the only unconfirmed must-read post from its shortcut, without the list', async () => {
+  const post = buildPost({
+    title: 'Fire exits',
+    mustRead: { isUrgent: false, isConfirmed: false, revision: 1 },
+  });
+  mockFeed([post]);
+  mockApi('get', '/posts/{id}', post);
+  mockApi('get', '/me/summary', buildSummary({ mustReadCount: 1 }));
+  await renderApp();
+
+  await pressButton('1 post must-read');
+
+  expect(await findButton("I've read this")).toBeOnTheScreen();
 });
 
 describe('a feed of 1,000 videos', () => {

@@ -1,4 +1,5 @@
 import { queryOptions, skipToken, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { t } from 'i18next';
 import { useEffect } from 'react';
 import { hasErrorCode, hasErrorStatus } from '@/api/api-error';
 import { patchQueryData } from '@/api/patch-query-data';
@@ -20,6 +21,7 @@ import { usePagedQuery } from '@/api/use-paged-query';
 import { feedKeys, removeFeedItem, replaceFeedItem } from '@/features/feed/feed-cache';
 import { summaryKeys } from '@/features/shell/queries';
 import { tagKeys } from '@/features/tags/queries';
+import { showToast } from '@/lib/toast';
 import { useHasPassed } from '@/lib/use-has-passed';
 
 const pollKeys = {
@@ -98,13 +100,18 @@ export function useAdminPoll(id: string | undefined) {
   });
 }
 
-/** Reloads the polls after a refusal too, since that means the phone's copy is out of date. */
+/**
+ * Reloads the polls after a refusal too, since that means the phone's copy is out of date. Unlike a callback of
+ * `submitRequest`, `onSuccess` also runs when a list has unmounted the calling card.
+ */
 function useAdminPollMutation<Result, Variables = void>(
   mutationFn: (variables: Variables, idempotencyKey: string) => Promise<Result>,
+  onSuccess?: (result: Result) => void,
 ) {
   const queryClient = useQueryClient();
   return useApiMutation({
     mutationFn,
+    onSuccess,
     onSettled() {
       for (const queryKey of [pollKeys.all, feedKeys.all, tagKeys.all]) {
         void queryClient.invalidateQueries({ queryKey });
@@ -121,10 +128,17 @@ export function useUpdatePoll() {
   return useAdminPollMutation(({ id, ...changes }: PollChanges & { id: string }) => updatePoll(id, changes));
 }
 
+export function useSetPollStatus(id: string) {
+  return useAdminPollMutation(
+    (status: 'published' | 'archived') => updatePoll(id, { status }),
+    ({ status }) => showToast('success', t(status === 'archived' ? 'polls.archived' : 'polls.restored')),
+  );
+}
+
 export function useClosePoll() {
-  return useAdminPollMutation(closePoll);
+  return useAdminPollMutation(closePoll, () => showToast('success', t('polls.closeDone')));
 }
 
 export function useDeletePoll() {
-  return useAdminPollMutation(deletePoll);
+  return useAdminPollMutation(deletePoll, () => showToast('success', t('polls.deleted')));
 }

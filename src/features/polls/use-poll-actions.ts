@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { requestConfirmation } from '@/components/ui/Confirmation';
-import { showToast } from '@/lib/toast';
-import { useClosePoll, useDeletePoll, useUpdatePoll } from './queries';
+import { useClosePoll, useDeletePoll, useSetPollStatus } from './queries';
 
 /** What an admin can do with one poll, with the confirmations. */
 export function usePollActions(id: string) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const updatePoll = useUpdatePoll();
+  const setPollStatus = useSetPollStatus(id);
   const closePoll = useClosePoll();
   const deletePoll = useDeletePoll();
 
@@ -17,17 +16,9 @@ export function usePollActions(id: string) {
 
     openEditor: () => navigation.navigate('PollEditor', { pollId: id }),
 
-    archivePoll: () =>
-      updatePoll.submitRequest(
-        { id, status: 'archived' },
-        { onSuccess: () => showToast('success', t('polls.archived')) },
-      ),
+    archivePoll: () => setPollStatus.submitRequest('archived'),
 
-    restorePoll: () =>
-      updatePoll.submitRequest(
-        { id, status: 'published' },
-        { onSuccess: () => showToast('success', t('polls.restored')) },
-      ),
+    restorePoll: () => setPollStatus.submitRequest('published'),
 
     async confirmClosing() {
       const isConfirmed = await requestConfirmation({
@@ -36,7 +27,7 @@ export function usePollActions(id: string) {
         confirmLabel: t('polls.closeConfirm'),
       });
       if (isConfirmed) {
-        closePoll.submitRequest(id, { onSuccess: () => showToast('success', t('polls.closeDone')) });
+        closePoll.submitRequest(id);
       }
     },
 
@@ -48,7 +39,7 @@ export function usePollActions(id: string) {
         isDestructive: true,
       });
       if (isConfirmed) {
-        deletePoll.submitRequest(id, { onSuccess: () => showToast('success', t('polls.deleted')) });
+        deletePoll.submitRequest(id);
       }
     },
   };

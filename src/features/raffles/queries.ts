@@ -1,4 +1,5 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { t } from 'i18next';
 import { useEffect } from 'react';
 import { hasErrorStatus } from '@/api/api-error';
 import { patchQueryData } from '@/api/patch-query-data';
@@ -13,6 +14,7 @@ import {
   listAdminRaffles,
   listRaffles,
   updateRaffle,
+  type AdminRaffle,
   type Raffle,
   type RaffleInput,
   type RafflePhase,
@@ -21,6 +23,7 @@ import { useApiMutation } from '@/api/use-api-mutation';
 import { mapPagedItems, usePagedQuery, type PagedData } from '@/api/use-paged-query';
 import { summaryKeys } from '@/features/shell/queries';
 import { tagKeys } from '@/features/tags/queries';
+import { showToast } from '@/lib/toast';
 import { useHasPassed } from '@/lib/use-has-passed';
 
 const DRAW_POLLING_INTERVAL_MS = 4_000;
@@ -99,13 +102,18 @@ export function useAdminRaffle(id: string | undefined) {
   });
 }
 
-/** Reloads the raffles after a refusal too, since that means the phone's copy is out of date. */
+/**
+ * Reloads the raffles after a refusal too, since that means the phone's copy is out of date. Unlike a callback of
+ * `submitRequest`, `onSuccess` also runs when a list has unmounted the calling card.
+ */
 function useAdminRaffleMutation<Result, Variables>(
   mutationFn: (variables: Variables, idempotencyKey: string) => Promise<Result>,
+  onSuccess?: (result: Result) => void,
 ) {
   const queryClient = useQueryClient();
   return useApiMutation({
     mutationFn,
+    onSuccess,
     onSettled() {
       void queryClient.invalidateQueries({ queryKey: raffleKeys.all });
       void queryClient.invalidateQueries({ queryKey: tagKeys.all });
@@ -119,14 +127,14 @@ export function useSaveRaffle(id: string | undefined) {
   );
 }
 
-export function useDrawRaffle() {
-  return useAdminRaffleMutation(drawRaffle);
+export function useDrawRaffle(onDrawn: (raffle: AdminRaffle) => void) {
+  return useAdminRaffleMutation(drawRaffle, onDrawn);
 }
 
 export function useCancelRaffle() {
-  return useAdminRaffleMutation(cancelRaffle);
+  return useAdminRaffleMutation(cancelRaffle, () => showToast('success', t('raffles.cancelled')));
 }
 
 export function useDeleteRaffle() {
-  return useAdminRaffleMutation(deleteRaffle);
+  return useAdminRaffleMutation(deleteRaffle, () => showToast('success', t('raffles.deleted')));
 }

@@ -12,7 +12,7 @@ export function useRaffleActions(
 ) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const drawRaffle = useDrawRaffle();
+  const drawRaffle = useDrawRaffle(showDrawResult);
   const cancelRaffle = useCancelRaffle();
   const deleteRaffle = useDeleteRaffle();
 
@@ -39,7 +39,7 @@ export function useRaffleActions(
         confirmLabel: t('raffles.drawConfirm'),
       });
       if (isConfirmed) {
-        drawRaffle.submitRequest(id, { onSuccess: showDrawResult });
+        drawRaffle.submitRequest(id);
       }
     },
 
@@ -52,7 +52,7 @@ export function useRaffleActions(
         isDestructive: true,
       });
       if (isConfirmed) {
-        cancelRaffle.submitRequest(id, { onSuccess: () => showToast('success', t('raffles.cancelled')) });
+        cancelRaffle.submitRequest(id);
       }
     },
 
@@ -64,7 +64,7 @@ export function useRaffleActions(
         isDestructive: true,
       });
       if (isConfirmed) {
-        deleteRaffle.submitRequest(id, { onSuccess: () => showToast('success', t('raffles.deleted')) });
+        deleteRaffle.submitRequest(id);
       }
     },
   };

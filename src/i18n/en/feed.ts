@@ -3,6 +3,7 @@ export const feed = {
   emptyMessage: 'News and polls for your team will show up here.',
   browseCourses: 'Browse courses',
   writePost: 'Write a post',
+  getStarted: 'Get started',
   points_one: 'point',
   points_other: 'points',
   openCount: '{{count, number}} open',

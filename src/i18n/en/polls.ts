@@ -19,7 +19,7 @@ export const polls = {
 
   open: 'Open',
   closed: 'Closed',
-  filters: { published: 'Published', scheduled: 'Scheduled', draft: 'Drafts', archived: 'Archived' },
+  filters: { published: 'Live', scheduled: 'Scheduled', draft: 'Drafts', archived: 'Archived' },
   empty: {
     published: { title: 'No polls yet', message: 'Ask the team a question and watch the results come in.' },
     scheduled: {

@@ -24,6 +24,7 @@ export const reach = {
     now: 'Now',
     clear: 'Remove the scheduled time',
     action: 'Schedule',
+    scheduled: 'Scheduled',
     scheduledFor: 'Scheduled for {{date}}',
     closesTooEarly: 'Choose a time before the poll closes',
   },

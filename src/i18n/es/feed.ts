@@ -5,6 +5,7 @@ export const feed: typeof en.feed = {
   emptyMessage: 'Aquí aparecerán las noticias y encuestas de tu equipo.',
   browseCourses: 'Ver cursos',
   writePost: 'Crear publicación',
+  getStarted: 'Empezar',
   points_one: 'punto',
   points_other: 'puntos',
   openCount: '{{count, number}} en curso',

@@ -26,6 +26,7 @@ export const reach: typeof en.reach = {
     now: 'Ahora',
     clear: 'Quitar la hora programada',
     action: 'Programar',
+    scheduled: 'Programada',
     scheduledFor: 'Programada para el {{date}}',
     closesTooEarly: 'Elige una hora anterior al cierre de la encuesta',
   },

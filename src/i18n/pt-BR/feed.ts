@@ -5,6 +5,7 @@ export const feed: typeof en.feed = {
   emptyMessage: 'Notícias e enquetes da sua equipe vão aparecer aqui.',
   browseCourses: 'Ver cursos',
   writePost: 'Escrever um post',
+  getStarted: 'Começar',
   points_one: 'ponto',
   points_other: 'pontos',
   openCount: '{{count, number}} no ar',

@@ -26,6 +26,7 @@ export const reach: typeof en.reach = {
     now: 'Agora',
     clear: 'Remover o horário agendado',
     action: 'Agendar',
+    scheduled: 'Agendado',
     scheduledFor: 'Sai em {{date}}',
     closesTooEarly: 'Escolha um horário antes do fim da enquete',
   },

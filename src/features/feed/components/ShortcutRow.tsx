@@ -11,9 +11,10 @@ import { Text } from '@/components/ui/Text';
 import { formatNumber } from '@/lib/format';
 import type { Tone } from '@/theme/colors';
 import { spacing } from '@/theme/tokens';
+import type { FeedItem } from '../feed-cache';
 
 // Below this width, at the default font size, a shortcut has no room for its icon.
-const MIN_ICON_LAYOUT_WIDTH = 124;
+const MIN_ICON_LAYOUT_WIDTH = 128;
 
 interface ShortcutProps {
   icon: IconName;
@@ -34,15 +35,9 @@ function Shortcut({ icon, hasIcon, tone, value, caption, onPress }: ShortcutProp
       style={styles.card}
     >
       {hasIcon && <IconCircle name={icon} tone={tone} size={30} />}
-      <Column gap="none" isFlexible>
-        {value ? (
-          <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
-            {value}
-          </Text>
-        ) : (
-          <SkeletonBlock width="60%" height={14} />
-        )}
-        <Text variant="caption" tone="muted" numberOfLines={1} adjustsFontSizeToFit>
+      <Column gap="none" style={styles.text}>
+        {value ? <Text variant="label">{value}</Text> : <SkeletonBlock width="60%" height={14} />}
+        <Text variant="caption" tone="muted">
           {caption}
         </Text>
       </Column>
@@ -50,15 +45,31 @@ function Shortcut({ icon, hasIcon, tone, value, caption, onPress }: ShortcutProp
   );
 }
 
-export function ShortcutRow({ summary }: { summary: Summary | undefined }) {
+export interface ShortcutRowProps {
+  summary: Summary | undefined;
+  /** The loaded items of the feed. */
+  items: FeedItem[];
+}
+
+export function ShortcutRow({ summary, items }: ShortcutRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
   const mustReadCount = summary?.mustReadCount ?? 0;
   const shortcutCount = mustReadCount > 0 ? 3 : 2;
   const hasIcons = width / shortcutCount / fontScale >= MIN_ICON_LAYOUT_WIDTH;
+
+  function openMustReads() {
+    const post = items.find((item) => item.kind === 'post' && item.mustRead?.isConfirmed === false);
+    if (post && mustReadCount === 1) {
+      navigation.navigate('Post', { postId: post.id });
+    } else {
+      navigation.navigate('MustReads');
+    }
+  }
+
   return (
-    <Row gap="sm" align="stretch">
+    <Row gap="sm" align="stretch" isWrapping>
       <Shortcut
         icon="sparkles"
         hasIcon={hasIcons}
@@ -82,7 +93,7 @@ export function ShortcutRow({ summary }: { summary: Summary | undefined }) {
           tone="warning"
           value={t('reach.mustRead.shortcutCount', { count: mustReadCount })}
           caption={t('reach.mustRead.shortcutCaption')}
-          onPress={() => navigation.navigate('MustReads')}
+          onPress={openMustReads}
         />
       )}
     </Row>
@@ -91,14 +102,17 @@ export function ShortcutRow({ summary }: { summary: Summary | undefined }) {
 
 const styles = StyleSheet.create({
   card: {
-    flex: 1,
+    // The widths follow the texts, whose lengths differ by language.
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: 60,
     paddingLeft: spacing.sm + 2,
-    paddingRight: spacing.xs,
+    paddingRight: spacing.sm,
     paddingVertical: spacing.sm,
     borderRadius: 18,
   },
+  text: { flexShrink: 1 },
 });

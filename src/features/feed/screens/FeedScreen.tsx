@@ -21,16 +21,25 @@ function queueSeenPosts(items: FeedItem[]): void {
 export function FeedScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isAdmin = useCurrentUser().role !== 'member';
+  const { role } = useCurrentUser();
   const feedQuery = useFeed();
   const summaryQuery = useSummary();
   const hasOpenRaffles = Boolean(summaryQuery.data?.openRaffleCount);
   const hasShortcuts =
     feedQuery.data && (feedQuery.data.length > 0 || hasOpenRaffles) && !summaryQuery.isLoadingError;
 
-  const emptyAction = isAdmin
-    ? { label: t('feed.writePost'), onPress: () => navigation.navigate('PostEditor') }
-    : { label: t('feed.browseCourses'), onPress: () => navigation.navigate('Tabs', { screen: 'Learn' }) };
+  const emptyActionsByRole = {
+    member: {
+      label: t('feed.browseCourses'),
+      onPress: () => navigation.navigate('Tabs', { screen: 'Learn' }),
+    },
+    admin: { label: t('feed.writePost'), onPress: () => navigation.navigate('PostEditor') },
+    // The Overview lists the first steps of a new company.
+    superadmin: {
+      label: t('feed.getStarted'),
+      onPress: () => navigation.navigate('Admin', { screen: 'AdminOverview' }),
+    },
+  };
 
   return (
     <Screen header={<TabHeader title={t('shell.tabs.Feed')} />}>
@@ -40,7 +49,7 @@ export function FeedScreen() {
         header={
           hasShortcuts && (
             <>
-              <ShortcutRow summary={summaryQuery.data} />
+              <ShortcutRow summary={summaryQuery.data} items={feedQuery.data ?? []} />
               <PinnedPosts posts={summaryQuery.data?.pinnedPosts ?? []} />
             </>
           )
@@ -53,7 +62,7 @@ export function FeedScreen() {
           icon: 'newspaper',
           title: t('feed.emptyTitle'),
           message: t('feed.emptyMessage'),
-          action: emptyAction,
+          action: emptyActionsByRole[role],
         }}
       />
     </Screen>

@@ -44,10 +44,10 @@ export function ReportedCommentCard({ item: { comment, postTitle, reasons } }: {
             {formatTimeAgo(comment.createdAt)}
           </Text>
         </Column>
-        <Chip icon="flag" tone="danger" label={t('moderation.queue.reportCount', { count: totalCount })} />
       </Row>
       <CommentQuote text={comment.text} />
       <Row gap="sm" isWrapping>
+        <Chip icon="flag" tone="danger" label={t('moderation.queue.reportCount', { count: totalCount })} />
         {reasons.map((entry) => (
           <Chip key={entry.reason} tone="warning" label={formatReason(entry)} />
         ))}
@@ -58,12 +58,12 @@ export function ReportedCommentCard({ item: { comment, postTitle, reasons } }: {
         style={styles.post}
       >
         <Icon name="newspaper-outline" size={18} tone="muted" />
-        <Text tone="secondary" numberOfLines={1} style={styles.postTitle}>
+        <Text tone="secondary" numberOfLines={2} style={styles.postTitle}>
           {title}
         </Text>
         <Icon name="chevron-forward" size={18} tone="muted" />
       </Touchable>
-      <Row align="stretch">
+      <Row align="stretch" isStackedForLargeText>
         <Button
           isCompact
           isFlexible

@@ -18,7 +18,13 @@ import { PollResults } from './PollResults';
 function StatusChip({ poll: { status, isClosed, schedule } }: { poll: AdminPoll }) {
   const { t } = useTranslation();
   if (schedule) {
-    return <Chip tone="accent" icon="time" label={formatDateTime(schedule.publishAt)} />;
+    return (
+      <Chip
+        tone="accent"
+        icon="time"
+        label={t('reach.schedule.scheduledFor', { date: formatDateTime(schedule.publishAt) })}
+      />
+    );
   }
   if (status !== 'published') {
     return (
@@ -37,10 +43,12 @@ export function AdminPollCard({ poll }: { poll: AdminPoll }) {
   return (
     <Card>
       <Row gap="sm">
-        <StatusChip poll={poll} />
-        <Text variant="caption" tone="muted" style={styles.closingTime}>
-          {formatClosingTime(poll)}
-        </Text>
+        <Row gap="sm" isFlexible isWrapping>
+          <StatusChip poll={poll} />
+          <Text variant="caption" tone="muted" style={styles.closingTime}>
+            {formatClosingTime(poll)}
+          </Text>
+        </Row>
         <View style={styles.menu}>
           <ActionMenu
             label={t('polls.actionsFor', { question })}
@@ -96,7 +104,7 @@ export function AdminPollCard({ poll }: { poll: AdminPoll }) {
 }
 
 const styles = StyleSheet.create({
-  closingTime: { flex: 1 },
+  closingTime: { flexShrink: 1 },
   // The menu keeps its full touch target without making the row taller.
   menu: { marginVertical: -spacing.md, marginRight: -spacing.md },
 });

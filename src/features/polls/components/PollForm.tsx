@@ -18,6 +18,7 @@ import { ComposerSwitch } from '@/features/content/components/ComposerSwitch';
 import { DeadlineField } from '@/features/content/components/DeadlineField';
 import { NotifySwitch } from '@/features/content/components/NotifySwitch';
 import { ScheduleRow } from '@/features/reach/components/ScheduleRow';
+import { sizes } from '@/theme/tokens';
 import { formatClosingTime } from '../format';
 import { usePollForm } from '../use-poll-form';
 import { PollOptionFields } from './PollOptionFields';
@@ -60,6 +61,7 @@ export function PollForm({ poll }: { poll?: AdminPoll }) {
           label={t('polls.question')}
           placeholder={t('polls.questionPlaceholder')}
           characterLimit={LIMITS.titleLength}
+          style={{ minHeight: sizes.touchTarget }}
         />
         <Card>
           <SectionHeader variant="cardTitle" title={t('polls.options')} />

@@ -10,7 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatAudience } from '@/features/content/audience';
 import { PostStatusChips } from '@/features/reach/components/PostStatusChips';
-import { formatTimeAgo, joinCaption } from '@/lib/format';
+import { formatDateTime, formatTimeAgo, joinCaption } from '@/lib/format';
+import { useIsTextLarge } from '@/theme/font-scale';
 import { spacing } from '@/theme/tokens';
 import { getPostLabel } from '../post-content';
 import { PostMenu } from './PostMenu';
@@ -26,19 +27,25 @@ const TYPE_ICONS: Record<Post['type'], IconName> = {
 export function AdminPostRow({ post, tags }: { post: Post; tags: Tag[] | undefined }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
+  const time = post.schedule
+    ? formatDateTime(post.schedule.publishAt)
+    : formatTimeAgo(post.publishedAt ?? post.createdAt);
   return (
     <Row gap="none" style={styles.row}>
       <Touchable
         onPress={() => navigation.navigate('PostEditor', { postId: post.id })}
         style={styles.content}
       >
-        <Thumbnail media={post.media.find((media) => media.blurhash)} icon={TYPE_ICONS[post.type]} />
+        {!isTextLarge && (
+          <Thumbnail media={post.media.find((media) => media.blurhash)} icon={TYPE_ICONS[post.type]} />
+        )}
         <Column gap="none" isFlexible>
-          <Text variant="label" numberOfLines={2}>
+          <Text variant="label" numberOfLines={isTextLarge ? 4 : 2}>
             {getPostLabel(post)}
           </Text>
           <Text variant="caption" tone="muted" numberOfLines={2}>
-            {joinCaption([formatTimeAgo(post.publishedAt ?? post.createdAt), formatAudience(post, tags)])}
+            {joinCaption([time, formatAudience(post, tags)])}
           </Text>
           {post.status === 'published' && (
             <Text variant="caption" tone="muted">

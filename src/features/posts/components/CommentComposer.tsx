@@ -13,6 +13,9 @@ import { useColors } from '@/theme/theme';
 import { radii, sizes, spacing } from '@/theme/tokens';
 import { useCreateComment } from '../queries';
 
+// The counter appears once this few characters are left.
+const COUNTER_MARGIN = 100;
+
 export interface CommentComposerProps {
   postId: string;
   areCommentsEnabled: boolean;
@@ -50,7 +53,10 @@ export function CommentComposer({ postId, areCommentsEnabled, inputRef, onSent }
   }
 
   return (
-    <FieldFrame error={error} counter={length > 0 ? t('forms.characterCount', { length, limit }) : undefined}>
+    <FieldFrame
+      error={error}
+      counter={limit - length <= COUNTER_MARGIN ? t('forms.characterCount', { length, limit }) : undefined}
+    >
       <Glass radius={radii.sheet} style={styles.bar}>
         <Input
           ref={inputRef}

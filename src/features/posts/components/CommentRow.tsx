@@ -20,10 +20,14 @@ export function CommentRow({ comment, action }: CommentRowProps) {
     <Row align="flex-start" style={styles.row}>
       <Avatar person={comment.author} size={32} />
       <Column gap="none" isFlexible>
-        <Text variant="label">
-          {comment.author.name}
-          <Text variant="caption" tone="muted">{` · ${timeAgo}`}</Text>
-        </Text>
+        <Row accessible gap="none" align="baseline" isWrapping style={styles.heading}>
+          <Text variant="label" numberOfLines={2} style={styles.name}>
+            {comment.author.name}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {timeAgo}
+          </Text>
+        </Row>
         <LinkedText text={comment.text} tone="secondary" />
       </Column>
       {action}
@@ -31,4 +35,8 @@ export function CommentRow({ comment, action }: CommentRowProps) {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingBottom: spacing.xs } });
+const styles = StyleSheet.create({
+  row: { paddingBottom: spacing.xs },
+  heading: { columnGap: spacing.sm },
+  name: { flexShrink: 1 },
+});

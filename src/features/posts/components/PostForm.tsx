@@ -117,7 +117,7 @@ export function PostForm({ post }: { post?: Post }) {
           render={({ field }) => <CommentsSwitch value={field.value} onChange={field.onChange} />}
         />
         {post && (
-          <Row align="stretch">
+          <Row align="stretch" isStackedForLargeText>
             {post.status === 'published' &&
               renderSaveButton(t('posts.admin.archive'), 'secondary', 'archived')}
             <Button

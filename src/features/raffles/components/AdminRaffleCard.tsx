@@ -78,7 +78,7 @@ export function AdminRaffleCard({ raffle, onShowWinner }: AdminRaffleCardProps) 
           <Chip tone="like" icon="ticket" label={formatEntryCount(raffle.entryCount)} />
         </Row>
         {status === 'open' && (
-          <Row align="stretch">
+          <Row align="stretch" isStackedForLargeText>
             <Button
               isCompact
               isFlexible

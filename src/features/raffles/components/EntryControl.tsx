@@ -35,7 +35,7 @@ export function EntryControl({ raffle }: { raffle: Raffle }) {
       <StatusPill
         tone="accent"
         label={t('raffles.drawing')}
-        leading={<ActivityIndicator color={colors.accent} />}
+        leading={<ActivityIndicator aria-hidden color={colors.accent} />}
       />
     );
   }

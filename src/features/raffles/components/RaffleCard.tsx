@@ -37,7 +37,10 @@ export function RaffleCard({ raffle }: { raffle: Raffle }) {
         </Row>
         <Text tone="secondary">{raffle.prize}</Text>
         <Text variant="caption" tone="muted">
-          {joinCaption([formatRaffleDate(raffle), formatEntryCount(raffle.entryCount)])}
+          {joinCaption([
+            formatRaffleDate(raffle),
+            raffle.entryCount > 0 && formatEntryCount(raffle.entryCount),
+          ])}
         </Text>
       </Touchable>
       <View style={styles.footer}>

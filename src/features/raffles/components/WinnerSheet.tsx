@@ -18,7 +18,7 @@ export function WinnerSheet({ raffle, isOpen, onClose }: WinnerSheetProps) {
   const { title, winner, winnerEmail, winnerPhone } = raffle;
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose}>
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('raffles.winner')}>
       {winner && (
         <Celebration
           leading={<Avatar person={winner} size={72} />}

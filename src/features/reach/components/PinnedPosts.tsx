@@ -3,16 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { PinnedPost } from '@/api/reach.api';
 import { Icon } from '@/components/ui/Icon';
+import { IconCircle } from '@/components/ui/IconCircle';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatDate } from '@/lib/format';
+import { useIsTextLarge } from '@/theme/font-scale';
 import { sizes, spacing } from '@/theme/tokens';
 
 export function PinnedPosts({ posts }: { posts: PinnedPost[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   if (posts.length === 0) {
     return null;
   }
@@ -20,9 +23,9 @@ export function PinnedPosts({ posts }: { posts: PinnedPost[] }) {
     <RowGroup>
       {posts.map(({ id, title, pinnedUntil }) => (
         <Touchable key={id} onPress={() => navigation.navigate('Post', { postId: id })} style={styles.row}>
-          <Icon name="pin" size={18} tone="accent" />
+          <IconCircle name="pin" size={30} />
           <Column gap="none" isFlexible>
-            <Text variant="label" numberOfLines={1}>
+            <Text variant="label" numberOfLines={isTextLarge ? 3 : 1}>
               {title}
             </Text>
             <Text variant="caption" tone="muted">
@@ -42,7 +45,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
 });

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import type { Post } from '@/api/posts.api';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Stack';
-import { formatDateTime } from '@/lib/format';
 import { spacing } from '@/theme/tokens';
 import { MustReadChip } from './MustReadChip';
 
@@ -15,7 +14,7 @@ export function PostStatusChips({ post: { status, schedule, mustRead, pinnedUnti
   }
   return (
     <Row gap="xs" isWrapping style={styles.chips}>
-      {schedule && <Chip tone="accent" icon="time" label={formatDateTime(schedule.publishAt)} />}
+      {schedule && <Chip tone="accent" icon="time" label={t('reach.schedule.scheduled')} />}
       {!schedule && status !== 'published' && (
         <Chip tone={status === 'draft' ? 'warning' : 'secondary'} label={t(`content.statuses.${status}`)} />
       )}

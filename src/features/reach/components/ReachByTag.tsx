@@ -34,7 +34,7 @@ function TagReachRow({ tag, count, onPress }: TagReachRowProps) {
   return (
     <Container onPress={onPress} style={styles.row}>
       <Column gap="sm" isFlexible>
-        <Row gap="sm">
+        <Row gap="sm" isWrapping>
           <Text variant="label" numberOfLines={2} style={styles.name}>
             {tag.name}
           </Text>
@@ -109,5 +109,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  name: { flex: 1 },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

@@ -51,7 +51,7 @@ export function ReachTotals({ total }: { total: ReachCounts }) {
 
   return (
     <>
-      <Row align="stretch">
+      <Row align="stretch" isStackedForLargeText>
         <MetricCard icon="eye" label={t('reach.report.seen')} {...formatShare(total.seenCount)} />
         <MetricCard
           icon="book"
@@ -60,7 +60,7 @@ export function ReachTotals({ total }: { total: ReachCounts }) {
           {...formatShare(total.openedCount)}
         />
       </Row>
-      <Row align="stretch">
+      <Row align="stretch" isStackedForLargeText>
         <MetricCard
           icon="heart"
           tone="like"

@@ -29,7 +29,7 @@ function MustReadCard({ post }: { post: Post }) {
         <Text variant="cardTitle">{post.title}</Text>
         {post.body ? (
           <Text tone="secondary" numberOfLines={2}>
-            {post.body}
+            {post.body.replace(/\s+/g, ' ')}
           </Text>
         ) : null}
       </Column>
