@@ -20,7 +20,7 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB', languageCode: 'en' }],
-  getCalendars: () => [{ timeZone: 'UTC', firstWeekday: 2 }],
+  getCalendars: () => [{ timeZone: 'UTC', firstWeekday: 2, uses24hourClock: true }],
 }));
 jest.mock('expo-font', () => ({ loadAsync: async () => {}, isLoaded: () => true }));
 jest.mock('expo-image', () => ({

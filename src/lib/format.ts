@@ -1,5 +1,5 @@
 import dayjs, { type ConfigType } from 'dayjs';
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { t } from 'i18next';
 import { getLanguageCode, type Language } from '@/i18n/languages';
 
@@ -66,8 +66,17 @@ export function formatDate(value: ConfigType): string {
   return formatDateParts(value, { day: 'numeric', month: 'long', year });
 }
 
+/** Intl knows only the locale's clock, and not the phone's 24-hour switch. */
+function getHourCycle(): Intl.DateTimeFormatOptions['hourCycle'] {
+  const [{ uses24hourClock }] = getCalendars();
+  if (uses24hourClock === null) {
+    return undefined;
+  }
+  return uses24hourClock ? 'h23' : 'h12';
+}
+
 export function formatTime(value: ConfigType): string {
-  return formatDateParts(value, { hour: 'numeric', minute: '2-digit' });
+  return formatDateParts(value, { hour: 'numeric', minute: '2-digit', hourCycle: getHourCycle() });
 }
 
 export function formatDateTime(value: ConfigType): string {
