@@ -50,6 +50,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
     marginTop: -spacing.xs,
+    paddingVertical: spacing.xs,
     borderBottomWidth: 2,
     borderBottomColor: colors.inputBorder,
   },

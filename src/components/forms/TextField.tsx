@@ -65,6 +65,7 @@ const useStyles = createThemedStyles((colors) => ({
   input: {
     minHeight: sizes.touchTarget,
     marginTop: -spacing.xs,
+    paddingVertical: spacing.xs,
     borderBottomWidth: 2,
     borderBottomColor: colors.inputBorder,
   },

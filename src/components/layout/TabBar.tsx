@@ -60,7 +60,16 @@ const useStyles = createThemedStyles((colors) => ({
     height: sizes.tabBar,
     padding: 6,
   },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 1, borderRadius: radii.pill },
-  label: { maxWidth: '82%' },
+  // Each tab follows its label, so that a long one stays inside the selected pill.
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: spacing.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 1,
+    borderRadius: radii.pill,
+  },
+  label: { minWidth: 36, textAlign: 'center' },
   selectedTab: { backgroundColor: colors.primary },
 }));

@@ -1,6 +1,8 @@
 import { t } from 'i18next';
 import { Component, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
+import { spacing } from '@/theme/tokens';
 import { StateView } from './StateView';
 
 interface ErrorBoundaryProps {
@@ -26,13 +28,16 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
     const action = { label: t('states.restart'), onPress: () => this.setState({ hasError: false }) };
     return (
       <Screen>
-        <StateView
-          icon="construct"
-          tone="danger"
-          title={t('states.crashTitle')}
-          message={t('states.crashMessage')}
-          action={action}
-        />
+        {/* ScrollContent needs the navigator, which the error has unmounted. */}
+        <ScrollView contentContainerStyle={{ flexGrow: 1, padding: spacing.xl }}>
+          <StateView
+            icon="construct"
+            tone="danger"
+            title={t('states.crashTitle')}
+            message={t('states.crashMessage')}
+            action={action}
+          />
+        </ScrollView>
       </Screen>
     );
   }

@@ -9,6 +9,9 @@ import { Glass } from './Glass';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
+// Larger text would cover much of the screen below the header.
+const MESSAGE_FONT_SCALE_LIMIT = 1.6;
+
 interface ToastViewProps {
   icon: IconName;
   tone: Tone;
@@ -26,7 +29,7 @@ function ToastView({ icon, tone, message, isVisible }: ToastViewProps) {
       style={[styles.toast, { borderColor }]}
     >
       <Icon name={icon} tone={tone} />
-      <Text variant="label" style={styles.message}>
+      <Text variant="label" maxFontSizeMultiplier={MESSAGE_FONT_SCALE_LIMIT} style={styles.message}>
         {message}
       </Text>
     </Glass>
