@@ -5,7 +5,10 @@ import { formatDate, formatNumber, formatTime, formatTimeAgo } from '@/lib/forma
 import { usePreferencesStore, type LanguagePreference } from '@/stores/preferences-store';
 import { applyLanguagePreference, watchLanguage } from './language';
 
-jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageTag: 'en-GB' }]) }));
+jest.mock('expo-localization', () => ({
+  getLocales: jest.fn(() => [{ languageTag: 'en-GB' }]),
+  getCalendars: () => [{ uses24hourClock: null }],
+}));
 
 function setPhoneLanguages(languageTags: string[]): void {
   jest
