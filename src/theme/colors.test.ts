@@ -27,12 +27,29 @@ function getContrast(firstColor: string, secondColor: string): number {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
+/** Returns the colour behind the text of a chip or notice: 14% of `color` over `surface`. */
+function blendTint(color: string, surface: string): string {
+  const channels = [1, 3, 5].map((offset) => {
+    const parseChannel = (hexColor: string) => parseInt(hexColor.slice(offset, offset + 2), 16);
+    return Math.round(0.14 * parseChannel(color) + 0.86 * parseChannel(surface));
+  });
+  return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
+}
+
 describe.each([
   ['dark', darkColors],
   ['light', lightColors],
 ])('%s theme', (_themeName, colors) => {
   it.each(TEXT_TONES)('gives %s text a contrast of 4.5 on every surface', (tone) => {
     const contrasts = SURFACES.map((surface) => getContrast(colors[tone], colors[surface]));
+
+    expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(4.5);
+  });
+
+  it.each(TEXT_TONES)('gives %s text a contrast of 4.5 on its own tint', (tone) => {
+    const contrasts = SURFACES.map((surface) =>
+      getContrast(colors[tone], blendTint(colors[tone], colors[surface])),
+    );
 
     expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(4.5);
   });

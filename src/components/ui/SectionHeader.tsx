@@ -13,7 +13,7 @@ export interface SectionHeaderProps {
 
 export function SectionHeader({ title, variant = 'section', action }: SectionHeaderProps) {
   return (
-    <Row>
+    <Row gap="none" isWrapping style={styles.row}>
       <Text role="heading" variant={variant} style={styles.title}>
         {title}
       </Text>
@@ -33,7 +33,9 @@ export function SectionHeader({ title, variant = 'section', action }: SectionHea
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1 },
+  row: { columnGap: spacing.md, rowGap: spacing.xs },
+  // An action that would leave the title less than this share moves below it.
+  title: { flexGrow: 1, flexBasis: '50%' },
   // The negative margin gives the action a full touch target without making the row taller.
   action: { padding: spacing.md, margin: -spacing.md },
 });
