@@ -14,12 +14,14 @@ export function getLocale(): string {
 
 /** Returns the locale for dates with words: the app's language, with the conventions of the phone's region. */
 function getWordLocale(language: Language): string {
-  const [{ languageTag, regionCode }] = getLocales();
+  const locale = getLocale();
   const languageCode = getLanguageCode(language);
-  if (languageCode === getLanguageCode(languageTag)) {
-    return getLocale();
+  if (languageCode === getLanguageCode(locale)) {
+    return locale;
   }
-  return regionCode ? `${languageCode}-${regionCode}` : language;
+  // On Xiaomi phones `regionCode` is a system property that need not be a valid subtag.
+  const region = locale.match(/-([A-Z]{2}|\d{3})\b/)?.[1];
+  return region ? `${languageCode}-${region}` : language;
 }
 
 // Constructing an Intl formatter is slow on Hermes, so each is built once.

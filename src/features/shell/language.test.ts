@@ -13,9 +13,7 @@ jest.mock('expo-localization', () => ({
 function setPhoneLanguages(languageTags: string[]): void {
   jest
     .requireMock('expo-localization')
-    .getLocales.mockReturnValue(
-      languageTags.map((languageTag) => ({ languageTag, regionCode: languageTag.split('-')[1] ?? null })),
-    );
+    .getLocales.mockReturnValue(languageTags.map((languageTag) => ({ languageTag })));
 }
 
 async function applySettings(languageTags: string[], language: LanguagePreference = 'system'): Promise<void> {
