@@ -23,19 +23,17 @@ function buildRangeCondition({ monthNumber, firstDay, lastDay }: DayRange): stri
   return `listed_birthday BETWEEN ${100 * monthNumber + firstDay} AND ${100 * monthNumber + lastDay}`;
 }
 
-/** Selects `id` and `listed_birthday` of the actor and of the people who share a tag with them. */
-function buildTeammateSelect(actor: Actor, range: DayRange): string {
-  return `SELECT id, listed_birthday FROM users WHERE id = ${escapeValue(actor.id)} AND ${buildRangeCondition(range)}
-    UNION
-    SELECT user_id, listed_birthday FROM user_tags
-    WHERE tag_id IN (${buildValueList(actor.tagIds)}) AND ${buildRangeCondition(range)}`;
+function buildTagHolderSource(actor: Actor, range: DayRange): string {
+  return `user_tags WHERE tag_id IN (${buildValueList(actor.tagIds)}) AND ${buildRangeCondition(range)}`;
 }
 
 /** Returns the source of `id` and `listed_birthday` for the birthdays in `range` that `actor` may see. */
 function buildVisibleSource(actor: Actor, range: DayRange): string {
-  return actor.kind === 'partner'
-    ? `(${buildTeammateSelect(actor, range)}) AS teammates`
-    : `users WHERE ${buildRangeCondition(range)}`;
+  const everyone = `users WHERE ${buildRangeCondition(range)}`;
+  return actor.kind === 'employee'
+    ? everyone
+    : `(SELECT id, listed_birthday FROM ${everyone} AND id = ${escapeValue(actor.id)}
+        UNION SELECT user_id, listed_birthday FROM ${buildTagHolderSource(actor, range)}) AS teammates`;
 }
 
 /** Selects the days that have a birthday. Each row also has the count of the whole range, up to `maxCount`. */
@@ -63,20 +61,14 @@ export function selectBirthdays(
   range: DayRange,
   { cursor, limit }: Pick<BirthdaysQuery, 'cursor' | 'limit'>,
 ): Promise<BirthdayRow[]> {
-  const buildGroupSelect = (sortGroup: number, condition: string) =>
-    `(SELECT id, name, photo_file_id AS photoFileId, ${DAY} AS day, ${sortGroup} AS sortGroup FROM users
-      WHERE ${condition} AND ${cursor ? `(${sortGroup}, name, id) > (${escapeValue(cursor)})` : 'TRUE'}
-      ORDER BY name, id LIMIT ${limit + 1})`;
-
-  const groupSelects = [buildGroupSelect(0, 'id IN (SELECT id FROM teammates)')];
-  if (actor.kind === 'employee') {
-    groupSelects.push(
-      buildGroupSelect(1, `${buildRangeCondition(range)} AND id NOT IN (SELECT id FROM teammates)`),
-    );
-  }
+  const isTeammate = `id = ${escapeValue(actor.id)}
+    OR id IN (SELECT /*+ SUBQUERY(MATERIALIZATION) */ user_id FROM ${buildTagHolderSource(actor, range)})`;
+  const source = buildVisibleSource(actor, range);
   return selectRows<BirthdayRow>(
     database,
-    `WITH teammates AS (${buildTeammateSelect(actor, range)})
-     ${groupSelects.join(' UNION ALL ')} ORDER BY sortGroup, name, id LIMIT ${limit + 1}`,
+    `SELECT id, name, photo_file_id AS photoFileId, ${DAY} AS day, IF(${isTeammate}, 0, 1) AS sortGroup
+     FROM ${actor.kind === 'employee' ? source : `${source} JOIN users USING (id, listed_birthday)`}
+     HAVING ${cursor ? `(sortGroup, name, id) > (${escapeValue(cursor)})` : 'TRUE'}
+     ORDER BY sortGroup, name, id LIMIT ${limit + 1}`,
   );
 }

@@ -41,6 +41,7 @@ const eventSummaryFields = {
 };
 
 export const eventSummarySchema = z.object(eventSummaryFields).meta({ id: 'EventSummary' });
+export type EventSummary = z.output<typeof eventSummarySchema>;
 
 export const eventSchema = z
   .object({ ...eventSummaryFields, description: z.string().nullable(), status: contentStatusSchema })

@@ -1,14 +1,36 @@
-import type { ActorContext } from '../../context.ts';
+import type { Actor, ActorContext } from '../../context.ts';
 import { requireFound } from '../../http/errors.ts';
 import { presentMemberAudience } from '../content/content.presenter.ts';
 import type { Audience } from '../content/content.schemas.ts';
 import { getMonthBirthdays } from './birthdays.service.ts';
-import { getDateInMonth, getDayOfMonth, parseCalendarMonth } from './calendar-month.ts';
-import type { Calendar, CalendarEvent } from './calendar.schemas.ts';
-import { selectVisibleEvents, selectVisibleEventsInMonth, type EventRow } from './events.repository.ts';
+import { getDateInMonth, getDayOfMonth, parseCalendarMonth, type CalendarMonth } from './calendar-month.ts';
+import type { Calendar, CalendarEvent, EventSummary } from './calendar.schemas.ts';
+import {
+  selectVisibleEvents,
+  selectVisibleEventsInMonth,
+  type EventRow,
+  type EventSummaryRow,
+} from './events.repository.ts';
 
 export function presentEvent(row: EventRow, audience: Audience): CalendarEvent {
   return { ...row, ...audience, isYearly: Boolean(row.isYearly) };
+}
+
+function presentOccurrence(actor: Actor, month: CalendarMonth, row: EventSummaryRow): EventSummary {
+  const { id, kind, title, location, startsAt, endsAt } = row;
+  const date = row.date && getDateInMonth(month, getDayOfMonth(row.date));
+  const isYearly = Boolean(row.isYearly);
+  return {
+    id,
+    kind,
+    title,
+    location,
+    startsAt,
+    endsAt,
+    date,
+    isYearly,
+    ...presentMemberAudience(actor, row),
+  };
 }
 
 export async function getCalendar(context: ActorContext, yearMonth: string): Promise<Calendar> {
@@ -19,12 +41,7 @@ export async function getCalendar(context: ActorContext, yearMonth: string): Pro
     getMonthBirthdays(context, month),
   ]);
   return {
-    events: eventRows.map((row) => ({
-      ...row,
-      ...presentMemberAudience(actor, row),
-      isYearly: Boolean(row.isYearly),
-      date: row.date && getDateInMonth(month, getDayOfMonth(row.date)),
-    })),
+    events: eventRows.map((row) => presentOccurrence(actor, month, row)),
     ...birthdays,
   };
 }

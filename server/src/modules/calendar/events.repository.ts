@@ -31,7 +31,7 @@ export interface EventRow extends ContentRow, Omit<EventFields, 'isYearly'> {
   isYearly: SqlBoolean;
 }
 
-type EventSummaryRow = Omit<EventRow, 'description' | 'status' | 'publishedAt' | 'createdAt'>;
+export type EventSummaryRow = Omit<EventRow, 'description' | 'status' | 'publishedAt' | 'createdAt'>;
 
 const OCCURRENCE_COLUMNS = `events.kind, events.location, events.starts_at AS startsAt, events.ends_at AS endsAt,
   events.date, events.is_yearly AS isYearly`;

@@ -1,11 +1,5 @@
 import { isMysqlError } from '../../database/errors.ts';
-import {
-  buildValueList,
-  executeStatement,
-  selectRow,
-  selectRows,
-  type Database,
-} from '../../database/sql.ts';
+import { executeStatement, selectRow, selectRows, type Database } from '../../database/sql.ts';
 import type { Certificate } from './certificates.schemas.ts';
 
 export type CertificateRow = Omit<Certificate, 'companyName'>;
@@ -32,12 +26,11 @@ export function selectUserCertificates(database: Database, userId: string) {
   );
 }
 
-export function selectCourseCertificates(database: Database, userId: string, courseIds: string[]) {
-  return selectRows<CertificateRow>(
-    database,
-    `${CERTIFICATE_SELECT} WHERE user_id = ? AND course_id IN (${buildValueList(courseIds)})`,
-    [userId],
-  );
+export function findCourseCertificate(database: Database, userId: string, courseId: string) {
+  return selectRow<CertificateRow>(database, `${CERTIFICATE_SELECT} WHERE user_id = ? AND course_id = ?`, [
+    userId,
+    courseId,
+  ]);
 }
 
 /** Copies the user's current name into the certificate. Returns false when a unique key refuses the row. */

@@ -11,6 +11,7 @@ import { buildVisibleEntryTables } from '../content/audience-entries.repository.
 import { CONTENT_COLUMNS, type ContentRow } from '../content/content.repository.ts';
 import { buildVisibilityJoin } from '../content/visibility.repository.ts';
 import { buildMediaColumn, type MediaRow } from '../media/media.repository.ts';
+import type { CertificateRow } from './certificates.repository.ts';
 import type { CoursesQuery } from './courses.schemas.ts';
 import { ENROLLMENT_COLUMNS, ENROLLMENT_JOIN, type EnrollmentRow } from './progress.repository.ts';
 
@@ -62,15 +63,23 @@ export function selectCoursePage(database: Database, actor: Actor, { cursor, lim
   );
 }
 
-interface MemberCourseRow extends CourseRow, EnrollmentRow {
+interface MemberCourseFields extends CourseRow, EnrollmentRow {
   dueAt: Date | null;
+  /** JSON of the course's `ModuleSummary` list. */
+  outline: string;
 }
+
+type CertificateFields = Omit<CertificateRow, 'id' | 'userId' | 'courseId'> & { certificateId: string };
+
+export type MemberCourseRow = MemberCourseFields & (CertificateFields | { certificateId: null });
 
 export function selectVisibleCourses(database: Database, userId: string, ids: string[]) {
   return selectRows<MemberCourseRow>(
     database,
-    `SELECT ${COURSE_COLUMNS}, ${ENROLLMENT_COLUMNS}, ${DUE_AT} AS dueAt
-     FROM ${COURSE_TABLES} ${buildVisibilityJoin(userId)} ${ENROLLMENT_JOIN}
+    `SELECT STRAIGHT_JOIN ${COURSE_COLUMNS}, ${ENROLLMENT_COLUMNS}, ${DUE_AT} AS dueAt, courses.outline,
+       certificates.id AS certificateId, certificates.code, certificates.course_title AS courseTitle,
+       certificates.recipient_name AS recipientName, certificates.issued_at AS issuedAt
+     FROM ${COURSE_TABLES} ${buildVisibilityJoin(userId)} ${ENROLLMENT_JOIN} ${CERTIFICATE_JOIN}
      WHERE courses.id IN (${buildValueList(ids)})`,
   );
 }

@@ -91,15 +91,6 @@ async function selectModules<Quiz>(
 type QuizSummary = NonNullable<ModuleSummary['quiz']>;
 export type MemberModuleRow = ModuleRow<QuizSummary>;
 
-/** Returns the modules of each course as `replaceModules` last summarised them, by the course's id. */
-export async function selectCourseOutlines(database: Database, courseIds: string[]) {
-  const rows = await selectRows<{ id: string; outline: string }>(
-    database,
-    `SELECT id, outline FROM courses WHERE id IN (${buildValueList(courseIds)})`,
-  );
-  return new Map<string, ModuleSummary[]>(rows.map(({ id, outline }) => [id, JSON.parse(outline)]));
-}
-
 /** Reads the lessons whole, and no question. */
 export function selectMemberModules(database: Database, courseId: string): Promise<MemberModuleRow[]> {
   return selectModules(database, courseId, QUIZ_SUMMARY_FIELDS);

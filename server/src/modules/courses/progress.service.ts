@@ -7,7 +7,7 @@ import { idSchema } from '../../lib/schemas.ts';
 import { lockUsers } from '../members/members.repository.ts';
 import type { PointsChange } from '../points/ledger.schemas.ts';
 import { awardPoints } from '../points/ledger.service.ts';
-import { selectCourseCertificates } from './certificates.repository.ts';
+import { findCourseCertificate } from './certificates.repository.ts';
 import { issueCertificate, presentCertificate } from './certificates.service.ts';
 import { presentProgress } from './courses.presenter.ts';
 import type { StepResult } from './courses.schemas.ts';
@@ -60,7 +60,7 @@ export async function getCourseState(
   key: EnrollmentKey,
 ): Promise<Pick<StepResult, 'progress' | 'certificate'>> {
   const enrollment = await getEnrollment(context.database, key);
-  const [certificate] = await selectCourseCertificates(context.database, key.userId, [key.courseId]);
+  const certificate = await findCourseCertificate(context.database, key.userId, key.courseId);
   return {
     progress: presentProgress(enrollment, certificate?.issuedAt ?? null),
     certificate: certificate ? presentCertificate(context, certificate) : null,

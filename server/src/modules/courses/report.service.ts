@@ -4,7 +4,7 @@ import { buildPage, mapPage, type Page } from '../../http/pagination.ts';
 import { presentPerson } from '../members/person.ts';
 import { findAdminCourse } from './admin-courses.repository.ts';
 import { presentProgress } from './courses.presenter.ts';
-import { selectCourseOutlines } from './modules.repository.ts';
+import { selectMemberModules } from './modules.repository.ts';
 import { countMembersByState, selectReportMembers, type ReportMemberRow } from './report.repository.ts';
 import type { Report, ReportMember, ReportMembersQuery, ReportQuery, ReportState } from './report.schemas.ts';
 
@@ -14,7 +14,7 @@ export async function getCourseReport(
   query: ReportQuery,
 ): Promise<Report> {
   const course = requireFound(await findAdminCourse(database, id), 'course', id);
-  const modules = (await selectCourseOutlines(database, [id])).get(id) ?? [];
+  const modules = await selectMemberModules(database, id);
   const rows = await countMembersByState(database, id, query, now);
 
   const getCount = (state: ReportState) => rows.find((row) => row.state === state)?.memberCount ?? 0;
