@@ -10,10 +10,11 @@ import {
   updateRow,
   type Database,
 } from '../../database/sql.ts';
-import { buildVisibleEntryTables, getAudienceKeys } from '../content/audience-entries.repository.ts';
+import { buildVisibleEntryTables } from '../content/audience-entries.repository.ts';
 import {
   buildContentFilesColumn,
   CONTENT_COLUMNS,
+  EVERYONE_AUDIENCE_KEY,
   type ContentFileRows,
   type ContentRow,
 } from '../content/content.repository.ts';
@@ -49,29 +50,35 @@ function buildFileItemSelect(scope: FileScope, maxFileCount?: number, source = '
     ${scope === 'all' ? '' : buildVisibilityJoin(scope.id)}`;
 }
 
-/** Selects `id` and `uploaded_at` of a page. For a member it merges one short index range per tag. */
-function buildPageSelect(scope: FileScope, { directoryName, kind, cursor, limit }: FileItemsQuery): string {
-  const pageClauses = `ORDER BY uploaded_at DESC, id DESC LIMIT ${limit + 1}`;
-  const buildRangeSelect = (table: string, idColumn: string, condition: string) =>
-    `(SELECT ${idColumn} AS id, uploaded_at FROM ${table}
-      WHERE ${condition}
-        AND ${directoryName ? `directory_name = ${escapeValue(directoryName)}` : 'TRUE'}
-        AND ${kind ? `kind = ${escapeValue(kind)}` : 'TRUE'}
-        AND ${buildCursorCondition(['uploaded_at', idColumn], 'DESC', cursor)}
-      ${pageClauses})`;
+function buildFilterCondition({ directoryName, kind, cursor }: FileItemsQuery, idColumn: string): string {
+  return `${directoryName ? `directory_name = ${escapeValue(directoryName)}` : 'TRUE'}
+    AND ${kind ? `kind = ${escapeValue(kind)}` : 'TRUE'}
+    AND ${buildCursorCondition(['uploaded_at', idColumn], 'DESC', cursor)}`;
+}
 
-  if (scope === 'all') {
-    return buildRangeSelect('file_items', 'id', 'TRUE');
+function getEntryIndexName({ directoryName, kind }: FileItemsQuery): string {
+  if (directoryName) {
+    return 'file_entries_directory';
   }
-  const kindCondition = scope.kind === 'partner' ? 'NOT is_employees_only' : 'TRUE';
-  const rangeSelects = getAudienceKeys(scope).map((audienceKey) =>
-    buildRangeSelect(
-      'file_entries',
-      'content_id',
-      `audience_key = ${escapeValue(audienceKey)} AND ${kindCondition}`,
-    ),
-  );
-  return `${rangeSelects.join(' UNION ')} ${pageClauses}`;
+  return kind ? 'file_entries_kind' : 'PRIMARY';
+}
+
+/** Selects `id` and `uploaded_at` of a page. For a member it merges one short index range per tag. */
+function buildPageSelect(scope: FileScope, query: FileItemsQuery): string {
+  const pageOrder = `uploaded_at DESC, id DESC LIMIT ${query.limit + 1}`;
+  if (scope === 'all') {
+    return `SELECT id, uploaded_at FROM file_items WHERE ${buildFilterCondition(query, 'id')} ORDER BY ${pageOrder}`;
+  }
+  // LATERAL plans the range once, where a UNION would plan it for each of up to 50 tags. Without the forced index and
+  // audience_key in its ORDER BY, MySQL sorts the whole range.
+  return `SELECT DISTINCT id, uploaded_at
+    FROM (SELECT tag_id AS audience_key FROM user_tags WHERE user_id = ${escapeValue(scope.id)}
+          UNION ALL SELECT '${EVERYONE_AUDIENCE_KEY}') AS audience_keys,
+      LATERAL (SELECT content_id AS id, uploaded_at FROM file_entries FORCE INDEX (${getEntryIndexName(query)})
+               WHERE audience_key = audience_keys.audience_key AND ${buildFilterCondition(query, 'content_id')}
+                 AND ${scope.kind === 'partner' ? 'NOT is_employees_only' : 'TRUE'}
+               ORDER BY audience_key DESC, ${pageOrder}) AS entries
+    ORDER BY ${pageOrder}`;
 }
 
 export function selectFileItems(
