@@ -70,6 +70,22 @@ test('a day with many birthdays', async ({ page }) => {
   await captureScreen(page, 'calendar/birthdays');
 });
 
+test('a day whose birthdays the month omits', async ({ page }) => {
+  await interceptApi(page, '/calendar', (route) =>
+    fulfillJson(route, { events: [], birthdayDates: [getUtcDate(0)], birthdays: [], birthdayCounts: [] }),
+  );
+  await interceptApi(page, '/calendar/birthdays', (route) =>
+    fulfillJson(route, { code: 'internal_error', message: '' }, 500),
+  );
+  await openCalendar(page);
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'calendar/day-birthdays-error');
+
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await getButton(page, 'Try again').click();
+  await expect(getText(page, 'Tomas Kerr')).toBeVisible();
+});
+
 test('a multi-day event with a long title', async ({ page }) => {
   const tag = await createTag('Long event');
   const admin = await createSession('lia');

@@ -1,9 +1,9 @@
-import { readdirSync, readFileSync } from 'node:fs';
 import mysql from 'mysql2/promise';
 import { expect, it, onTestFinished } from 'vitest';
 import { createEmptyDatabase } from '../../../test/empty-database.ts';
-import { MIGRATION_DIRECTORY } from '../../database/migrations.ts';
+import { migrateDatabase } from '../../database/migrations.ts';
 
+const PREVIOUS_VERSION = 16;
 const NOW = "'2027-03-10 12:00:00'";
 
 const PREVIOUS_VERSION_ROWS = `
@@ -30,19 +30,14 @@ const PREVIOUS_VERSION_ROWS = `
   INSERT INTO quizzes (id, questions) VALUES ('e', '[{}, {}]')`;
 
 it('derives the entries, counts, outlines and birthdays of rows stored under the previous version', async () => {
-  const connection = await mysql.createConnection({
-    uri: await createEmptyDatabase(),
-    multipleStatements: true,
-  });
+  const url = await createEmptyDatabase();
+  await migrateDatabase(url, PREVIOUS_VERSION);
+  const connection = await mysql.createConnection({ uri: url, multipleStatements: true });
   onTestFinished(() => connection.end());
   const selectValues = async (sql: string) => (await connection.query({ sql, rowsAsArray: true }))[0];
+  await connection.query(PREVIOUS_VERSION_ROWS);
 
-  for (const fileName of readdirSync(MIGRATION_DIRECTORY)) {
-    if (fileName.endsWith('.audience_entries.sql')) {
-      await connection.query(PREVIOUS_VERSION_ROWS);
-    }
-    await connection.query(readFileSync(`${MIGRATION_DIRECTORY}/${fileName}`, 'utf8'));
-  }
+  await migrateDatabase(url);
 
   expect({
     courseEntries: await selectValues('SELECT audience_key, content_id FROM course_entries'),
