@@ -9,12 +9,15 @@ export interface ActivityCounts {
   activeMemberCount: number;
 }
 
+/** Reads `active_dates` once. With outdated statistics, MySQL runs a subquery per member as a scan of the table. */
 export function countActiveMembers(database: Database, firstDate: string): Promise<ActivityCounts> {
   return selectRequiredRow<ActivityCounts>(
     database,
-    `SELECT COUNT(*) AS memberCount,
-       COALESCE(SUM(EXISTS (SELECT 1 FROM active_dates WHERE user_id = users.id AND date >= ?)), 0) AS activeMemberCount
-     FROM users WHERE is_active`,
+    `SELECT COUNT(*) AS memberCount, COALESCE(SUM(latest_dates.date >= ?), 0) AS activeMemberCount
+     FROM users
+     LEFT JOIN (SELECT user_id, MAX(date) AS date FROM active_dates GROUP BY user_id) AS latest_dates
+       ON latest_dates.user_id = users.id
+     WHERE users.is_active`,
     [firstDate],
   );
 }
