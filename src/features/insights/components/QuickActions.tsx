@@ -21,9 +21,7 @@ function QuickAction({ icon, tone, label, onPress }: QuickActionProps) {
   return (
     <Card onPress={onPress} style={styles.card}>
       <IconCircle name={icon} tone={tone} size={32} />
-      <Text variant="label" style={styles.label}>
-        {label}
-      </Text>
+      <Text variant="label">{label}</Text>
     </Card>
   );
 }
@@ -66,13 +64,4 @@ export function QuickActions() {
   );
 }
 
-const styles = StyleSheet.create({
-  card: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    padding: spacing.md,
-  },
-  label: { flex: 1 },
-});
+const styles = StyleSheet.create({ card: { flex: 1, gap: spacing.sm, paddingVertical: spacing.md } });
