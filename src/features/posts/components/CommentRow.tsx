@@ -20,7 +20,7 @@ export function CommentRow({ comment, action }: CommentRowProps) {
     <Row align="flex-start" style={styles.row}>
       <Avatar person={comment.author} size={32} />
       <Column gap="none" isFlexible>
-        <Row accessible gap="none" align="baseline" isWrapping style={styles.heading}>
+        <Row accessible gap="none" align="baseline" isWrapping>
           <Text variant="label" numberOfLines={2} style={styles.name}>
             {comment.author.name}
           </Text>
@@ -37,6 +37,5 @@ export function CommentRow({ comment, action }: CommentRowProps) {
 
 const styles = StyleSheet.create({
   row: { paddingBottom: spacing.xs },
-  heading: { columnGap: spacing.sm },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, marginRight: spacing.sm },
 });

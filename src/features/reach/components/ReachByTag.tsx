@@ -38,10 +38,13 @@ function TagReachRow({ tag, count, onPress }: TagReachRowProps) {
           <Text variant="label" numberOfLines={2} style={styles.name}>
             {tag.name}
           </Text>
-          <Text variant="caption" tone="muted">
-            {t('reach.report.share', { count, total: tag.audienceCount })}
-          </Text>
-          <Text variant="label">{t('common.percent', { value: percent })}</Text>
+          <Row gap="sm">
+            {' '}
+            <Text variant="caption" tone="muted">
+              {t('reach.report.share', { count, total: tag.audienceCount })}
+            </Text>
+            <Text variant="label">{t('common.percent', { value: percent })}</Text>
+          </Row>
         </Row>
         <ProgressBar
           percent={percent}
