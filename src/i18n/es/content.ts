@@ -25,7 +25,7 @@ export const content: typeof en.content = {
   publishToAllMessage: 'No elegiste etiquetas, así que esto llega a {{reach}}.',
   publishToAll: 'Publicar para todos',
   publish: 'Publicar',
-  saveDraft: 'Guardar borrador',
+  saveDraft: 'Borrador',
   notify: 'Notificar',
   notifyHint: 'Enviar una notificación al publicar',
 };

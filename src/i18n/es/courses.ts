@@ -111,7 +111,7 @@ export const courses: typeof en.courses = {
   },
   performance: {
     title: 'Mi desempeño',
-    coursesCompleted: 'Cursos completados',
+    coursesCompleted: 'Cursos hechos',
     ofCourses_one: 'de {{count}} curso',
     ofCourses_other: 'de {{count}} cursos',
     averageScore: 'Nota promedio',

@@ -47,7 +47,7 @@ export const files: typeof en.files = {
 
   allDirectories: 'Todas',
   adminEmptyMessage: 'Sube documentos o una galería y elige quién los ve.',
-  addDocuments: 'Subir documentos',
+  addDocuments: 'Documentos',
   newGallery: 'Nueva galería',
   editTitles: { document: 'Editar documento', gallery: 'Editar galería' },
   title: 'Título',

@@ -21,7 +21,7 @@ export const members: typeof en.members = {
     performanceHint: 'Cursos, notas y certificados',
     redemptions: 'Mis canjes',
     redemptionsHint: 'Recompensas de la tienda',
-    notifications: 'Ajustes de notificaciones',
+    notifications: 'Notificaciones',
     notificationsHint: 'Elige qué llega a tu teléfono',
     language: 'Idioma',
     phoneLanguage: 'Idioma del teléfono',
@@ -56,7 +56,7 @@ export const members: typeof en.members = {
   },
 
   list: {
-    search: 'Buscar nombre o correo',
+    search: 'Buscar',
     filters: 'Filtros',
     clearFilters: 'Quitar filtros',
     any: 'Todos',
@@ -148,7 +148,7 @@ export const members: typeof en.members = {
   },
 
   account: {
-    invite: 'Invitar miembro',
+    invite: 'Invitar',
     sendInvitation: 'Enviar invitación',
     invitationSent: 'Invitación enviada a {{email}}',
     inviteEmailHint: 'La invitación y los códigos de acceso llegan a este correo.',

@@ -18,7 +18,7 @@ export const notifications: typeof en.notifications = {
     unknown: 'Una novedad para ti',
     post: '{{name}} publicó',
     comment_one: '{{name}} comentó',
-    comment_other: '{{count, number}} comentarios nuevos, el último de {{name}}',
+    comment_other: '{{count, number}} comentarios, el último de {{name}}',
     poll: 'Nueva encuesta',
     raffle: 'Nuevo sorteo',
     raffle_win: '¡Ganaste un sorteo!',
@@ -45,7 +45,7 @@ export const notifications: typeof en.notifications = {
     openSettings: 'Abrir ajustes',
   },
   settings: {
-    title: 'Ajustes de avisos',
+    title: 'Notificaciones',
     inboxNote:
       'Estas opciones solo afectan las notificaciones en tu teléfono. Tu bandeja siempre muestra todo.',
     groups: { news: 'Noticias', learning: 'Cursos y eventos', rewards: 'Recompensas' },

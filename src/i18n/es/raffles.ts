@@ -57,7 +57,7 @@ export const raffles: typeof en.raffles = {
   newRaffle: 'Nuevo sorteo',
   editRaffle: 'Editar sorteo',
   actionsFor: 'Acciones para {{title}}',
-  drawNow: 'Sortear ahora',
+  drawNow: 'Sortear ya',
   drawTitle: '¿Sortear ahora?',
   drawMessage_one:
     '“{{title}}” tiene {{count, number}} participante. Se cierra la inscripción y el sorteo no se puede repetir.',

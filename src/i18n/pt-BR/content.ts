@@ -5,7 +5,7 @@ export const content: typeof en.content = {
   statuses: { draft: 'Rascunho', published: 'Publicado', archived: 'Arquivado' },
   audienceTitle: 'Quem vê',
   editAudience: 'Editar quem vê',
-  leaveOutPartners: 'Excluir parceiros',
+  leaveOutPartners: 'Deixar parceiros de fora',
   leaveOutPartnersHint: 'Só colaboradores veem',
   employeesOnly: 'Só colaboradores',
   reach_one: '{{count, number}} pessoa',
@@ -25,7 +25,7 @@ export const content: typeof en.content = {
   publishToAllMessage: 'Nenhuma tag foi escolhida, então isto chega a {{reach}}.',
   publishToAll: 'Publicar para todos',
   publish: 'Publicar',
-  saveDraft: 'Salvar rascunho',
+  saveDraft: 'Rascunho',
   notify: 'Notificar pessoas',
   notifyHint: 'Enviar uma notificação ao publicar',
 };

@@ -47,7 +47,7 @@ export const files: typeof en.files = {
 
   allDirectories: 'Todas',
   adminEmptyMessage: 'Envie documentos ou uma galeria e escolha quem vê.',
-  addDocuments: 'Enviar documentos',
+  addDocuments: 'Documentos',
   newGallery: 'Nova galeria',
   editTitles: { document: 'Editar documento', gallery: 'Editar galeria' },
   title: 'Título',

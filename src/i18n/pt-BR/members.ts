@@ -55,7 +55,7 @@ export const members: typeof en.members = {
   },
 
   list: {
-    search: 'Buscar nome ou e-mail',
+    search: 'Buscar',
     filters: 'Filtros',
     clearFilters: 'Limpar filtros',
     any: 'Todos',
@@ -146,7 +146,7 @@ export const members: typeof en.members = {
   },
 
   account: {
-    invite: 'Convidar membro',
+    invite: 'Convidar',
     sendInvitation: 'Enviar convite',
     invitationSent: 'Convite enviado para {{email}}',
     inviteEmailHint: 'O convite e os códigos de acesso vão para este e-mail.',

@@ -5,8 +5,8 @@ export const notifications: typeof en.notifications = {
   channelName: 'Notícias e novidades',
   blockedChannelName: 'Sem sessão ativa',
   inbox: {
-    unreadCount: '{{count, number}} por ler',
-    manyUnread: '99+ por ler',
+    unreadCount: '{{count, number}} para ler',
+    manyUnread: '99+ para ler',
     unread: 'Não lida',
     markAllRead: 'Marcar como lidas',
     markingAllRead: 'Marcando…',

@@ -57,7 +57,7 @@ export const raffles: typeof en.raffles = {
   newRaffle: 'Novo sorteio',
   editRaffle: 'Editar sorteio',
   actionsFor: 'Ações para {{title}}',
-  drawNow: 'Sortear agora',
+  drawNow: 'Sortear já',
   drawTitle: 'Sortear agora?',
   drawMessage_one:
     '“{{title}}” tem {{count, number}} participante. As inscrições se encerram e o sorteio não pode ser repetido.',

@@ -7,7 +7,7 @@ export const rewards: typeof en.rewards = {
   raffles: 'Sorteios',
   withinBalance: 'Cabe no meu saldo',
   showAll: 'Mostrar tudo',
-  stockLeft: 'Estoque: {{count, number}}',
+  stockLeft: '{{count, number}} un.',
   outOfStock: 'Esgotado',
   emptyTitle: 'Nenhuma recompensa ainda',
   emptyMessage: 'Novas recompensas vão aparecer aqui. Seus pontos ficam guardados.',

@@ -23,5 +23,5 @@ export const shell: typeof en.shell = {
   backToApp: 'Voltar ao app',
   profile: 'Perfil',
   notifications: 'Notificações',
-  unreadNotifications: 'Notificações, {{count, number}} por ler',
+  unreadNotifications: 'Notificações, {{count, number}} para ler',
 };
