@@ -53,6 +53,8 @@ describe.each(CONTENT_TYPES)('$name', ({ kind, publish }) => {
   async function arrangeScenario({ regions = ['south'], isEmployeesOnly = false, ...scenario }: Scenario) {
     const tagIds = { south: (await createTag('South')).id, north: (await createTag('North')).id };
     const member = await createMemberWithPushToken('token-1', { tagIds: [tagIds.south], ...scenario.member });
+    // A colleague's tags must not open anything to the member.
+    await createMember({ tagIds: [tagIds.south, tagIds.north] });
     await setQuietHours(member, true);
     const { id, paths } = await publish({ tagIds: regions.map((region) => tagIds[region]), isEmployeesOnly });
     await runDueJobs();
