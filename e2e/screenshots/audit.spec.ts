@@ -1,6 +1,9 @@
 import type { Page } from '@playwright/test';
+import type { Schemas } from '@/api/types';
 import { createSession } from '../support/api';
-import { captureScreen, captureStates } from '../support/screenshots';
+import { LONG_NAME } from '../support/members';
+import { capturePagingStates } from '../support/request-states';
+import { captureScreen, captureStates, fulfillJson, interceptApi } from '../support/screenshots';
 import { expect, getButton, getText, launchApp, openAdminSection, test } from '../support/test';
 
 async function openAuditLog(page: Page): Promise<void> {
@@ -39,6 +42,9 @@ test('audit log and its filters', async ({ page }) => {
   await page.getByRole('radio', { name: 'Settings' }).click();
   await expect(getText(page, 'No entries match')).toBeVisible();
   await captureScreen(page, 'audit/log-no-match');
+
+  await getButton(page, 'Clear filters').click();
+  await expect(getButton(page, 'Person: Anyone')).toBeVisible();
 });
 
 test('audit log states', async ({ page }) => {
@@ -47,4 +53,29 @@ test('audit log states', async ({ page }) => {
     apiPath: '/admin/audit-events',
     openScreen: () => openAuditLog(page),
   });
+});
+
+test('audit log pages', async ({ page }) => {
+  await capturePagingStates(page, {
+    name: 'audit/log',
+    apiPath: '/admin/audit-events',
+    openScreen: () => openAuditLog(page),
+  });
+});
+
+test('audit log with long names', async ({ page }) => {
+  const event: Schemas['AuditEvent'] = {
+    id: 'event',
+    category: 'content',
+    actor: { id: 'actor', name: LONG_NAME, photoFileId: null, photoUrl: null },
+    member: null,
+    details: { action: 'content_published', contentKind: 'poll', title: LONG_NAME },
+    createdAt: new Date().toISOString(),
+  };
+  await interceptApi(page, '/admin/audit-events', (route) =>
+    fulfillJson(route, { items: [event], nextCursor: null }),
+  );
+  await openAuditLog(page);
+  await expect(getText(page, /Poll$/)).toBeVisible();
+  await captureScreen(page, 'audit/log-long-names');
 });

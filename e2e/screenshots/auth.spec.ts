@@ -1,6 +1,7 @@
 import { createSession } from '../support/api';
 import { PHOTO_PATH, pickBirthday } from '../support/members';
-import { captureScreen, fulfillJson, interceptApi } from '../support/screenshots';
+import { captureFailedWrite, fulfillServerError } from '../support/request-states';
+import { captureScreen, interceptApi } from '../support/screenshots';
 import {
   enterCode,
   getMailedCode,
@@ -19,7 +20,13 @@ test('sign-in: address', async ({ page, context }) => {
   await submitEmail(page, 'alex@example');
   await captureScreen(page, 'auth/email-invalid');
 
-  await page.getByRole('textbox').fill('alex@example.com');
+  await captureFailedWrite(page, {
+    name: 'auth/email',
+    apiPath: '/auth/code',
+    submit: () => submitEmail(page, 'alex@example.com'),
+    hasSendingState: true,
+  });
+
   await context.setOffline(true);
   await captureScreen(page, 'auth/email-offline');
 });
@@ -38,8 +45,9 @@ test('sign-in: too many codes', async ({ page }) => {
 test('sign-in: code', async ({ page }) => {
   await page.clock.install();
   await launchApp(page, null);
-  await submitEmail(page, 'alex@example.com');
-  const code = await getMailedCode(page, 'alex@example.com');
+  const { email } = await inviteMember('Jordan Lee');
+  await submitEmail(page, email);
+  const code = await getMailedCode(page, email);
   await enterCode(page, '4829');
   await captureScreen(page, 'auth/code');
 
@@ -48,8 +56,13 @@ test('sign-in: code', async ({ page }) => {
   await expect(getText(page, /That code is wrong/)).toBeVisible();
   await captureScreen(page, 'auth/code-wrong');
 
-  await page.setViewportSize({ width: 320, height: 568 });
-  await captureScreen(page, 'auth/code-small-phone');
+  await getButton(page, 'Send a new code').click();
+  await expect(getText(page, 'We sent a new code')).toBeVisible();
+  await captureFailedWrite(page, {
+    name: 'auth/code',
+    apiPath: '/auth/verify',
+    submit: () => enterCode(page, '482913'),
+  });
 });
 
 test('sign-in: deactivated', async ({ page }) => {
@@ -74,10 +87,27 @@ test('first-time profile', async ({ page }) => {
   await expect(getText(page, 'Accept the terms of use to continue')).toBeVisible();
   await captureScreen(page, 'auth/setup-terms-required');
 
-  await interceptApi(page, '/files/upload-url', (route) =>
-    fulfillJson(route, { code: 'internal_error', message: '' }, 500),
-  );
+  await page.getByRole('checkbox').click();
+  await captureFailedWrite(page, {
+    name: 'auth/setup',
+    apiPath: '/me',
+    submit: () => getButton(page, 'Continue').click(),
+  });
+
+  await interceptApi(page, '/files/upload-url', fulfillServerError);
   await chooseFiles(page, getButton(page, 'Change photo'), PHOTO_PATH);
   await expect(getButton(page, 'Upload again')).toBeVisible();
   await captureScreen(page, 'auth/setup-upload-failed');
+});
+
+test('first-time profile whose terms fail to load', async ({ page }) => {
+  const { email } = await inviteMember('Jordan Lee');
+  await interceptApi(page, '/company-settings', fulfillServerError);
+  await launchApp(page, await createSession(email.replace('@example.com', '')));
+  await expect(getText(page, "Couldn't load this")).toBeVisible();
+  await captureScreen(page, 'auth/setup-terms-error');
+
+  await page.unrouteAll();
+  await getButton(page, 'Continue').click();
+  await expect(getText(page, 'I accept the terms of use')).toBeVisible();
 });

@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import { callApi, createSession } from '../support/api';
 import { chooseCsvFile, downloadCsv, openImports } from '../support/imports';
+import { closeSheet } from '../support/members';
+import { captureFailedWrite } from '../support/request-states';
 import { captureScreen, captureStates, fulfillJson, interceptApi, scrollBy } from '../support/screenshots';
 import { expect, getButton, getText, launchApp, openAdminSection, test } from '../support/test';
 
@@ -24,17 +26,32 @@ test('import start and upload', async ({ page }) => {
   await chooseCsvFile(page, Buffer.from('Email,Name\njose@example.com,José', 'latin1'));
   await expect(getText(page, 'Nothing was imported')).toBeVisible();
   await captureScreen(page, 'imports/refused-encoding');
+  await closeSheet(page, 'Close');
 
   await chooseCsvFile(page, 'Email,Name,Birthday\nines@example.com,Inês Prado,03/04/1990');
   await expect(getText(page, 'Which birthday is 03/04?')).toBeVisible();
   await captureScreen(page, 'imports/date-order');
+  await captureFailedWrite(page, {
+    name: 'imports/date-order',
+    apiPath: IMPORT_PATH,
+    submit: () => page.getByRole('radio', { name: 'day first' }).click(),
+    hasSendingState: true,
+  });
   await getButton(page, 'Discard import').click();
   await captureScreen(page, 'imports/discard');
   await getButton(page, 'Discard').click();
 
   await interceptApi(page, '/import-uploads/\\w+', () => undefined);
   await chooseCsvFile(page, 'Email');
+  await expect(getText(page, 'Uploading…')).toBeVisible();
   await captureScreen(page, 'imports/uploading');
+
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'imports/stop-upload');
+  await closeSheet(page, 'Keep waiting');
+  await getButton(page, 'Cancel').click();
+  await expect(getButton(page, 'Choose a CSV file')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
 test('import preview', async ({ page }) => {
@@ -58,11 +75,18 @@ test('import preview', async ({ page }) => {
   }
 
   await openRow(page, 'Not in the file');
+  await getButton(page, /^Tick th/).click();
+  await getButton(page, 'Untick all').click();
   await page.getByRole('checkbox', { disabled: false }).first().click();
   await captureScreen(page, 'imports/missing-members');
   await getButton(page, 'Done').click();
   await getButton(page, 'Apply import').click();
   await captureScreen(page, 'imports/confirm');
+  await captureFailedWrite(page, {
+    name: 'imports/confirm',
+    apiPath: `${IMPORT_PATH}/confirm`,
+    submit: () => closeSheet(page, 'Apply'),
+  });
 });
 
 test('import progress and result', async ({ page }) => {
@@ -102,12 +126,14 @@ test('export buttons', async ({ page }) => {
   await launchApp(page, await createSession('alex'));
   await openAdminSection(page, 'Redemptions');
   expect(await downloadCsv(page)).toContain('Requested,Item,Points');
-  await captureScreen(page, 'exports/redemptions');
 
   await openAdminSection(page, 'Members');
-  await interceptApi(page, '/admin/exports', () => undefined);
-  await getButton(page, 'Export to CSV').click();
-  await captureScreen(page, 'exports/members-preparing');
+  await captureFailedWrite(page, {
+    name: 'imports/export',
+    apiPath: '/admin/exports',
+    submit: () => getButton(page, 'Export to CSV').click(),
+    hasSendingState: true,
+  });
 });
 
 test('import list states', ({ page }) =>

@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 import type { Schemas } from '@/api/types';
 import { createSession } from '../support/api';
+import { LONG_NAME } from '../support/members';
 import { relaunchWithPermission } from '../support/notifications';
+import { captureFailedWrite } from '../support/request-states';
 import { captureScreen, captureStates, fulfillJson, interceptApi, scrollBy } from '../support/screenshots';
 import { expect, getButton, getText, launchApp, pickDateTime, test } from '../support/test';
-
-const LONG_TEXT = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff '.repeat(3).slice(0, 120);
 
 async function openInbox(page: Page): Promise<void> {
   await launchApp(page, await createSession('sam'), '/notifications');
@@ -22,16 +22,22 @@ test('inbox', async ({ page }) => {
   await expect(getButton(page, 'Mark all as read')).toBeVisible();
   await captureScreen(page, 'notifications/inbox');
 
+  await captureFailedWrite(page, {
+    name: 'notifications/mark-all-read',
+    apiPath: '/notifications/read',
+    submit: () => getButton(page, 'Mark all as read').click(),
+  });
+
   await scrollBy(page, 900);
   await captureScreen(page, 'notifications/inbox-older');
 });
 
-test('inbox with long names on a small phone', async ({ page }) => {
+test('inbox with long names', async ({ page }) => {
   const notification: Schemas['Notification'] = {
     id: 'comment',
     kind: 'comment',
-    subject: LONG_TEXT,
-    person: { id: 'person', name: LONG_TEXT, photoFileId: null, photoUrl: null },
+    subject: LONG_NAME,
+    person: { id: 'person', name: LONG_NAME, photoFileId: null, photoUrl: null },
     commentCount: 1_204,
     url: 'crewglow://feed',
     isRead: false,
@@ -45,10 +51,9 @@ test('inbox with long names on a small phone', async ({ page }) => {
       person: kind === 'comment' ? notification.person : null,
     }),
   );
-  await page.setViewportSize({ width: 320, height: 568 });
   await interceptApi(page, '/notifications', (route) => fulfillJson(route, { items, nextCursor: null }));
   await openInbox(page);
-  await captureScreen(page, 'notifications/inbox-small');
+  await captureScreen(page, 'notifications/inbox-long-names');
 });
 
 test('inbox states', async ({ page }) => {
@@ -66,12 +71,13 @@ test('settings', async ({ page }) => {
 
   await pickDateTime(page, 'Until', '21:30');
   await expect(getText(page, "Start and end can't be the same")).toBeVisible();
-  await page.setViewportSize({ width: 320, height: 568 });
-  await captureScreen(page, 'notifications/settings-small-invalid');
+  await captureScreen(page, 'notifications/settings-invalid');
 
-  await page.setViewportSize({ width: 390, height: 844 });
-  await scrollBy(page, 1_000);
-  await captureScreen(page, 'notifications/settings-end');
+  await captureFailedWrite(page, {
+    name: 'notifications/settings',
+    apiPath: '/me/notification-settings',
+    submit: () => page.getByRole('switch', { name: 'Redemptions' }).click(),
+  });
 });
 
 test('settings states', async ({ page }) => {

@@ -1,5 +1,7 @@
 import { createSession } from '../support/api';
-import { captureScreen, captureStates } from '../support/screenshots';
+import { closeSheet, LONG_NAME } from '../support/members';
+import { captureFailedWrite } from '../support/request-states';
+import { captureScreen, captureStates, fulfillJson, interceptApi } from '../support/screenshots';
 import { expect, getButton, getText, launchApp, openAdminSection, test } from '../support/test';
 
 test('admin drawer', async ({ page }) => {
@@ -25,8 +27,43 @@ test('tag list and editor', async ({ page }) => {
   await expect(getText(page, 'This tag already exists')).toBeVisible();
   await captureScreen(page, 'tags/editor-duplicate');
 
+  await page.getByRole('textbox', { name: 'Name' }).fill('Night shift');
+  await page.getByRole('radio', { name: 'Project' }).click();
+  await captureFailedWrite(page, {
+    name: 'tags/editor',
+    apiPath: '/admin/tags',
+    submit: () => getButton(page, 'Create tag').click(),
+  });
+
   await getButton(page, 'Back').click();
   await captureScreen(page, 'tags/editor-discard');
+});
+
+test('unused tag with a long name', async ({ page }) => {
+  const tag = {
+    id: 'long',
+    name: LONG_NAME,
+    dimension: 'project',
+    memberCount: 1_204,
+    isUsedByContent: false,
+  };
+  await interceptApi(page, '/admin/tags', (route) => fulfillJson(route, { items: [tag], nextCursor: null }));
+  await launchApp(page, await createSession('alex'));
+  await openAdminSection(page, 'Tags');
+  await page.getByRole('searchbox').fill('harbour');
+  await captureScreen(page, 'tags/list-no-match');
+
+  await page.getByRole('searchbox').fill('conceicao');
+  await expect(getText(page, LONG_NAME)).toBeVisible();
+  await captureScreen(page, 'tags/list-long-name');
+
+  await page.getByRole('button', { name: LONG_NAME }).click();
+  await getButton(page, 'Delete tag').click();
+  await captureScreen(page, 'tags/delete');
+
+  await interceptApi(page, '/admin/tags/long', (route) => fulfillJson(route, {}));
+  await closeSheet(page, 'Delete');
+  await expect(getText(page, 'Tag deleted')).toBeVisible();
 });
 
 test('tag list states', async ({ page }) => {

@@ -5,6 +5,8 @@ import { expect, getButton, launchApp, openAdminSection } from './test';
 
 export const PHOTO_PATH = path.join(__dirname, '../../assets/icon.png');
 
+export const LONG_NAME = 'Maria Aparecida Conceição de Albuquerque '.repeat(3).slice(0, 120);
+
 export async function openProfile(page: Page, session: Session): Promise<void> {
   await launchApp(page, session);
   await getButton(page, 'Profile').click();
