@@ -16,7 +16,7 @@ import {
 } from './imports.schemas.ts';
 import {
   discardImport,
-  getImport,
+  getImportDetail,
   inviteImportedMembers,
   listImportRows,
   listImports,
@@ -68,7 +68,7 @@ export const importEndpoints = [
     role: 'superadmin',
     params: idParamsSchema,
     response: memberImportSchema,
-    handle: (context, { params }) => getImport(context, params.id),
+    handle: (context, { params }) => getImportDetail(context, params.id),
   }),
   defineEndpoint({
     method: 'patch',

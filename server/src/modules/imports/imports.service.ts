@@ -10,7 +10,7 @@ import {
 import { recordAuditEvent } from '../audit/audit.service.ts';
 import { queuePacedInvitations } from '../members/paced-invitations.service.ts';
 import { presentPerson } from '../members/person.ts';
-import { selectMissingMembers } from './accounts.repository.ts';
+import { countMissingMembers, selectMissingMembers } from './accounts.repository.ts';
 import {
   deleteImportRow,
   findImport,
@@ -29,6 +29,16 @@ function presentImport({ config }: Context, row: MemberImportRow): MemberImport 
 
 export async function getImport(context: Context, id: string): Promise<MemberImport> {
   return presentImport(context, requireFound(await findImport(context.database, id), 'import', id));
+}
+
+/** A preview counts its missing members again, so that the count equals the length of `listMissingMembers`. */
+export async function getImportDetail(context: Context, id: string): Promise<MemberImport> {
+  const memberImport = await getImport(context, id);
+  if (memberImport.status !== 'preview') {
+    return memberImport;
+  }
+  const missingMemberCount = await countMissingMembers(context.database, id);
+  return { ...memberImport, preview: { ...memberImport.preview, missingMemberCount } };
 }
 
 export async function listImports(context: Context, query: InstantPageQuery): Promise<Page<MemberImport>> {

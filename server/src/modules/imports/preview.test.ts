@@ -95,6 +95,15 @@ describe('import preview', () => {
     expect(response.body.items).toMatchObject([{ email: 'cy@example.com' }]);
   });
 
+  it('counts a member who was invited after the upload as missing', async () => {
+    const { id } = await previewCsv(superadmin, 'Email\nalex@example.com');
+    await createMember({ email: 'cy@example.com' });
+
+    const response = await superadmin.client.get(`/admin/imports/${id}`);
+
+    expect(response.body.preview.missingMemberCount).toBe(1);
+  });
+
   it('stores neither birth years nor unknown columns', async () => {
     await previewCsv(
       superadmin,
