@@ -1,4 +1,4 @@
-import type { AuditCategory } from '@/api/audit.api';
+import type { AuditCategory, AuditDetails, AuditEvent } from '@/api/audit.api';
 import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/theme/colors';
 
@@ -18,7 +18,21 @@ const CATEGORY_APPEARANCE: Record<AuditCategory, { icon: IconName; tone: Tone }>
 // Object.keys widens the keys to string.
 export const CATEGORIES = Object.keys(CATEGORY_APPEARANCE) as AuditCategory[];
 
-/** A newer server can send a category that this version does not have. */
-export function getCategoryAppearance(category: AuditCategory) {
-  return CATEGORY_APPEARANCE[CATEGORIES.includes(category) ? category : 'settings'];
+type ContentKind = Extract<AuditDetails, { contentKind: string }>['contentKind'];
+
+const ICONS_BY_CONTENT_KIND: Record<ContentKind, IconName> = {
+  post: 'newspaper',
+  poll: 'stats-chart',
+  raffle: 'ticket',
+  course: 'school',
+  event: 'calendar',
+  file_item: 'folder',
+};
+
+export function getEventAppearance({ category, details }: AuditEvent) {
+  // A newer server can send a category that this version does not have.
+  const appearance = CATEGORY_APPEARANCE[CATEGORIES.includes(category) ? category : 'settings'];
+  return 'contentKind' in details
+    ? { ...appearance, icon: ICONS_BY_CONTENT_KIND[details.contentKind] }
+    : appearance;
 }

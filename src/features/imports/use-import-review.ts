@@ -28,7 +28,7 @@ export function useImportReview({ id, preview }: MemberImport) {
       .map(([name, count]) => t(`imports.confirm.${name}`, { count }));
     const isConfirmed = await requestConfirmation({
       title: t('imports.confirm.title'),
-      message: [...sentences, t('imports.confirm.noMail')].join('\n'),
+      message: [...sentences, t('imports.confirm.noMail')].map((sentence) => `• ${sentence}`).join('\n'),
       confirmLabel: t('imports.confirm.apply'),
       isDestructive: deactivationIds.length > 0,
     });

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { showErrorToast } from '@/api/use-api-mutation';
 import { useCompanySettings } from './queries';
 
 export type TermsAcceptanceState = ReturnType<typeof useTermsAcceptance>;
@@ -10,10 +9,10 @@ export function useTermsAcceptance() {
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const isAcceptanceMissing = Boolean(query.data?.termsUrl) && !isAccepted;
 
-  /** Returns false, and shows the error, when the company's terms are not accepted or failed to load. */
+  /** Returns false, and shows the error, when the terms are not accepted. Terms that failed to load are requested again. */
   function checkAcceptance(): boolean {
     if (!query.data) {
-      void query.refetch().then(({ error }) => error && showErrorToast(error));
+      void query.refetch();
       return false;
     }
     setHasSubmitted(true);

@@ -53,7 +53,7 @@ export const members = {
   },
 
   list: {
-    search: 'Search name or e-mail',
+    search: 'Name or e-mail',
     filters: 'Filters',
     clearFilters: 'Clear filters',
     any: 'Any',
@@ -118,6 +118,7 @@ export const members = {
   detail: {
     title: 'Member',
     edit: 'Edit member',
+    uninvitedNotice: 'Imported, and not invited yet.',
     invitedNotice: 'Invited on {{date}}. Never signed in.',
     deactivatedNotice: "Deactivated. They can't sign in, and their posts and comments stay.",
     access: 'Role and access',

@@ -15,6 +15,9 @@ export const privacy = {
     required: 'Accept the terms of use to continue',
     acceptedOn: 'You accepted them on {{date}}',
     notAccepted: "You haven't accepted the terms of use yet.",
+    read: 'Read',
+    readLabel: 'Read the terms of use',
+    loadFailed: "Couldn't load your company's terms. Tap Continue to try again.",
     acceptNow: 'Accept',
   },
 
@@ -74,6 +77,8 @@ export const privacy = {
       'New members accept the terms at their first sign-in. The terms, privacy policy and contact address stay in their profile.',
     incomplete: 'The app stores ask for terms, a privacy policy and a contact address.',
     edit: 'Edit links and contact',
+    linksTitle: 'Web pages',
+    contactTitle: 'Contact',
     termsHint: 'A web page. It should forbid abusive comments.',
     policyHint: 'A web page that opens without signing in.',
     contactLabel: 'Contact address',

@@ -23,6 +23,7 @@ export const tags = {
   emptyTitle: 'No tags yet',
   emptyMessage: 'Tags stand for a sector, region, job role or project, and decide who sees what.',
   search: 'Search tags',
+  noMatchHint: 'Check the spelling, or create it.',
   noMatch: 'No tag has this name',
   noneToPick: 'There are no tags yet. Create them under Tags in the admin menu.',
   tooMany: 'Choose at most {{limit}} tags',

@@ -17,6 +17,9 @@ export const privacy: typeof en.privacy = {
     required: 'Acepta los términos de uso para continuar',
     acceptedOn: 'Los aceptaste el {{date}}',
     notAccepted: 'Aún no has aceptado los términos de uso.',
+    read: 'Leer',
+    readLabel: 'Leer los términos de uso',
+    loadFailed: 'No se pudieron cargar los términos de la empresa. Toca Continuar para reintentar.',
     acceptNow: 'Aceptar',
   },
 
@@ -76,6 +79,8 @@ export const privacy: typeof en.privacy = {
       'Los miembros nuevos aceptan los términos al entrar por primera vez. Los términos, la política de privacidad y el contacto quedan en su perfil.',
     incomplete: 'Las tiendas de apps piden términos, una política de privacidad y un correo de contacto.',
     edit: 'Editar enlaces y contacto',
+    linksTitle: 'Páginas web',
+    contactTitle: 'Contacto',
     termsHint: 'Una página web. Debe prohibir los comentarios abusivos.',
     policyHint: 'Una página web que se abre sin iniciar sesión.',
     contactLabel: 'Correo de contacto',

@@ -25,6 +25,7 @@ export const tags: typeof en.tags = {
   emptyTitle: 'Aún no hay etiquetas',
   emptyMessage: 'Las etiquetas representan un sector, región, puesto o proyecto y definen quién ve qué.',
   search: 'Buscar etiquetas',
+  noMatchHint: 'Revisa cómo se escribe o créala.',
   noMatch: 'Ninguna etiqueta tiene este nombre',
   noneToPick: 'Aún no hay etiquetas. Créalas en Etiquetas, en el menú de admin.',
   tooMany: 'Elige como máximo {{limit}} etiquetas',

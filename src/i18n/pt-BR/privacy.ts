@@ -17,6 +17,9 @@ export const privacy: typeof en.privacy = {
     required: 'Aceite os termos de uso para continuar',
     acceptedOn: 'Você aceitou em {{date}}',
     notAccepted: 'Você ainda não aceitou os termos de uso.',
+    read: 'Ler',
+    readLabel: 'Ler os termos de uso',
+    loadFailed: 'Não foi possível carregar os termos da empresa. Toque em Continuar para tentar de novo.',
     acceptNow: 'Aceitar',
   },
 
@@ -76,6 +79,8 @@ export const privacy: typeof en.privacy = {
       'Novos membros aceitam os termos no primeiro acesso. Os termos, a política de privacidade e o contato ficam no perfil deles.',
     incomplete: 'As lojas de apps exigem termos, política de privacidade e um e-mail de contato.',
     edit: 'Editar links e contato',
+    linksTitle: 'Páginas na web',
+    contactTitle: 'Contato',
     termsHint: 'Uma página da web. Deve proibir comentários abusivos.',
     policyHint: 'Uma página da web que abre sem login.',
     contactLabel: 'E-mail de contato',

@@ -25,6 +25,7 @@ export const tags: typeof en.tags = {
   emptyTitle: 'Nenhuma tag ainda',
   emptyMessage: 'Tags representam um setor, região, cargo ou projeto e definem quem vê o quê.',
   search: 'Buscar tags',
+  noMatchHint: 'Confira a grafia ou crie a tag.',
   noMatch: 'Nenhuma tag tem este nome',
   noneToPick: 'Ainda não há tags. Crie-as em Tags, no menu de admin.',
   tooMany: 'Escolha no máximo {{limit}} tags',

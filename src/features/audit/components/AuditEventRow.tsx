@@ -6,7 +6,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatDay, formatTime, joinCaption } from '@/lib/format';
 import { spacing } from '@/theme/tokens';
-import { getCategoryAppearance } from '../categories';
+import { getEventAppearance } from '../categories';
 import { getSentenceParts } from '../sentences';
 
 export interface AuditEventRowProps {
@@ -16,7 +16,7 @@ export interface AuditEventRowProps {
 
 export function AuditEventRow({ event, isFirstOfDay }: AuditEventRowProps) {
   const { t } = useTranslation();
-  const { icon, tone } = getCategoryAppearance(event.category);
+  const { icon, tone } = getEventAppearance(event);
   return (
     <Column style={styles.row}>
       {isFirstOfDay && (

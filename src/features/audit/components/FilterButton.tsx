@@ -14,7 +14,7 @@ export interface FilterButtonProps {
   onPress: () => void;
 }
 
-/** Shows a filter's value on one line, and opens the sheet that changes it. */
+/** Shows a filter's value and opens the sheet that changes it. */
 export function FilterButton({ icon, name, value, isSet, onPress }: FilterButtonProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -25,7 +25,7 @@ export function FilterButton({ icon, name, value, isSet, onPress }: FilterButton
       style={[styles.button, isSet && styles.setButton]}
     >
       <Icon name={icon} size={17} tone={isSet ? 'accent' : 'muted'} />
-      <Text tone={isSet ? 'text' : 'secondary'} numberOfLines={1} style={styles.value}>
+      <Text tone={isSet ? 'text' : 'secondary'} numberOfLines={2} style={styles.value}>
         {value}
       </Text>
       <Icon name="chevron-down" size={15} tone="muted" />
@@ -42,6 +42,7 @@ const useStyles = createThemedStyles((colors) => ({
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.sheet,

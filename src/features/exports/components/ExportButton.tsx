@@ -20,7 +20,7 @@ export function ExportButton({ source }: ExportButtonProps) {
       label={t(isPending ? 'csvExports.preparing' : 'csvExports.export')}
       onPress={() => submitRequest(source)}
     >
-      {isPending && <ActivityIndicator color={colors.text} />}
+      {isPending && <ActivityIndicator aria-hidden color={colors.text} />}
     </HeaderButton>
   );
 }

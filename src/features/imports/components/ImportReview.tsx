@@ -4,7 +4,9 @@ import { Header, HeaderButton } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Button } from '@/components/ui/Button';
-import { Column } from '@/components/ui/Stack';
+import { Card } from '@/components/ui/Card';
+import { IconCircle } from '@/components/ui/IconCircle';
+import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useImportReview } from '../use-import-review';
 import { DateOrderCard } from './DateOrderCard';
@@ -47,12 +49,19 @@ export function ImportReview({ memberImport }: { memberImport: MemberImport }) {
       }
     >
       <ScrollContent>
-        <Column gap="xs">
-          <Text role="heading" variant="title" numberOfLines={3}>
-            {memberImport.fileName}
-          </Text>
-          <Text tone="secondary">{t('imports.preview.rowCount', { count: rowCount })}</Text>
-        </Column>
+        <Card>
+          <Row>
+            <IconCircle name="document-text" size={48} />
+            <Column gap="none" isFlexible>
+              <Text role="heading" variant="section" numberOfLines={3}>
+                {memberImport.fileName}
+              </Text>
+              <Text variant="caption" tone="secondary">
+                {t('imports.preview.rowCount', { count: rowCount })}
+              </Text>
+            </Column>
+          </Row>
+        </Card>
         {ambiguousDate && (
           <DateOrderCard
             date={ambiguousDate}

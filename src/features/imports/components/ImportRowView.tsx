@@ -26,17 +26,19 @@ export function ImportRowView({ row }: { row: ImportRow }) {
 
   return (
     <Column gap="xs" style={styles.row}>
-      <Row align="flex-start">
-        <Column gap="none" isFlexible>
-          <Text variant="label">{name ?? email ?? t('imports.rows.unnamed')}</Text>
-          {name && email ? (
-            <Text variant="caption" tone="muted">
-              {email}
-            </Text>
-          ) : null}
-        </Column>
-        <Chip label={t('imports.rows.line', { lineNumber })} />
-      </Row>
+      <Column gap="none">
+        <Row align="flex-start">
+          <Text variant="label" style={styles.flexibleText}>
+            {name ?? email ?? t('imports.rows.unnamed')}
+          </Text>
+          <Chip label={t('imports.rows.line', { lineNumber })} />
+        </Row>
+        {name && email ? (
+          <Text variant="caption" tone="muted">
+            {email}
+          </Text>
+        ) : null}
+      </Column>
       {problems.map((problem, index) => (
         <Text key={index} tone="danger">
           {describeProblem(problem)}
@@ -47,7 +49,7 @@ export function ImportRowView({ row }: { row: ImportRow }) {
           <Text variant="caption" tone="muted" style={styles.label}>
             {label}
           </Text>
-          <Text variant="caption" style={styles.value}>
+          <Text variant="caption" style={styles.flexibleText}>
             {from === null ? to : t('imports.rows.change', { from, to })}
           </Text>
         </Row>
@@ -63,7 +65,7 @@ export function ImportRowView({ row }: { row: ImportRow }) {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  label: { minWidth: 56 },
-  value: { flex: 1 },
+  label: { minWidth: 72 },
+  flexibleText: { flex: 1 },
   chips: { marginTop: spacing.xs },
 });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Header } from '@/components/layout/Header';
 import { PagedList } from '@/components/layout/PagedList';
@@ -5,11 +6,11 @@ import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/ui/Text';
 import type { ScreenProps } from '@/lib/screen-types';
 import { ImportRowView } from '../components/ImportRowView';
-import { OUTCOME_APPEARANCE } from '../descriptions';
 import { useImportRows } from '../queries';
 
 export function ImportRowsScreen({ route }: ScreenProps<'ImportRows'>) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { importId, outcome } = route.params;
   const rowsQuery = useImportRows(importId, outcome);
 
@@ -25,9 +26,10 @@ export function ImportRowsScreen({ route }: ScreenProps<'ImportRows'>) {
         }
         renderItem={(row) => <ImportRowView row={row} />}
         empty={{
-          icon: OUTCOME_APPEARANCE[outcome].icon,
+          icon: 'checkmark-done',
           title: t('imports.rows.emptyTitle'),
           message: t(`imports.outcomes.${outcome}.emptyMessage`),
+          action: { label: t('states.goBack'), onPress: navigation.goBack },
         }}
       />
     </Screen>

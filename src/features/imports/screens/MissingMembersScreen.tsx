@@ -63,6 +63,7 @@ export function MissingMembersScreen({ route }: ScreenProps<'MissingMembers'>) {
           icon: 'people',
           title: t('imports.missing.emptyTitle'),
           message: t('imports.missing.emptyMessage'),
+          action: { label: t('states.goBack'), onPress: navigation.goBack },
         }}
       />
     </Screen>

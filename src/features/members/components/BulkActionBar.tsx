@@ -39,7 +39,7 @@ export function BulkActionBar({ actions }: { actions: BulkActions }) {
           style={styles.action}
         >
           {name === actions.pendingActionName ? (
-            <ActivityIndicator color={colors.accent} style={styles.spinner} />
+            <ActivityIndicator aria-hidden color={colors.accent} style={styles.spinner} />
           ) : (
             <Icon name={icon} size={ICON_SIZE} tone={isDisabled ? 'muted' : tone} />
           )}

@@ -91,7 +91,7 @@ export function ResendInvitationButton({ member }: { member: User }) {
   return (
     <Button
       icon="paper-plane"
-      label={t('members.detail.resend')}
+      label={t(member.invitedAt ? 'members.detail.resend' : 'members.account.sendInvitation')}
       isLoading={resendInvitation.isPending}
       onPress={() => resendInvitation.submitRequest(member.id, { onSuccess })}
     />

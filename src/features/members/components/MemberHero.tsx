@@ -12,6 +12,8 @@ import { createThemedStyles, useColors } from '@/theme/theme';
 import { radii, spacing } from '@/theme/tokens';
 
 const AVATAR_SIZE = 88;
+// A longer name gets smaller text, so that it does not fill the screen.
+const MAX_TITLE_NAME_LENGTH = 40;
 
 export function MemberHero({ member }: { member: User }) {
   const { t } = useTranslation();
@@ -32,7 +34,12 @@ export function MemberHero({ member }: { member: User }) {
         <View style={styles.avatar}>
           <Avatar person={member} size={AVATAR_SIZE} />
         </View>
-        <Text role="heading" variant="title" isCentered style={styles.name}>
+        <Text
+          role="heading"
+          variant={member.name.length > MAX_TITLE_NAME_LENGTH ? 'cardTitle' : 'title'}
+          isCentered
+          style={styles.name}
+        >
           {member.name}
         </Text>
         <Text tone="secondary" isCentered>

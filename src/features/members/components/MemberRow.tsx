@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatDate } from '@/lib/format';
 import type { User } from '@/stores/session-store';
+import { useIsTextLarge } from '@/theme/font-scale';
 import { spacing } from '@/theme/tokens';
 
 /** Only what differs from an active employee with the member role gets a chip. */
@@ -35,6 +36,7 @@ export interface MemberRowProps {
 
 export function MemberRow({ member, isSelected, onToggle }: MemberRowProps) {
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const isSelecting = isSelected !== undefined;
   const chips = renderChips(member);
   return (
@@ -47,10 +49,10 @@ export function MemberRow({ member, isSelected, onToggle }: MemberRowProps) {
     >
       <Avatar person={member} />
       <Column gap="none" isFlexible>
-        <Text variant="label" numberOfLines={2}>
+        <Text variant="label" numberOfLines={isTextLarge ? 4 : 2}>
           {member.name}
         </Text>
-        <Text variant="caption" tone="muted" numberOfLines={1}>
+        <Text variant="caption" tone="muted" numberOfLines={isTextLarge ? 2 : 1}>
           {member.email}
         </Text>
         {chips.length > 0 && (

@@ -25,7 +25,7 @@ function UploadPreview({ upload }: { upload: Upload }) {
   const styles = useStyles();
   return (
     <View style={styles.preview}>
-      <Image source={{ uri: upload.file?.uri }} style={StyleSheet.absoluteFill} />
+      <Image accessibilityLabel="" source={{ uri: upload.file?.uri }} style={StyleSheet.absoluteFill} />
       {upload.status !== 'ready' && (
         <View style={styles.overlay}>
           {upload.status === 'failed' ? (

@@ -40,7 +40,7 @@ export function InviteMemberScreen() {
         />
       }
     >
-      <ScrollContent gap="xl">
+      <ScrollContent>
         <AccountFields control={control} emailHint={t('members.account.inviteEmailHint')} />
         <MemberTagsCard
           tags={tags.filter((tag) => tagIds.value.includes(tag.id))}

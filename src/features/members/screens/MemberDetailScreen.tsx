@@ -48,9 +48,11 @@ function MemberDetails({ member, isSuperadmin }: { member: User; isSuperadmin: b
         <Notice
           icon="mail-unread"
           tone="warning"
-          message={t('members.detail.invitedNotice', {
-            date: formatDate(member.invitedAt ?? member.createdAt),
-          })}
+          message={
+            member.invitedAt
+              ? t('members.detail.invitedNotice', { date: formatDate(member.invitedAt) })
+              : t('members.detail.uninvitedNotice')
+          }
         />
       )}
       <MemberTagsCard

@@ -55,7 +55,7 @@ export function MemberEditorScreen({ route }: ScreenProps<'MemberEditor'>) {
         />
       }
     >
-      <ScrollContent gap="xl">
+      <ScrollContent>
         <AccountFields control={control} emailHint={t('members.account.editEmailHint')} />
       </ScrollContent>
     </Screen>

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useSignOut } from '@/features/auth/queries';
-import { TermsCheckbox, TermsLinks } from '@/features/privacy/components/TermsAcceptance';
+import { TermsCheckbox, PrivacyPolicyLink } from '@/features/privacy/components/TermsAcceptance';
 import { useTermsAcceptance } from '@/features/privacy/use-terms-acceptance';
 import { spacing } from '@/theme/tokens';
 import { ProfileFields } from '../components/ProfileFields';
@@ -41,7 +41,7 @@ export function ProfileSetupScreen() {
           </Text>
         </Column>
         <ProfileFields form={form} />
-        <TermsLinks terms={terms} />
+        <PrivacyPolicyLink terms={terms} />
         <Button isCompact variant="ghost" label={t('auth.signOut')} onPress={confirmSignOut} />
       </ScrollContent>
     </Screen>

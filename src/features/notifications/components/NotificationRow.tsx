@@ -8,6 +8,7 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatTimeAgo } from '@/lib/format';
+import { useIsTextLarge } from '@/theme/font-scale';
 import { createThemedStyles } from '@/theme/theme';
 import { radii, spacing } from '@/theme/tokens';
 import { getNotificationAppearance } from '../appearance';
@@ -38,6 +39,7 @@ export interface NotificationRowProps {
 export function NotificationRow({ notification, onPress }: NotificationRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const lineLimit = useIsTextLarge() ? 4 : 2;
   const { kind, person, subject, commentCount, isRead, createdAt } = notification;
   const headline = t([`notifications.headlines.${kind}`, 'notifications.headlines.unknown'], {
     name: person?.name,
@@ -52,11 +54,11 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
     <Touchable aria-label={label} onPress={() => onPress()} style={styles.row}>
       <NotificationPicture kind={kind} person={person} />
       <Column gap="none" isFlexible>
-        <Text variant="label" tone={isRead ? 'secondary' : 'text'} numberOfLines={2}>
+        <Text variant="label" tone={isRead ? 'secondary' : 'text'} numberOfLines={lineLimit}>
           {headline}
         </Text>
         {subject ? (
-          <Text tone={isRead ? 'muted' : 'secondary'} numberOfLines={2}>
+          <Text tone={isRead ? 'muted' : 'secondary'} numberOfLines={lineLimit}>
             {subject}
           </Text>
         ) : null}

@@ -59,7 +59,7 @@ export function QuietHoursCard({ quietHours, onChange }: QuietHoursCardProps) {
       />
       {quietHours.isEnabled && (
         <Column style={styles.times}>
-          <Row gap="lg" align="flex-start">
+          <Row isStackedForLargeText gap="lg" align="flex-start">
             {renderTimeField('startTime', t('notifications.quietHours.start'))}
             {renderTimeField('endTime', t('notifications.quietHours.end'))}
           </Row>

@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Notice } from '@/components/ui/Notice';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { AdminHeader } from '@/features/shell/components/MainHeader';
@@ -22,14 +23,12 @@ function SettingsOverview({ settings }: { settings: CompanySettings }) {
     <>
       <Card>
         <Row>
-          <IconCircle name="business" size={48} />
-          <Column gap="xs" isFlexible>
-            <Text role="heading" variant="cardTitle">
-              {t('privacy.settings.introTitle')}
-            </Text>
-            <Text tone="secondary">{t('privacy.settings.intro')}</Text>
+          <IconCircle name="business" />
+          <Column isFlexible>
+            <SectionHeader variant="cardTitle" title={t('privacy.settings.introTitle')} />
           </Column>
         </Row>
+        <Text tone="secondary">{t('privacy.settings.intro')}</Text>
       </Card>
       {!isComplete && <Notice icon="warning" tone="warning" message={t('privacy.settings.incomplete')} />}
       {hasCompanyLinks(settings) && <CompanyLinks settings={settings} />}

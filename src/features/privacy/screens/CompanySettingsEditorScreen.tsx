@@ -6,6 +6,8 @@ import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { EMAIL_FIELD_PROPS } from '@/features/members/contact-fields';
 import { parseLinkUrl } from '@/features/posts/links';
 import type { ScreenProps } from '@/lib/screen-types';
@@ -63,27 +65,33 @@ export function CompanySettingsEditorScreen({ route }: ScreenProps<'CompanySetti
         />
       }
     >
-      <ScrollContent gap="xl">
-        <FormTextField
-          {...urlFieldProps}
-          name="termsUrl"
-          label={t('privacy.company.terms')}
-          hint={t('privacy.settings.termsHint')}
-        />
-        <FormTextField
-          {...urlFieldProps}
-          name="privacyPolicyUrl"
-          label={t('privacy.company.policy')}
-          hint={t('privacy.settings.policyHint')}
-        />
-        <FormTextField
-          {...EMAIL_FIELD_PROPS}
-          control={control}
-          name="contactEmail"
-          label={t('privacy.settings.contactLabel')}
-          hint={t('privacy.settings.contactHint')}
-          isOptional
-        />
+      <ScrollContent>
+        <Card>
+          <SectionHeader variant="cardTitle" title={t('privacy.settings.linksTitle')} />
+          <FormTextField
+            {...urlFieldProps}
+            name="termsUrl"
+            label={t('privacy.company.terms')}
+            hint={t('privacy.settings.termsHint')}
+          />
+          <FormTextField
+            {...urlFieldProps}
+            name="privacyPolicyUrl"
+            label={t('privacy.company.policy')}
+            hint={t('privacy.settings.policyHint')}
+          />
+        </Card>
+        <Card>
+          <SectionHeader variant="cardTitle" title={t('privacy.settings.contactTitle')} />
+          <FormTextField
+            {...EMAIL_FIELD_PROPS}
+            control={control}
+            name="contactEmail"
+            label={t('privacy.settings.contactLabel')}
+            hint={t('privacy.settings.contactHint')}
+            isOptional
+          />
+        </Card>
       </ScrollContent>
     </Screen>
   );

@@ -12,7 +12,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Column } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import { AdminHeader } from '@/features/shell/components/MainHeader';
 import { DIMENSION_APPEARANCE, groupTagsByDimension } from '../dimensions';
 import { useTagUsage } from '../queries';
@@ -30,9 +29,7 @@ function TagList({ tags }: { tags: AdminTag[] }) {
     <>
       <SearchField label={t('tags.search')} value={searchText} onChangeText={setSearchText} />
       {groups.length === 0 && (
-        <Text tone="secondary" isCentered>
-          {t('tags.noMatch')}
-        </Text>
+        <StateView icon="search" title={t('tags.noMatch')} message={t('tags.noMatchHint')} />
       )}
       {groups.map(({ dimension, tags: groupTags }) => (
         <Column key={dimension}>
