@@ -21,7 +21,7 @@ test('an exported member list imports again with nothing to change', async ({ pa
   await launchApp(page, await createSession('alex'));
   await openAdminSection(page, 'Members');
   // Other tests add and edit members meanwhile, so the export is narrowed to one that they leave alone.
-  await page.getByLabel('Search name or e-mail').fill('priya@');
+  await page.getByRole('searchbox').fill('priya@');
   await expect(getText(page, 'Alex Rivera')).toHaveCount(0);
 
   const text = await downloadCsv(page);

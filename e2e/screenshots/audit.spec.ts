@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import type { Schemas } from '@/api/types';
 import { createSession } from '../support/api';
 import { LONG_NAME } from '../support/members';
-import { capturePagingStates } from '../support/request-states';
+import { capturePagingStates } from '../support/paging-states';
 import { captureScreen, captureStates, fulfillJson, interceptApi } from '../support/screenshots';
 import { expect, getButton, getText, launchApp, openAdminSection, test } from '../support/test';
 

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { callApi, createSession } from '../support/api';
+import { captureFailedWrite } from '../support/failed-write';
 import { chooseCsvFile, downloadCsv, openImports } from '../support/imports';
 import { closeSheet } from '../support/members';
-import { captureFailedWrite } from '../support/request-states';
 import { captureScreen, captureStates, fulfillJson, interceptApi, scrollBy } from '../support/screenshots';
 import { expect, getButton, getText, launchApp, openAdminSection, test } from '../support/test';
 
@@ -31,14 +31,15 @@ test('import start and upload', async ({ page }) => {
   await chooseCsvFile(page, 'Email,Name,Birthday\nines@example.com,Inês Prado,03/04/1990');
   await expect(getText(page, 'Which birthday is 03/04?')).toBeVisible();
   await captureScreen(page, 'imports/date-order');
+  await getButton(page, 'Discard import').click();
+  await captureScreen(page, 'imports/discard');
+  await closeSheet(page, 'Cancel');
   await captureFailedWrite(page, {
     name: 'imports/date-order',
     apiPath: IMPORT_PATH,
-    submit: () => page.getByRole('radio', { name: 'day first' }).click(),
-    hasSendingState: true,
+    button: page.getByRole('radio', { name: 'day first' }),
   });
   await getButton(page, 'Discard import').click();
-  await captureScreen(page, 'imports/discard');
   await getButton(page, 'Discard').click();
 
   await interceptApi(page, '/import-uploads/\\w+', () => undefined);
@@ -85,7 +86,7 @@ test('import preview', async ({ page }) => {
   await captureFailedWrite(page, {
     name: 'imports/confirm',
     apiPath: `${IMPORT_PATH}/confirm`,
-    submit: () => closeSheet(page, 'Apply'),
+    button: getButton(page.getByRole('dialog'), 'Apply'),
   });
 });
 
@@ -131,8 +132,7 @@ test('export buttons', async ({ page }) => {
   await captureFailedWrite(page, {
     name: 'imports/export',
     apiPath: '/admin/exports',
-    submit: () => getButton(page, 'Export to CSV').click(),
-    hasSendingState: true,
+    button: getButton(page, 'Export to CSV'),
   });
 });
 

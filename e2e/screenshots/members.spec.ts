@@ -1,4 +1,5 @@
 import { createSession } from '../support/api';
+import { captureFailedWrite } from '../support/failed-write';
 import {
   chooseOption,
   closeSheet,
@@ -7,7 +8,7 @@ import {
   openMembers,
   openProfile,
 } from '../support/members';
-import { captureFailedWrite, capturePagingStates } from '../support/request-states';
+import { capturePagingStates } from '../support/paging-states';
 import { captureScreen, captureStates, fulfillJson, interceptApi, scrollBy } from '../support/screenshots';
 import { expect, getButton, getText, pickDateTime, test } from '../support/test';
 
@@ -40,8 +41,7 @@ test('profile', async ({ page }) => {
   await captureFailedWrite(page, {
     name: 'profile/editor',
     apiPath: '/me',
-    submit: () => getButton(page, 'Save changes').click(),
-    hasSendingState: true,
+    button: getButton(page, 'Save changes'),
   });
 });
 
@@ -103,6 +103,7 @@ test('member with a long name', async ({ page }) => {
     email: 'maria.aparecida.conceicao.de.albuquerque@partners.example.com',
     role: 'admin',
     lastSignedInAt: null,
+    invitedAt: null,
   };
   await interceptApi(page, '/admin/users', (route) =>
     fulfillJson(route, { items: [member], nextCursor: null }),
@@ -128,7 +129,7 @@ test('member editor', async ({ page }) => {
   await captureFailedWrite(page, {
     name: 'members/editor',
     apiPath: '/admin/users/\\w+',
-    submit: () => getButton(page, 'Save changes').click(),
+    button: getButton(page, 'Save changes'),
   });
 });
 
@@ -143,14 +144,11 @@ test('member detail', async ({ page }) => {
   await captureFailedWrite(page, {
     name: 'members/detail-tags',
     apiPath: '/admin/users/\\w+',
-    submit: () => getButton(page, 'Save tags').click(),
+    button: getButton(page, 'Save tags'),
   });
-  await interceptApi(page, '/admin/users/\\w+', async (route) =>
-    route.request().method() === 'PATCH'
-      ? fulfillJson(route, (await createSession('priya')).user)
-      : route.fallback(),
-  );
   await closeSheet(page, 'Save tags');
+  await expect(getText(page, 'Tags saved')).toBeVisible();
+  await expect(getText(page, 'Tags saved')).toBeHidden();
 
   await getButton(page, 'Deactivate account').click();
   await captureScreen(page, 'members/detail-deactivate');
@@ -198,7 +196,7 @@ test('invitation', async ({ page }) => {
   await captureFailedWrite(page, {
     name: 'members/invite',
     apiPath: '/admin/users',
-    submit: () => getButton(page, 'Send invitation').click(),
+    button: getButton(page, 'Send invitation'),
   });
 });
 
@@ -215,8 +213,7 @@ test('bulk actions', async ({ page }) => {
   await captureFailedWrite(page, {
     name: 'members/bulk',
     apiPath: '/admin/bulk-actions/deactivate',
-    submit: () => closeSheet(page, 'Deactivate'),
-    hasSendingState: true,
+    button: getButton(page.getByRole('dialog'), 'Deactivate'),
   });
 
   await getButton(page, 'Invite').click();

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import type { Schemas } from '@/api/types';
 import { createSession } from '../support/api';
+import { captureFailedWrite } from '../support/failed-write';
 import { LONG_NAME } from '../support/members';
 import { relaunchWithPermission } from '../support/notifications';
-import { captureFailedWrite } from '../support/request-states';
 import { captureScreen, captureStates, fulfillJson, interceptApi, scrollBy } from '../support/screenshots';
 import { expect, getButton, getText, launchApp, pickDateTime, test } from '../support/test';
 
@@ -22,14 +22,14 @@ test('inbox', async ({ page }) => {
   await expect(getButton(page, 'Mark all as read')).toBeVisible();
   await captureScreen(page, 'notifications/inbox');
 
+  await scrollBy(page, 900);
+  await captureScreen(page, 'notifications/inbox-older');
+
   await captureFailedWrite(page, {
     name: 'notifications/mark-all-read',
     apiPath: '/notifications/read',
-    submit: () => getButton(page, 'Mark all as read').click(),
+    button: getButton(page, 'Mark all as read'),
   });
-
-  await scrollBy(page, 900);
-  await captureScreen(page, 'notifications/inbox-older');
 });
 
 test('inbox with long names', async ({ page }) => {
@@ -76,7 +76,7 @@ test('settings', async ({ page }) => {
   await captureFailedWrite(page, {
     name: 'notifications/settings',
     apiPath: '/me/notification-settings',
-    submit: () => page.getByRole('switch', { name: 'Redemptions' }).click(),
+    button: page.getByRole('switch', { name: 'Redemptions' }),
   });
 });
 

@@ -1,6 +1,6 @@
 import { createSession } from '../support/api';
+import { captureFailedWrite } from '../support/failed-write';
 import { closeSheet, LONG_NAME } from '../support/members';
-import { captureFailedWrite } from '../support/request-states';
 import { captureScreen, captureStates, fulfillJson, interceptApi } from '../support/screenshots';
 import { expect, getButton, getText, launchApp, openAdminSection, test } from '../support/test';
 
@@ -29,14 +29,15 @@ test('tag list and editor', async ({ page }) => {
 
   await page.getByRole('textbox', { name: 'Name' }).fill('Night shift');
   await page.getByRole('radio', { name: 'Project' }).click();
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'tags/editor-discard');
+  await closeSheet(page, 'Keep editing');
+
   await captureFailedWrite(page, {
     name: 'tags/editor',
     apiPath: '/admin/tags',
-    submit: () => getButton(page, 'Create tag').click(),
+    button: getButton(page, 'Create tag'),
   });
-
-  await getButton(page, 'Back').click();
-  await captureScreen(page, 'tags/editor-discard');
 });
 
 test('unused tag with a long name', async ({ page }) => {
