@@ -118,7 +118,7 @@ export const members = {
   detail: {
     title: 'Member',
     edit: 'Edit member',
-    uninvitedNotice: 'Imported, and not invited yet.',
+    uninvitedNotice: 'Not invited yet.',
     invitedNotice: 'Invited on {{date}}. Never signed in.',
     deactivatedNotice: "Deactivated. They can't sign in, and their posts and comments stay.",
     access: 'Role and access',

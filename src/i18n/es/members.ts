@@ -121,7 +121,7 @@ export const members: typeof en.members = {
   detail: {
     title: 'Miembro',
     edit: 'Editar miembro',
-    uninvitedNotice: 'Cuenta importada, aún sin invitación.',
+    uninvitedNotice: 'Aún sin invitación.',
     invitedNotice: 'Invitación enviada el {{date}}. Nunca entró.',
     deactivatedNotice:
       'Cuenta desactivada. No puede iniciar sesión, y sus publicaciones y comentarios se conservan.',

@@ -120,7 +120,7 @@ export const members: typeof en.members = {
   detail: {
     title: 'Membro',
     edit: 'Editar membro',
-    uninvitedNotice: 'Conta importada, ainda sem convite.',
+    uninvitedNotice: 'Ainda sem convite.',
     invitedNotice: 'Convite enviado em {{date}}. Nunca entrou.',
     deactivatedNotice: 'Conta desativada. A pessoa não pode entrar, e os posts e comentários dela ficam.',
     access: 'Papel e acesso',
