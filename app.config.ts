@@ -114,7 +114,6 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
       'expo-video',
       'expo-web-browser',
       './plugins/with-backup-exclusion',
-      './plugins/with-themed-navigation-bar',
       ...(hasFirebase.ios || hasFirebase.android ? FIREBASE_PLUGINS : []),
     ],
     extra: { apiUrl: getApiUrl(), hasFirebase },

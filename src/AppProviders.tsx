@@ -1,4 +1,5 @@
 import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
@@ -27,6 +28,7 @@ export function AppProviders({ services, queryClient, children }: AppProvidersPr
           <QueryClientProvider client={queryClient}>
             <ThemeNameContext value={themeName}>
               <StatusBar style={themeName === 'dark' ? 'light' : 'dark'} />
+              <NavigationBar style="auto" />
               {children}
             </ThemeNameContext>
           </QueryClientProvider>
