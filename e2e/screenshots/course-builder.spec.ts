@@ -185,7 +185,7 @@ test('reordered and deleted questions', async ({ page }) => {
 });
 
 test('publication and a conflict', async ({ page }) => {
-  const { admin, course } = await createDraftCourse();
+  const { admin, course } = await createDraftCourse({ tagIds: [] });
   const params = { id: course.id };
   await openBuilder(page, admin, course.title);
   await getTextbox(page, 'Description (optional)').fill('How to take in a lorry safely.');
@@ -195,7 +195,7 @@ test('publication and a conflict', async ({ page }) => {
     params,
     body: { passScore: 80 },
   });
-  await getButton(page, 'Publish course').click();
+  await getButton(page, 'Publish to all').click();
   await expect(getText(page, 'Combine both')).toBeVisible();
   await captureScreen(page, 'course-builder/conflict');
   await deleteCourse(admin, course);

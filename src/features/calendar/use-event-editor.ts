@@ -1,14 +1,19 @@
-import { useForm } from 'react-hook-form';
+import { useForm, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { CalendarEvent, EventInput } from '@/api/calendar.api';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { requestConfirmation } from '@/components/ui/Confirmation';
 import { confirmAudience } from '@/features/content/audience';
+import { showTimeError } from '@/features/content/show-time-error';
 import { useAudienceChanges } from '@/features/content/use-audience-changes';
 import { showToast } from '@/lib/toast';
 import { buildEventFormValues, buildEventInput, type EventFormValues } from './event-form';
 import { isEventOver } from './event-format';
 import { useDeleteEvent, useSaveEvent } from './queries';
+
+function showEndError(errors: FieldErrors<EventFormValues>): void {
+  showTimeError(errors.end);
+}
 
 export function useEventEditor(event: CalendarEvent | undefined) {
   const { t } = useTranslation();
@@ -57,8 +62,8 @@ export function useEventEditor(event: CalendarEvent | undefined) {
     willNotifyOfMove: doesChangeNotify && Boolean(formState.dirtyFields.start),
     savingStatus: saveEvent.isPending ? saveEvent.variables?.status : undefined,
     isDeleting: deleteEvent.isPending,
-    saveDraft: handleSubmit((values) => submitEvent(values, 'draft', t('calendar.draftSaved'))),
-    publishEvent: handleSubmit(publishEvent),
+    saveDraft: handleSubmit((values) => submitEvent(values, 'draft', t('calendar.draftSaved')), showEndError),
+    publishEvent: handleSubmit(publishEvent, showEndError),
     confirmDeletion,
   };
 }

@@ -15,7 +15,7 @@ export const courseAdmin = {
   dueDays_other: '{{count}} days to finish',
   list: {
     newCourse: 'New course',
-    filters: { all: 'All', published: 'Live', draft: 'Drafts', archived: 'Archive' },
+    filters: { all: 'All', published: 'Live', draft: 'Drafts', archived: 'Archived' },
     empty: {
       all: { title: 'No courses yet', message: 'Build the first one from lessons and quizzes.' },
       published: { title: 'Nothing is live', message: 'Publish a draft and people can start learning.' },
@@ -156,6 +156,7 @@ export const courseAdmin = {
     problemCount_other: '{{count}} things to fix. Tap one to go there.',
     moreProblems_one: 'And {{count}} more',
     moreProblems_other: 'And {{count}} more',
+    untaggedWarning: 'No tag is chosen, so the course goes to all of these people.',
     readyTitle: 'Ready to publish',
     confirm: 'Publish course',
   },

@@ -17,7 +17,7 @@ export const courseAdmin: typeof en.courseAdmin = {
   dueDays_other: '{{count}} días para terminar',
   list: {
     newCourse: 'Nuevo curso',
-    filters: { all: 'Todos', published: 'Activos', draft: 'Borradores', archived: 'Archivo' },
+    filters: { all: 'Todos', published: 'Activos', draft: 'Borradores', archived: 'Archivados' },
     empty: {
       all: { title: 'Aún no hay cursos', message: 'Crea el primero con lecciones y pruebas.' },
       published: {
@@ -164,6 +164,7 @@ export const courseAdmin: typeof en.courseAdmin = {
     problemCount_other: '{{count}} cosas por corregir. Toca una para ir allí.',
     moreProblems_one: 'Y {{count}} más',
     moreProblems_other: 'Y {{count}} más',
+    untaggedWarning: 'No elegiste etiquetas, así que el curso llega a todas estas personas.',
     readyTitle: 'Listo para publicar',
     confirm: 'Publicar curso',
   },

@@ -17,7 +17,7 @@ export const courseAdmin: typeof en.courseAdmin = {
   dueDays_other: '{{count}} dias para concluir',
   list: {
     newCourse: 'Novo curso',
-    filters: { all: 'Todos', published: 'No ar', draft: 'Rascunhos', archived: 'Arquivo' },
+    filters: { all: 'Todos', published: 'No ar', draft: 'Rascunhos', archived: 'Arquivados' },
     empty: {
       all: { title: 'Nenhum curso ainda', message: 'Monte o primeiro com aulas e testes.' },
       published: {
@@ -164,6 +164,7 @@ export const courseAdmin: typeof en.courseAdmin = {
     problemCount_other: '{{count}} itens para corrigir. Toque em um para ir até ele.',
     moreProblems_one: 'E mais {{count}}',
     moreProblems_other: 'E mais {{count}}',
+    untaggedWarning: 'Nenhuma tag foi escolhida, então o curso vai para todas essas pessoas.',
     readyTitle: 'Pronto para publicar',
     confirm: 'Publicar curso',
   },

@@ -7,14 +7,16 @@ import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Notice } from '@/components/ui/Notice';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Row } from '@/components/ui/Stack';
 import { AudienceField } from '@/features/content/components/AudienceField';
 import { ComposerSwitch } from '@/features/content/components/ComposerSwitch';
 import { ENTRY_APPEARANCE } from '../agenda';
 import { useEventEditor } from '../use-event-editor';
-import { CommemorativeDateFields, EventTimeFields } from './EventTimeFields';
+import { CommemorativeDateField, EventTimeFields, YearlySwitch } from './EventTimeFields';
 
 const EVENT_KINDS: EventKind[] = ['event', 'commemorative'];
 
@@ -77,28 +79,33 @@ export function EventForm({ event }: { event?: CalendarEvent }) {
           placeholder={t(`calendar.titlePlaceholders.${kind}`)}
           characterLimit={LIMITS.titleLength}
         />
-        {kind === 'event' ? (
-          <>
-            <EventTimeFields control={control} />
-            {editor.willNotifyOfMove && <Notice icon="notifications" message={t('calendar.moveNotice')} />}
-            <FormTextField
-              control={control}
-              name="location"
-              isOptional
-              label={t('calendar.location')}
-              placeholder={t('calendar.locationPlaceholder')}
-              characterLimit={LIMITS.titleLength}
-            />
-          </>
-        ) : (
-          <CommemorativeDateFields control={control} />
-        )}
+        <Card>
+          <SectionHeader variant="cardTitle" title={t(`calendar.scheduleTitles.${kind}`)} />
+          {kind === 'event' ? (
+            <>
+              <EventTimeFields control={control} />
+              {editor.willNotifyOfMove && <Notice icon="notifications" message={t('calendar.moveNotice')} />}
+              <FormTextField
+                control={control}
+                name="location"
+                isOptional
+                label={t('calendar.location')}
+                placeholder={t('calendar.locationPlaceholder')}
+                characterLimit={LIMITS.titleLength}
+              />
+            </>
+          ) : (
+            <CommemorativeDateField control={control} />
+          )}
+        </Card>
+        {kind === 'commemorative' && <YearlySwitch control={control} />}
         <FormTextField
           control={control}
           name="description"
           isOptional
           multiline
           label={t('calendar.description')}
+          placeholder={t('calendar.descriptionPlaceholder')}
           characterLimit={LIMITS.descriptionLength}
         />
         <AudienceField value={audience} onChange={setAudience} />

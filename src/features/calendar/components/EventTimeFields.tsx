@@ -67,26 +67,18 @@ export function EventTimeFields({ control }: FieldsProps) {
   );
 }
 
-export function CommemorativeDateFields({ control }: FieldsProps) {
+export function CommemorativeDateField({ control }: FieldsProps) {
   const { t } = useTranslation();
-  const { field: dateField } = useController({ control, name: 'start' });
-  const { field: yearlyField } = useController({ control, name: 'isYearly' });
+  const { value, onChange } = useController({ control, name: 'start' }).field;
+  return <DateTimeField label={t('calendar.date')} mode="date" value={value} onChange={onChange} />;
+}
+
+export function YearlySwitch({ control }: FieldsProps) {
+  const { t } = useTranslation();
+  const { value, onChange } = useController({ control, name: 'isYearly' }).field;
   return (
-    <>
-      <DateTimeField
-        label={t('calendar.date')}
-        mode="date"
-        value={dateField.value}
-        onChange={dateField.onChange}
-      />
-      <RowGroup>
-        <SwitchRow
-          icon="repeat"
-          title={t('calendar.repeatYearly')}
-          value={yearlyField.value}
-          onChange={yearlyField.onChange}
-        />
-      </RowGroup>
-    </>
+    <RowGroup>
+      <SwitchRow icon="repeat" title={t('calendar.repeatYearly')} value={value} onChange={onChange} />
+    </RowGroup>
   );
 }

@@ -92,14 +92,13 @@ export function useCourseBuilder(builderId: string, draft: CourseDraft) {
       }
     },
 
-    async publishCourse(shouldNotify: boolean) {
+    /** `PublishSheet` has already confirmed the audience. */
+    publishCourse(shouldNotify: boolean) {
       setOpenSheet(null);
-      if (await confirmAudience(fields.audience)) {
-        sendDraft({ status: 'published', shouldNotify }, () => {
-          showToast('success', t('courseAdmin.builder.published'));
-          navigation.goBack();
-        });
-      }
+      sendDraft({ status: 'published', shouldNotify }, () => {
+        showToast('success', t('courseAdmin.builder.published'));
+        navigation.goBack();
+      });
     },
 
     saveCopy() {

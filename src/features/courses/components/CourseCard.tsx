@@ -8,6 +8,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { joinCaption } from '@/lib/format';
+import { useIsTextLarge } from '@/theme/font-scale';
 import { spacing } from '@/theme/tokens';
 import { getDueStatus } from '../due-date';
 import { CourseProgressBar } from './CourseProgressBar';
@@ -35,13 +36,14 @@ function StatusChip({ course }: { course: CourseSummary }) {
 export function CourseCard({ course }: { course: CourseSummary }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const { status, percent } = course.progress;
 
   return (
     <Card onPress={() => navigation.navigate('Course', { courseId: course.id })} style={styles.card}>
-      <Thumbnail media={course.cover} icon="school" size={COURSE_THUMBNAIL_SIZE} />
+      {!isTextLarge && <Thumbnail media={course.cover} icon="school" size={COURSE_THUMBNAIL_SIZE} />}
       <Column gap="xs" isFlexible>
-        <Text variant="label" numberOfLines={2}>
+        <Text variant="label" numberOfLines={isTextLarge ? 4 : 2}>
           {course.title}
         </Text>
         <Row isWrapping gap="xs" justify="space-between" style={styles.details}>

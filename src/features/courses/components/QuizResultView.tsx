@@ -51,7 +51,7 @@ function ResultActions({ course, quiz, result, onRetry }: QuizResultViewProps) {
   const module = course.modules.find((candidate) => candidate.quiz?.id === quiz.id);
   const firstLesson = listSteps(course.modules).find(({ id }) => id === module?.lessons[0]?.id);
   return (
-    <Row align="stretch">
+    <Row align="stretch" isStackedForLargeText>
       <Button
         isFlexible
         variant="secondary"
@@ -92,7 +92,9 @@ export function QuizResultView(props: QuizResultViewProps) {
           <Row isWrapping gap="sm" justify="center">
             <Chip tone="accent" label={t('courses.quiz.passMark', { score: quiz.passScore })} />
             {bestScore > score && <Chip label={t('courses.quiz.bestScore', { score: bestScore })} />}
-            <Chip label={t('courses.quiz.triesLeft', { count: remainingAttemptCount })} />
+            {!isStepCompleted(progress, quiz.id) && (
+              <Chip label={t('courses.quiz.triesLeft', { count: remainingAttemptCount })} />
+            )}
           </Row>
         </Column>
       </ScrollContent>

@@ -24,7 +24,7 @@ function CourseActions({ course }: { course: Course }) {
   const nextStep = findNextStep(course);
 
   return (
-    <Row align="stretch">
+    <Row align="stretch" isStackedForLargeText>
       {certificate && (
         <Button
           isFlexible

@@ -4,6 +4,7 @@ import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { TabHeader } from '@/features/shell/components/MainHeader';
+import { useCurrentUser } from '@/stores/current-user';
 import { CourseCard } from '../components/CourseCard';
 import { CourseSkeleton } from '../components/CourseSkeletons';
 import { CurrentCourseCard } from '../components/CurrentCourseCard';
@@ -13,6 +14,7 @@ import { findCurrentCourse, findNextStep } from '../steps';
 export function LearnScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isAdmin = useCurrentUser().role !== 'member';
   const query = useCourses();
   const pruningQuery = useOfflineCoursePruning();
 
@@ -22,6 +24,10 @@ export function LearnScreen() {
   const performanceAction = {
     label: t('courses.performance.title'),
     onPress: () => navigation.navigate('Performance'),
+  };
+  const newCourseAction = {
+    label: t('courseAdmin.list.newCourse'),
+    onPress: () => navigation.navigate('CourseBuilder'),
   };
 
   return (
@@ -43,7 +49,7 @@ export function LearnScreen() {
           icon: 'school',
           title: t('courses.list.emptyTitle'),
           message: t('courses.list.emptyMessage'),
-          action: performanceAction,
+          action: isAdmin ? newCourseAction : performanceAction,
         }}
       />
     </Screen>

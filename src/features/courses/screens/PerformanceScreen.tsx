@@ -40,7 +40,7 @@ function PerformanceSummary({ performance }: { performance: Performance }) {
   const { completedCourseCount, courseCount, averageQuizScore, quizCount } = performance;
   return (
     <>
-      <Row align="stretch">
+      <Row align="stretch" isStackedForLargeText>
         <MetricCard
           icon="school"
           tone="success"

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { FileDirectory } from '@/api/files.api';
 import { LIMITS } from '@/api/limits';
 import { FormTextField } from '@/components/forms/FormTextField';
@@ -53,6 +53,7 @@ function RenameForm({ name, onRenamed }: { name: string; onRenamed: (newName: st
 export function DirectoryFilter({ directories, selectedName, onSelect }: DirectoryFilterProps) {
   const { t } = useTranslation();
   const [isRenaming, setIsRenaming] = useState(false);
+  const selectedDirectory = directories.find(({ name }) => name === selectedName);
 
   function finishRenaming(newName: string) {
     setIsRenaming(false);
@@ -77,19 +78,20 @@ export function DirectoryFilter({ directories, selectedName, onSelect }: Directo
           onPress={() => onSelect(undefined)}
         />
         {directories.map(({ name }) => (
-          <ChoiceChip
-            key={name}
-            role="radio"
-            icon="folder-outline"
-            label={name}
-            isSelected={name === selectedName}
-            onPress={() => onSelect(name)}
-          />
+          <View key={name} style={styles.chip}>
+            <ChoiceChip
+              role="radio"
+              icon="folder-outline"
+              label={name}
+              isSelected={name === selectedName}
+              onPress={() => onSelect(name)}
+            />
+          </View>
         ))}
       </ScrollView>
-      {selectedName !== undefined && (
+      {selectedDirectory && (
         <SectionHeader
-          title={selectedName}
+          title={t('files.fileCount', { count: selectedDirectory.itemCount })}
           action={{
             label: t('files.rename'),
             accessibilityLabel: t('files.renameDirectory'),
@@ -108,4 +110,5 @@ const styles = StyleSheet.create({
   // The chips scroll to the screen's edges.
   scroller: { marginHorizontal: -spacing.lg },
   chips: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  chip: { maxWidth: 240 },
 });

@@ -7,6 +7,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Row } from '@/components/ui/Stack';
+import { useCurrentUser } from '@/stores/current-user';
+import { useIsTextLarge } from '@/theme/font-scale';
 import { buildDocument, formatDownloadSummary } from '../document';
 import { useDownloadStore } from '../downloads';
 import { DirectoryCard } from './DirectoryCard';
@@ -34,8 +36,18 @@ export function FilesOverview({ directories, documents, galleries }: FilesOvervi
   const { t } = useTranslation();
   const navigation = useNavigation();
   const downloads = useDownloadStore((state) => state.documents);
+  const isTextLarge = useIsTextLarge();
+  const isAdmin = useCurrentUser().role !== 'member';
   if (directories.length === 0) {
-    return <StateView icon="folder-open" title={t('files.emptyTitle')} message={t('files.emptyMessage')} />;
+    const addAction = { label: t('files.addDocuments'), onPress: () => navigation.navigate('FileEditor') };
+    return (
+      <StateView
+        icon="folder-open"
+        title={t('files.emptyTitle')}
+        message={t('files.emptyMessage')}
+        action={isAdmin ? addAction : undefined}
+      />
+    );
   }
 
   return (
@@ -45,7 +57,7 @@ export function FilesOverview({ directories, documents, galleries }: FilesOvervi
       )}
       <Row align="stretch" isWrapping>
         {directories.slice(0, SHOWN_DIRECTORY_COUNT).map((directory, index) => (
-          <View key={directory.name} style={styles.directory}>
+          <View key={directory.name} style={isTextLarge ? styles.wideDirectory : styles.directory}>
             <DirectoryCard directory={directory} index={index} />
           </View>
         ))}
@@ -83,4 +95,7 @@ export function FilesOverview({ directories, documents, galleries }: FilesOvervi
   );
 }
 
-const styles = StyleSheet.create({ directory: { flexGrow: 1, flexBasis: '40%' } });
+const styles = StyleSheet.create({
+  directory: { flexGrow: 1, flexBasis: '40%' },
+  wideDirectory: { width: '100%' },
+});

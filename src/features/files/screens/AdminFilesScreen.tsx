@@ -34,7 +34,7 @@ function AdminFileRow({ item, tags }: { item: FileItem; tags: Tag[] | undefined 
         )
       }
       title={item.title}
-      subtitle={`${joinCaption([item.directoryName, contents])}\n${formatAudience(item, tags)}`}
+      subtitle={`${joinCaption([contents, formatAudience(item, tags)])}\n${item.directoryName}`}
       onPress={() => navigation.navigate('FileEditor', { fileItemId: item.id })}
     />
   );
@@ -54,7 +54,7 @@ export function AdminFilesScreen() {
   const { data: tags } = useTags();
 
   const footer = (
-    <Row align="stretch">
+    <Row align="stretch" isStackedForLargeText>
       <Button
         isFlexible
         variant="secondary"

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { FileItem } from '@/api/files.api';
 import { Header } from '@/components/layout/Header';
@@ -14,6 +15,7 @@ import { useDownloadSyncRefresh } from '../use-download-sync';
 export function FileItemsScreen({ route }: ScreenProps<'FileItems'>) {
   const { directoryName, kind } = route.params;
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const itemsQuery = useFileItems({ directoryName, kind });
   const downloadSync = useDownloadSyncRefresh();
   const hasOnlyGalleries = itemsQuery.data?.every((item) => item.kind === 'gallery');
@@ -41,6 +43,7 @@ export function FileItemsScreen({ route }: ScreenProps<'FileItems'>) {
           icon: 'folder-open',
           title: t('files.emptyListTitle'),
           message: t('files.emptyListMessage'),
+          action: { label: t('states.goBack'), onPress: navigation.goBack },
         }}
       />
     </Screen>

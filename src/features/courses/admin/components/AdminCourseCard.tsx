@@ -12,6 +12,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { formatAudience } from '@/features/content/audience';
 import { useTags } from '@/features/tags/queries';
 import { joinCaption } from '@/lib/format';
+import { useIsTextLarge } from '@/theme/font-scale';
 import { useColors } from '@/theme/theme';
 import { sizes, spacing } from '@/theme/tokens';
 import { formatStepCounts } from '../captions';
@@ -27,6 +28,7 @@ export function AdminCourseCard({ course, actions }: AdminCourseCardProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const { data: tags } = useTags();
   const { id: courseId, title, status, certificateCount } = course;
   const openBuilder = () => navigation.navigate('CourseBuilder', { courseId });
@@ -34,12 +36,12 @@ export function AdminCourseCard({ course, actions }: AdminCourseCardProps) {
   return (
     <Card isFlush style={styles.card}>
       <Touchable onPress={openBuilder} style={styles.content}>
-        <Thumbnail media={course.cover} icon="school" size={72} />
+        {!isTextLarge && <Thumbnail media={course.cover} icon="school" size={72} />}
         <Column gap="xs" isFlexible>
-          <Text variant="label" numberOfLines={2}>
+          <Text variant="label" numberOfLines={isTextLarge ? 4 : 2}>
             {title}
           </Text>
-          <Text variant="caption" tone="muted" numberOfLines={2}>
+          <Text variant="caption" tone="muted" numberOfLines={isTextLarge ? 4 : 2}>
             {joinCaption([formatStepCounts(course), formatAudience(course, tags)])}
           </Text>
           <Row gap="xs" isWrapping>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Thumbnail } from '@/components/media/Thumbnail';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { AudienceReach } from '@/features/content/components/AudienceReach';
@@ -18,6 +19,7 @@ export interface PublishSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'
 export function PublishSheet({ draft: { course, fields }, onPublish, ...sheetProps }: PublishSheetProps) {
   const { t } = useTranslation();
   const [shouldNotify, setShouldNotify] = useState(true);
+  const isUntagged = fields.audience.tagIds.length === 0;
   return (
     <Sheet {...sheetProps} title={t('courseAdmin.publish.readyTitle')}>
       <RowGroup>
@@ -29,7 +31,13 @@ export function PublishSheet({ draft: { course, fields }, onPublish, ...sheetPro
       </RowGroup>
       {!course?.publishedAt && <NotifySwitch value={shouldNotify} onChange={setShouldNotify} />}
       <AudienceReach audience={fields.audience} />
-      <Button label={t('courseAdmin.publish.confirm')} onPress={() => onPublish(shouldNotify)} />
+      {isUntagged && (
+        <Notice icon="globe-outline" tone="warning" message={t('courseAdmin.publish.untaggedWarning')} />
+      )}
+      <Button
+        label={t(isUntagged ? 'content.publishToAll' : 'courseAdmin.publish.confirm')}
+        onPress={() => onPublish(shouldNotify)}
+      />
     </Sheet>
   );
 }

@@ -11,7 +11,7 @@ export function ReportMetrics({ report }: { report: CourseReport }) {
   // Rounded down, so that 100% means that everyone has finished.
   const percent = memberCount > 0 ? Math.floor((completedCount * 100) / memberCount) : 0;
   return (
-    <Row align="stretch">
+    <Row align="stretch" isStackedForLargeText>
       <MetricCard
         icon="ribbon"
         tone="success"

@@ -1,7 +1,7 @@
 import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryScreen } from '@/components/layout/QueryScreen';
-import { CardsSkeleton } from '@/components/states/Skeleton';
+import { FormSkeleton } from '@/components/states/Skeleton';
 import type { ScreenProps } from '@/lib/screen-types';
 import { CourseBuilder } from '../components/CourseBuilder';
 import type { CourseDraft } from '../draft/draft';
@@ -20,7 +20,7 @@ export function CourseBuilderScreen({ route }: ScreenProps<'CourseBuilder'>) {
     <QueryScreen
       title={t(route.params ? 'courseAdmin.builder.editTitle' : 'courseAdmin.builder.newTitle')}
       query={useInitialDraft(builderId, route.params)}
-      skeleton={<CardsSkeleton pictureHeight={120} />}
+      skeleton={<FormSkeleton />}
     >
       {(initialDraft) => <DraftSession builderId={builderId} initialDraft={initialDraft} />}
     </QueryScreen>
