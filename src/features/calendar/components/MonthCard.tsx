@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
@@ -89,18 +88,16 @@ export function MonthCard({ today, selectedDate, agendasByDate, onSelectDate }: 
   return (
     <Card isFlush style={styles.card}>
       <Row gap="none" style={styles.header}>
-        <Text role="heading" aria-live="polite" variant="section" style={styles.flexible}>
+        <Text
+          role="heading"
+          aria-live="polite"
+          variant="section"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.flexible}
+        >
           {monthName}
         </Text>
-        {selectedDate !== today && (
-          <Button
-            isCompact
-            variant="ghost"
-            label={t('time.today')}
-            onPress={() => onSelectDate(today)}
-            style={styles.todayButton}
-          />
-        )}
         <IconButton
           icon="chevron-back"
           tone="text"
@@ -139,7 +136,6 @@ export function MonthCard({ today, selectedDate, agendasByDate, onSelectDate }: 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.xs, paddingTop: 6, paddingBottom: spacing.sm },
   header: { paddingLeft: spacing.md },
-  todayButton: { paddingHorizontal: spacing.sm },
   weekdays: { paddingBottom: spacing.sm },
   flexible: { flex: 1 },
 });

@@ -4,6 +4,29 @@ import { Column, Row } from '@/components/ui/Stack';
 import { radii } from '@/theme/tokens';
 import { COURSE_THUMBNAIL_SIZE } from './CourseCard';
 
+function CourseCardBlocks({ cardCount }: { cardCount: number }) {
+  return Array.from({ length: cardCount }, (_, index) => (
+    <Card key={index}>
+      <Row>
+        <SkeletonBlock width={COURSE_THUMBNAIL_SIZE} height={COURSE_THUMBNAIL_SIZE} radius={radii.control} />
+        <Column isFlexible>
+          <SkeletonBlock width="75%" />
+          <SkeletonBlock width="35%" height={10} />
+          <SkeletonBlock height={6} />
+        </Column>
+      </Row>
+    </Card>
+  ));
+}
+
+export function CourseListSkeleton() {
+  return (
+    <Skeleton>
+      <CourseCardBlocks cardCount={4} />
+    </Skeleton>
+  );
+}
+
 /** A cover card above rows: the shape of the Learn tab and of a course. */
 export function CourseSkeleton() {
   return (
@@ -14,22 +37,7 @@ export function CourseSkeleton() {
         <SkeletonBlock height={6} />
         <SkeletonBlock width="40%" height={10} />
       </Card>
-      {[0, 1, 2].map((index) => (
-        <Card key={index}>
-          <Row>
-            <SkeletonBlock
-              width={COURSE_THUMBNAIL_SIZE}
-              height={COURSE_THUMBNAIL_SIZE}
-              radius={radii.control}
-            />
-            <Column isFlexible>
-              <SkeletonBlock width="75%" />
-              <SkeletonBlock width="35%" height={10} />
-              <SkeletonBlock height={6} />
-            </Column>
-          </Row>
-        </Card>
-      ))}
+      <CourseCardBlocks cardCount={3} />
     </Skeleton>
   );
 }

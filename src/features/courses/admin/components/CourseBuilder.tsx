@@ -128,5 +128,5 @@ export function CourseBuilder({ builderId, draft }: CourseBuilderProps) {
 const styles = StyleSheet.create({
   form: { flexGrow: 1 },
   // The response replaces the draft, so it is read-only until then.
-  lockedForm: { pointerEvents: 'none', opacity: 0.6 },
+  lockedForm: { pointerEvents: 'none' },
 });

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { LIMITS } from '@/api/limits';
 import { TextField } from '@/components/forms/TextField';
 import { Card } from '@/components/ui/Card';
@@ -9,6 +10,7 @@ import { Column } from '@/components/ui/Stack';
 import { AudienceField } from '@/features/content/components/AudienceField';
 import { PictureField } from '@/features/media/components/PictureField';
 import type { Uploads } from '@/features/media/use-uploads';
+import { spacing } from '@/theme/tokens';
 import { formatModuleContents } from '../captions';
 import type { CourseFields } from '../draft/draft';
 import { updateFields } from '../draft/open-drafts';
@@ -83,7 +85,7 @@ export function CourseDetailsForm({
           value={fields.audience}
           onChange={(audience) => updateFields(builderId, { audience })}
         />
-        <Card>
+        <Card style={styles.rules}>
           <SectionHeader variant="cardTitle" title={t('courseAdmin.details.rules')} />
           <TextField
             {...bindField('passScore')}
@@ -101,3 +103,5 @@ export function CourseDetailsForm({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ rules: { gap: spacing.lg } });

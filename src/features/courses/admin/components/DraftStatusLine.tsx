@@ -26,7 +26,7 @@ export function DraftStatusLine({ course, isDirty, onDiscard }: DraftStatusLineP
   return (
     <Row gap="sm" style={styles.line}>
       <CourseStatusChip status={course?.status ?? 'draft'} />
-      <Text variant="caption" tone={isDirty ? 'secondary' : 'muted'} numberOfLines={2} style={styles.caption}>
+      <Text variant="caption" tone={isDirty ? 'secondary' : 'muted'} style={styles.caption}>
         {isDirty ? t('courseAdmin.builder.unsaved') : savedCaption}
       </Text>
       {isDirty && (

@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { AdminHeader } from '@/features/shell/components/MainHeader';
+import { CourseListSkeleton } from '../../components/CourseSkeletons';
 import { AdminCourseCard } from '../components/AdminCourseCard';
 import { StoredDraftList } from '../components/StoredDraftList';
 import { useAdminCourses } from '../queries';
@@ -35,6 +36,7 @@ export function AdminCoursesScreen() {
     >
       <PagedList
         query={coursesQuery}
+        skeleton={<CourseListSkeleton />}
         header={
           <>
             <StoredDraftList />
