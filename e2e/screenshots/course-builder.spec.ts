@@ -185,7 +185,7 @@ test('reordered and deleted questions', async ({ page }) => {
 });
 
 test('publication and a conflict', async ({ page }) => {
-  const { admin, course } = await createDraftCourse({ tagIds: [] });
+  const { admin, tag, course } = await createDraftCourse({ tagIds: [] });
   const params = { id: course.id };
   await openBuilder(page, admin, course.title);
   await getTextbox(page, 'Description (optional)').fill('How to take in a lorry safely.');
@@ -198,7 +198,7 @@ test('publication and a conflict', async ({ page }) => {
   await getButton(page, 'Publish to all').click();
   await expect(getText(page, 'Combine both')).toBeVisible();
   await captureScreen(page, 'course-builder/conflict');
-  await deleteCourse(admin, course);
+  await deleteCourse(admin, { ...course, tagIds: [tag.id] });
 });
 
 test('long names', async ({ page }) => {

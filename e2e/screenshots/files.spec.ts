@@ -96,6 +96,7 @@ test('long names', async ({ page }) => {
   await page.getByRole('radio', { name: LONG_NAME }).click();
   await captureScreen(page, 'files/admin-list-long-names');
   await callApi(admin, 'delete', '/admin/file-items/{id}', { params });
+  await callApi(admin, 'delete', '/admin/tags/{id}', { params: { id: tag.id } });
 });
 
 test('files tab states', async ({ page }) => {

@@ -34,9 +34,12 @@ export async function createMemberCourse(input: Partial<CourseInput>, memberName
   return { admin, member, course };
 }
 
-/** Keeps a test's course out of the admin list in other tests' screenshots. */
-export async function deleteCourse(admin: Session, { id }: { id: string }): Promise<void> {
+/** Deletes a test's course and its tags, which would otherwise appear in other tests' screenshots. */
+export async function deleteCourse(admin: Session, { id, tagIds }: { id: string; tagIds: string[] }) {
   await callApi(admin, 'delete', '/admin/courses/{id}', { params: { id } });
+  for (const tagId of tagIds) {
+    await callApi(admin, 'delete', '/admin/tags/{id}', { params: { id: tagId } });
+  }
 }
 
 export function getQuiz(course: Schemas['AdminCourse']): Quiz {

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { EventSummary } from '@/api/calendar.api';
-import { ErrorState } from '@/components/states/ErrorState';
 import type { QueryResult } from '@/components/states/QueryState';
 import { RowsSkeleton } from '@/components/states/Skeleton';
 import { ListRow } from '@/components/ui/ListRow';
@@ -9,6 +8,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { ENTRY_APPEARANCE, type Agenda, type DayBirthdays } from '../agenda';
 import { formatSchedule, formatTimeOnDate } from '../event-format';
+import { AgendaError } from './AgendaError';
 import { BirthdayRow } from './BirthdayRow';
 import { EventRow } from './EventRow';
 
@@ -85,7 +85,7 @@ export function DayAgenda({ date, agenda, birthdaysQuery, laterEvents }: DayAgen
       <>
         {events.length > 0 && <DayRows date={date} events={events} />}
         {birthdaysQuery.error ? (
-          <ErrorState error={birthdaysQuery.error} onRetry={birthdaysQuery.refetch} />
+          <AgendaError error={birthdaysQuery.error} onRetry={birthdaysQuery.refetch} />
         ) : (
           <RowsSkeleton rowCount={3} />
         )}

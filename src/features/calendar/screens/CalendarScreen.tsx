@@ -8,6 +8,7 @@ import { RowsSkeleton } from '@/components/states/Skeleton';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { TabHeader } from '@/features/shell/components/MainHeader';
 import { buildAgendas, getLaterEvents } from '../agenda';
+import { AgendaError } from '../components/AgendaError';
 import { DayAgenda } from '../components/DayAgenda';
 import { MonthCard } from '../components/MonthCard';
 import { formatWeekdayDate } from '../event-format';
@@ -32,6 +33,7 @@ export function CalendarScreen() {
   const areBirthdaysOmitted = !agenda?.birthdays;
   const birthdaysQuery = useFirstBirthdays(selectedDate, areBirthdaysOmitted);
   const queries = [calendarQuery, reminderSync, ...(areBirthdaysOmitted ? [birthdaysQuery] : [])];
+  const todayAction = { label: t('time.today'), onPress: () => setChosenDate(undefined) };
 
   return (
     <Screen header={<TabHeader title={t('shell.tabs.Calendar')} />}>
@@ -42,21 +44,26 @@ export function CalendarScreen() {
           agendasByDate={agendasByDate}
           onSelectDate={(date) => setChosenDate(date === today ? undefined : date)}
         />
-        {(calendarQuery.data || !calendarQuery.error) && (
-          <SectionHeader title={formatWeekdayDate(selectedDate)} />
+        <SectionHeader
+          title={formatWeekdayDate(selectedDate)}
+          action={selectedDate === today ? undefined : todayAction}
+        />
+        {calendarQuery.error && !calendarQuery.data ? (
+          <AgendaError error={calendarQuery.error} onRetry={calendarQuery.refetch} />
+        ) : (
+          <QueryState query={calendarQuery} skeleton={<RowsSkeleton rowCount={3} />}>
+            {() =>
+              agenda && (
+                <DayAgenda
+                  date={selectedDate}
+                  agenda={agenda}
+                  birthdaysQuery={birthdaysQuery}
+                  laterEvents={getLaterEvents(calendar, selectedDate)}
+                />
+              )
+            }
+          </QueryState>
         )}
-        <QueryState query={calendarQuery} skeleton={<RowsSkeleton rowCount={3} />}>
-          {() =>
-            agenda && (
-              <DayAgenda
-                date={selectedDate}
-                agenda={agenda}
-                birthdaysQuery={birthdaysQuery}
-                laterEvents={getLaterEvents(calendar, selectedDate)}
-              />
-            )
-          }
-        </QueryState>
       </ScrollContent>
     </Screen>
   );

@@ -71,3 +71,27 @@ export function QuizSkeleton() {
     </Skeleton>
   );
 }
+
+/** Two metric cards, for use inside a `Skeleton`. */
+export function MetricBlocks() {
+  return (
+    <Row>
+      {[0, 1].map((index) => (
+        <Column key={index} isFlexible>
+          <SkeletonBlock height={128} radius={radii.card} />
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+export function ReportSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock width="70%" height={24} />
+      <SkeletonBlock height={44} radius={radii.control} />
+      <MetricBlocks />
+      <SkeletonBlock height={260} radius={radii.card} />
+    </Skeleton>
+  );
+}

@@ -34,7 +34,7 @@ export function ScoreRing({ score, tone }: { score: number; tone: Tone }) {
       <Text variant="caption" tone="muted" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
         {t('courses.quiz.score')}
       </Text>
-      <Text variant="figure" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT} style={styles.score}>
+      <Text variant="figure" allowFontScaling={false} style={styles.score}>
         {t('common.percent', { value: score })}
       </Text>
     </Column>

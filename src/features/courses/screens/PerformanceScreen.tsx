@@ -9,25 +9,20 @@ import { ListRow } from '@/components/ui/ListRow';
 import { MetricCard } from '@/components/ui/MetricCard';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { Column, Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Stack';
 import { PointEntryRow } from '@/features/points/components/PointEntryRow';
 import { usePointEntries } from '@/features/points/queries';
 import { formatNumber } from '@/lib/format';
 import { radii } from '@/theme/tokens';
 import { CertificateList } from '../components/CertificateList';
+import { MetricBlocks } from '../components/CourseSkeletons';
 import { PointsChart } from '../components/PointsChart';
 import { usePerformance } from '../queries';
 
 function PerformanceSkeleton() {
   return (
     <Skeleton>
-      <Row>
-        {[0, 1].map((index) => (
-          <Column key={index} isFlexible>
-            <SkeletonBlock height={128} radius={radii.card} />
-          </Column>
-        ))}
-      </Row>
+      <MetricBlocks />
       <SkeletonBlock height={190} radius={radii.card} />
       <SkeletonBlock width="35%" height={18} />
       <SkeletonBlock height={196} radius={radii.card} />

@@ -11,6 +11,7 @@ import { StateView } from '@/components/states/StateView';
 import { Text } from '@/components/ui/Text';
 import { ExportButton } from '@/features/exports/components/ExportButton';
 import type { ScreenProps } from '@/lib/screen-types';
+import { ReportSkeleton } from '../../components/CourseSkeletons';
 import { ReportMemberRow } from '../components/ReportMemberRow';
 import { ReportMetrics, ReportStateFilter } from '../components/ReportSummary';
 import { ReportTagFilter } from '../components/ReportTagFilter';
@@ -42,7 +43,7 @@ export function CourseReportScreen({ route }: ScreenProps<'CourseReport'>) {
   );
 
   return (
-    <QueryScreen title={title} query={courseQuery}>
+    <QueryScreen title={title} query={courseQuery} skeleton={<ReportSkeleton />}>
       {(course) => (
         <Screen
           header={
