@@ -210,7 +210,7 @@ test('an admin renames a folder', async ({ page }) => {
 
   await getButton(page, 'Save').click();
 
-  await expect(page.getByRole('heading', { name: `${directoryName} maps` })).toBeVisible();
+  await expect(page.getByRole('radio', { name: `${directoryName} maps` })).toBeChecked();
 });
 
 test('an admin deletes a document', async ({ page }) => {
