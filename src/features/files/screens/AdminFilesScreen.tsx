@@ -34,7 +34,7 @@ function AdminFileRow({ item, tags }: { item: FileItem; tags: Tag[] | undefined 
         )
       }
       title={item.title}
-      subtitle={`${joinCaption([contents, formatAudience(item, tags)])}\n${item.directoryName}`}
+      subtitle={`${joinCaption([item.directoryName, contents])}\n${formatAudience(item, tags)}`}
       onPress={() => navigation.navigate('FileEditor', { fileItemId: item.id })}
     />
   );
