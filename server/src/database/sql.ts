@@ -9,8 +9,11 @@ export type Database = Pool | PoolConnection;
 export type SqlBoolean = 0 | 1;
 
 export async function selectRows<Row>(database: Database, sql: string, values?: QueryValues): Promise<Row[]> {
-  const [rows] = await database.query<(Row & RowDataPacket)[]>(sql, values);
-  return rows;
+  const [rows, fields] = await database.query<(Row & RowDataPacket)[]>(sql, values);
+  // Under load V8 allocates the parent of these arrays in the old generation, where it keeps their elements alive until
+  // the next full collection. Emptying them lets the rows be collected early.
+  fields.length = 0;
+  return rows.splice(0);
 }
 
 export async function selectRow<Row>(
