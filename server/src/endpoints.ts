@@ -37,6 +37,9 @@ import { summaryEndpoints } from './modules/summary/summary.routes.ts';
 import { tagEndpoints } from './modules/tags/tags.routes.ts';
 
 export const endpoints: Endpoint[] = [
+  // Express tries the routes in order, so the most frequent come first.
+  ...feedEndpoints,
+  ...postEndpoints,
   ...healthEndpoints,
   ...authEndpoints,
   ...memberEndpoints,
@@ -50,8 +53,6 @@ export const endpoints: Endpoint[] = [
   ...auditEndpoints,
   ...audienceEndpoints,
   ...mediaEndpoints,
-  ...feedEndpoints,
-  ...postEndpoints,
   ...commentEndpoints,
   ...moderationEndpoints,
   ...adminPostEndpoints,

@@ -1,8 +1,12 @@
-import { executeStatement, insertRow, selectRow, type Database } from '../../database/sql.ts';
+import DataLoader from 'dataloader';
+import { executeStatement, insertRow, selectRows, type Database } from '../../database/sql.ts';
 import type { Language } from '../../i18n/i18n.ts';
 import type { Role, UserKind } from '../../lib/schemas.ts';
 
+const MAX_BATCH_SIZE = 50;
+
 interface SessionRow {
+  tokenHash: string;
   userId: string;
   role: Role;
   kind: UserKind;
@@ -27,19 +31,36 @@ export function insertSession(
   });
 }
 
+async function selectActiveUserSessions(database: Database, tokenHashes: readonly string[]) {
+  const sessions = await selectRows<SessionRow>(
+    database,
+    `SELECT sessions.token_hash AS tokenHash, sessions.created_at AS createdAt, sessions.last_used_at AS lastUsedAt,
+       users.id AS userId, users.role, users.kind, users.time_zone AS timeZone, users.language,
+       (SELECT JSON_ARRAYAGG(tag_id) FROM user_tags WHERE user_id = users.id) AS tagIds
+     FROM sessions JOIN users ON users.id = sessions.user_id
+     WHERE sessions.token_hash IN (?) AND users.is_active`,
+    [[...tokenHashes]],
+  );
+  return tokenHashes.map((tokenHash) => sessions.find((session) => session.tokenHash === tokenHash));
+}
+
+const sessionLoadersByDatabase = new WeakMap<Database, DataLoader<string, SessionRow | undefined>>();
+
+/** The requests that arrive in one iteration of the event loop share one statement. Nothing is cached. */
 export function findActiveUserSession(
   database: Database,
   tokenHash: string,
 ): Promise<SessionRow | undefined> {
-  return selectRow<SessionRow>(
-    database,
-    `SELECT users.id AS userId, users.role, users.kind, users.time_zone AS timeZone, users.language,
-       sessions.created_at AS createdAt, sessions.last_used_at AS lastUsedAt,
-       (SELECT JSON_ARRAYAGG(tag_id) FROM user_tags WHERE user_id = users.id) AS tagIds
-     FROM sessions JOIN users ON users.id = sessions.user_id
-     WHERE sessions.token_hash = ? AND users.is_active`,
-    [tokenHash],
-  );
+  let loader = sessionLoadersByDatabase.get(database);
+  if (!loader) {
+    loader = new DataLoader((tokenHashes) => selectActiveUserSessions(database, tokenHashes), {
+      cache: false,
+      maxBatchSize: MAX_BATCH_SIZE,
+      batchScheduleFn: (dispatchBatch) => setImmediate(dispatchBatch),
+    });
+    sessionLoadersByDatabase.set(database, loader);
+  }
+  return loader.load(tokenHash);
 }
 
 export async function updateSessionLastUsedAt(

@@ -4,8 +4,10 @@ import { createClient, requireSuccess } from '../../../test/client.ts';
 import { postCodeRequest, signIn } from '../../../test/factories/auth.ts';
 import { createMember, type TestMember } from '../../../test/factories/members.ts';
 import { clock, dependencies, runDueJobs } from '../../../test/test-server.ts';
+import { createContext } from '../../context.ts';
 import { insertRows, selectRows } from '../../database/sql.ts';
 import { DAY_MS, MINUTE_MS } from '../../lib/time.ts';
+import { findSessionActor } from './sessions.service.ts';
 
 async function selectColumn(table: string, column: string): Promise<unknown[]> {
   const rows = await selectRows<{ value: unknown }>(dependencies.pool, 'SELECT ?? AS value FROM ??', [
@@ -23,6 +25,17 @@ async function useSessionFor360Days(member: TestMember): Promise<void> {
 }
 
 describe('sessions', () => {
+  it('gives each of several simultaneous lookups its own member', async () => {
+    const [ana, ben] = [await createMember(), await createMember()];
+    const context = createContext(dependencies);
+
+    const actors = await Promise.all(
+      [ben.token, 'unknown', ana.token, ben.token].map((token) => findSessionActor(context, token)),
+    );
+
+    expect(actors.map((actor) => actor?.id)).toEqual([ben.id, undefined, ana.id, ben.id]);
+  });
+
   it('stores only the SHA-256 hash of the token', async () => {
     const { token } = await createMember();
 
