@@ -1,4 +1,5 @@
-type MysqlErrorCode = 'ER_DUP_ENTRY' | 'ER_LOCK_DEADLOCK' | 'ER_ROW_IS_REFERENCED_2';
+type MysqlErrorCode =
+  'ER_DUP_ENTRY' | 'ER_LOCK_DEADLOCK' | 'ER_NO_REFERENCED_ROW_2' | 'ER_ROW_IS_REFERENCED_2';
 
 const TRANSIENT_ERROR_CODES = new Set<unknown>([
   'ER_CON_COUNT_ERROR',

@@ -6,7 +6,7 @@ import { defineJobType } from '../../jobs/job.ts';
 import { idSchema } from '../../lib/schemas.ts';
 import { lockUsers } from '../members/members.repository.ts';
 import type { PointsChange } from '../points/ledger.schemas.ts';
-import { awardPoints } from '../points/ledger.service.ts';
+import { awardActorPoints, awardPoints } from '../points/ledger.service.ts';
 import { findCourseCertificate } from './certificates.repository.ts';
 import { issueCertificate, presentCertificate } from './certificates.service.ts';
 import { presentProgress } from './courses.presenter.ts';
@@ -86,8 +86,7 @@ export async function completeLesson(context: ActorContext, lessonId: string): P
   const courseAward = await completeCourseIfFinished(context, key, lesson.courseTitle);
   const pointsChange =
     courseAward ??
-    (await awardPoints(context, {
-      userId: actor.id,
+    (await awardActorPoints(context, {
       reason: 'lesson',
       refId: lessonId,
       description: lesson.title,

@@ -28,6 +28,7 @@ export function getPointAccount(database: Database, userId: string): Promise<Poi
 }
 
 interface AwardStateRow {
+  pointBalance: number;
   amount: number;
   dailyCap: number | null;
   todayAwardCount: number;
@@ -41,12 +42,12 @@ export function getAwardState(
 ): Promise<AwardStateRow> {
   return selectRequiredRow(
     database,
-    `SELECT amount, daily_cap AS dailyCap,
+    `SELECT amount, daily_cap AS dailyCap, (SELECT point_balance FROM users WHERE id = ?) AS pointBalance,
        (SELECT COUNT(*) FROM point_entries
         WHERE user_id = ? AND local_date = ? AND reason = ? AND is_reversal = FALSE) AS todayAwardCount,
        EXISTS (SELECT 1 FROM point_entries WHERE user_id = ? AND reason = ? AND ref_id = ?) AS isAwarded
      FROM point_rules WHERE reason = ?`,
-    [userId, localDate, reason, userId, reason, refId, reason],
+    [userId, userId, localDate, reason, userId, reason, refId, reason],
   );
 }
 

@@ -42,19 +42,32 @@ export async function addPointEntry(context: Context, entry: Entry): Promise<Poi
   return writeEntry(context, await getAccount(context, entry.userId), entry);
 }
 
-/** Awards the rule's amount, unless this `refId` was rewarded before or today's cap is reached. */
-export async function awardPoints(
-  context: Context,
-  award: EntryKey<AwardReason> & { description: string | null },
-): Promise<PointsChange> {
-  const account = await getAccount(context, award.userId);
-  const { amount, dailyCap, todayAwardCount, isAwarded } = await getAwardState(
+type Award = EntryKey<AwardReason> & { description: string | null };
+
+async function writeAward(context: Context, award: Award, localDate: string): Promise<PointsChange> {
+  const { pointBalance, amount, dailyCap, todayAwardCount, isAwarded } = await getAwardState(
     context.database,
     award,
-    account.localDate,
+    localDate,
   );
   const isCapReached = dailyCap !== null && todayAwardCount >= dailyCap;
-  return writeEntry(context, account, { ...award, amount: isAwarded || isCapReached ? 0 : amount });
+  return writeEntry(
+    context,
+    { pointBalance, localDate },
+    { ...award, amount: isAwarded || isCapReached ? 0 : amount },
+  );
+}
+
+/** Awards the rule's amount, unless this `refId` was rewarded before or today's cap is reached. */
+export async function awardPoints(context: Context, award: Award): Promise<PointsChange> {
+  const { localDate } = await getAccount(context, award.userId);
+  return writeAward(context, award, localDate);
+}
+
+/** Like `awardPoints`, with one statement less, since the actor's time zone is known. */
+export function awardActorPoints(context: ActorContext, award: Omit<Award, 'userId'>): Promise<PointsChange> {
+  const { actor, now } = context;
+  return writeAward(context, { ...award, userId: actor.id }, getLocalDate(now, actor.timeZone));
 }
 
 /** Takes back exactly what was awarded for `refId`, once. The balance may become negative. */

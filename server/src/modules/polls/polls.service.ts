@@ -1,7 +1,7 @@
 import type { ActorContext } from '../../context.ts';
 import { ConflictError, InvalidInputError, requireFound } from '../../http/errors.ts';
 import { lockUsers } from '../members/members.repository.ts';
-import { awardPoints } from '../points/ledger.service.ts';
+import { awardActorPoints } from '../points/ledger.service.ts';
 import { presentPoll } from './polls.presenter.ts';
 import { findVisiblePoll, incrementVoteCount, insertVote, lockPollRow } from './polls.repository.ts';
 import type { Poll, VoteResult } from './polls.schemas.ts';
@@ -31,8 +31,7 @@ export async function castVote(context: ActorContext, pollId: string, optionId: 
     });
   }
 
-  const pointsChange = await awardPoints(context, {
-    userId: actor.id,
+  const pointsChange = await awardActorPoints(context, {
     reason: 'poll',
     refId: pollId,
     description: poll.question,

@@ -7,7 +7,7 @@ import { lockUsers } from '../members/members.repository.ts';
 import { presentPerson } from '../members/person.ts';
 import { deleteReports } from '../moderation/reports.repository.ts';
 import { queueNotification } from '../notifications/notification-events.ts';
-import { awardPoints, reversePoints } from '../points/ledger.service.ts';
+import { awardActorPoints, reversePoints } from '../points/ledger.service.ts';
 import {
   findVisibleComment,
   insertComment,
@@ -59,8 +59,7 @@ export async function createComment(
   }
 
   const id = createId();
-  const pointsChange = await awardPoints(context, {
-    userId: actor.id,
+  const pointsChange = await awardActorPoints(context, {
     reason: 'comment',
     refId: id,
     description: post.label || null,

@@ -1,7 +1,8 @@
 import type { ActorContext } from '../../context.ts';
-import { ConflictError, requireFound } from '../../http/errors.ts';
+import { isMysqlError } from '../../database/errors.ts';
+import { ConflictError, NotFoundError, requireFound } from '../../http/errors.ts';
 import { lockUsers } from '../members/members.repository.ts';
-import { awardPoints, reversePoints } from '../points/ledger.service.ts';
+import { awardActorPoints, reversePoints } from '../points/ledger.service.ts';
 import { deleteLike, insertLike } from './likes.repository.ts';
 import { changePostCounter, findVisibleReactionTarget } from './posts.repository.ts';
 import type { LikeResult } from './posts.schemas.ts';
@@ -18,14 +19,15 @@ export async function likePost(context: ActorContext, postId: string): Promise<L
     });
   }
 
-  const pointsChange = await awardPoints(context, {
-    userId: actor.id,
+  const pointsChange = await awardActorPoints(context, {
     reason: 'like',
     refId: postId,
     description: post.label || null,
   });
+  await insertLike(database, postId, actor.id, now).catch((error: unknown) => {
+    throw isMysqlError(error, 'ER_NO_REFERENCED_ROW_2') ? new NotFoundError('post', postId) : error;
+  });
   const likeCount = requireFound(await changePostCounter(database, postId, 'like_count', 1), 'post', postId);
-  await insertLike(database, postId, actor.id, now);
   return { isLiked: true, likeCount, ...pointsChange };
 }
 

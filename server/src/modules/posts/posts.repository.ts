@@ -149,7 +149,7 @@ export function findVisibleReactionTarget(
 
 /**
  * Returns the new count, or undefined when the post has been deleted. Call it late in the transaction, because
- * everyone waits for the post's row, and before inserting the like or comment, because the reverse order deadlocks.
+ * everyone waits for the post's row, and before inserting a comment, because the reverse order deadlocks.
  */
 export async function changePostCounter(
   database: Database,

@@ -2,7 +2,7 @@ import type { ActorContext, Context } from '../../context.ts';
 import { ConflictError, requireFound } from '../../http/errors.ts';
 import { buildPage, mapPage, type Page } from '../../http/pagination.ts';
 import { lockUsers } from '../members/members.repository.ts';
-import { awardPoints } from '../points/ledger.service.ts';
+import { awardActorPoints } from '../points/ledger.service.ts';
 import { presentRaffle } from './raffles.presenter.ts';
 import {
   findVisibleRaffle,
@@ -53,8 +53,7 @@ export async function enterRaffle(context: ActorContext, id: string): Promise<En
     });
   }
 
-  const pointsChange = await awardPoints(context, {
-    userId: actor.id,
+  const pointsChange = await awardActorPoints(context, {
     reason: 'raffle_entry',
     refId: id,
     description: raffle.title,
