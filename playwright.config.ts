@@ -1,8 +1,10 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { API_PORT, API_URL, findChromium, PHONE_VIEWPORT, PREVIEW_URL } from './e2e/support/environment';
 
 export default defineConfig({
-  workers: 2,
+  // One core is left for the server and MySQL.
+  workers: Math.min(Math.max(availableParallelism() - 1, 2), 4),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
