@@ -99,7 +99,7 @@ describe('course builder', () => {
 
     await pressButton('Save draft');
 
-    expect(await screen.findByText('mocked course_version_conflict')).toBeOnTheScreen();
+    expect(await screen.findByText('Someone saved this course after you opened it')).toBeOnTheScreen();
   });
 
   it('saves the draft of a deleted course as a new course', async () => {
