@@ -1,9 +1,7 @@
-import DataLoader from 'dataloader';
+import { createBatchLoader } from '../../database/batch-loader.ts';
 import { executeStatement, insertRow, selectRows, type Database } from '../../database/sql.ts';
 import type { Language } from '../../i18n/i18n.ts';
 import type { Role, UserKind } from '../../lib/schemas.ts';
-
-const MAX_BATCH_SIZE = 50;
 
 interface SessionRow {
   tokenHash: string;
@@ -44,24 +42,8 @@ async function selectActiveUserSessions(database: Database, tokenHashes: readonl
   return tokenHashes.map((tokenHash) => sessions.find((session) => session.tokenHash === tokenHash));
 }
 
-const sessionLoadersByDatabase = new WeakMap<Database, DataLoader<string, SessionRow | undefined>>();
-
-/** The requests that arrive in one iteration of the event loop share one statement. Nothing is cached. */
-export function findActiveUserSession(
-  database: Database,
-  tokenHash: string,
-): Promise<SessionRow | undefined> {
-  let loader = sessionLoadersByDatabase.get(database);
-  if (!loader) {
-    loader = new DataLoader((tokenHashes) => selectActiveUserSessions(database, tokenHashes), {
-      cache: false,
-      maxBatchSize: MAX_BATCH_SIZE,
-      batchScheduleFn: (dispatchBatch) => setImmediate(dispatchBatch),
-    });
-    sessionLoadersByDatabase.set(database, loader);
-  }
-  return loader.load(tokenHash);
-}
+/** Finds a session by the hash of its token. Concurrent requests share one statement. */
+export const findActiveUserSession = createBatchLoader(selectActiveUserSessions);
 
 export async function updateSessionLastUsedAt(
   database: Database,

@@ -3,25 +3,33 @@ import { buildPage, type InstantPageQuery, type Page } from '../../http/paginati
 import { presentMemberAudience } from '../content/content.presenter.ts';
 import { presentPoll } from '../polls/polls.presenter.ts';
 import { presentPost } from '../posts/posts.service.ts';
-import { selectFeedRows, type FeedRow } from './feed.repository.ts';
+import { loadFeedItems, selectFeedEntries, type FeedEntryRow, type FeedItemRow } from './feed.repository.ts';
 import type { FeedItem } from './feed.schemas.ts';
 
-function compareNewestFirst(first: FeedRow, second: FeedRow): number {
-  return second.publishedAt.getTime() - first.publishedAt.getTime() || (first.id < second.id ? 1 : -1);
-}
-
-function presentFeedItem(context: ActorContext, row: FeedRow): FeedItem {
+function presentFeedItem(context: ActorContext, row: FeedItemRow, entry: FeedEntryRow): FeedItem {
   return row.kind === 'poll'
-    ? presentPoll(context, row)
-    : presentPost(context, row, presentMemberAudience(context.actor, row));
+    ? presentPoll(context, row, entry)
+    : presentPost(context, row, entry, presentMemberAudience(context.actor, row));
 }
 
-/** The index only chooses a page's rows. The visibility predicate decides which of them the member gets. */
+/** The index only chooses a page's entries. The visibility predicate decides which of them the member gets. */
 export async function getFeedPage(context: ActorContext, query: InstantPageQuery): Promise<Page<FeedItem>> {
-  const rows = await selectFeedRows(context.database, context.actor, query, context.now);
-  const page = buildPage(rows.sort(compareNewestFirst), query.limit, (row) => [row.publishedAt, row.id]);
-  return {
-    items: page.items.filter((row) => row.isVisible).map((row) => presentFeedItem(context, row)),
-    nextCursor: page.nextCursor,
-  };
+  const entries = await selectFeedEntries(context.database, context.actor, query, context.now);
+  const page = buildPage(entries, query.limit, (entry) => [entry.publishedAt, entry.id]);
+  const visibleEntries = page.items.filter((entry) => entry.isVisible);
+  const rows = await loadFeedItems(
+    context.database,
+    visibleEntries.map((entry) => entry.id),
+  );
+
+  const items: FeedItem[] = [];
+  for (const [index, entry] of visibleEntries.entries()) {
+    const row = rows[index];
+    if (row?.version !== entry.version) {
+      // The item was edited or deleted between the two statements, so its visibility is no longer known.
+      return getFeedPage(context, query);
+    }
+    items.push(presentFeedItem(context, row, entry));
+  }
+  return { items, nextCursor: page.nextCursor };
 }

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { requireSuccess } from '../../../test/client.ts';
 import { createAdmin, createMember, createTag, type TestMember } from '../../../test/factories/members.ts';
 import { createPost, createPosts, editPost } from '../../../test/factories/posts.ts';
@@ -6,8 +6,10 @@ import { clock, dependencies } from '../../../test/test-server.ts';
 import { updateRow } from '../../database/sql.ts';
 import type { Page } from '../../http/pagination.ts';
 import { MINUTE_MS } from '../../lib/time.ts';
+import { deleteContentRow } from '../content/content.repository.ts';
 import { replaceUserTags } from '../members/members.repository.ts';
 import type { Post } from '../posts/posts.schemas.ts';
+import * as feedRepository from './feed.repository.ts';
 
 function getFeedPage(member: TestMember, query = ''): Promise<Page<Post>> {
   return requireSuccess(member.client.get(`/feed?${query}`));
@@ -170,5 +172,57 @@ describe('feed visibility', () => {
     await editPost(await createPost(), { status: 'archived' });
 
     expect(await getFeedTexts(await createMember())).toEqual([]);
+  });
+});
+
+describe('concurrent requests', () => {
+  /** Runs `change` once, between the two statements of the next feed request. */
+  function runBeforeItemLoad(change: () => Promise<unknown>): void {
+    const { loadFeedItems } = feedRepository;
+    const spy = vi.spyOn(feedRepository, 'loadFeedItems').mockImplementationOnce(async (database, ids) => {
+      await change();
+      return loadFeedItems(database, ids);
+    });
+    onTestFinished(() => spy.mockRestore());
+  }
+
+  it('give each member their own posts and likes', async () => {
+    const south = await createTag('South');
+    const [southMember, otherMember] = [await createMember({ tagIds: [south.id] }), await createMember()];
+    const post = await createPost({ body: 'Everyone' });
+    clock.advanceTime(MINUTE_MS);
+    await createPost({ body: 'South', tagIds: [south.id] });
+    await requireSuccess(otherMember.client.post(`/posts/${post.id}/like`));
+
+    const pages = await Promise.all([getFeedPage(southMember), getFeedPage(otherMember)]);
+
+    expect(pages).toMatchObject([
+      {
+        items: [
+          { body: 'South', isLiked: false },
+          { body: 'Everyone', isLiked: false },
+        ],
+      },
+      { items: [{ body: 'Everyone', isLiked: true }] },
+    ]);
+  });
+
+  it('do not show a text that is written for another audience during the request', async () => {
+    const south = await createTag('South');
+    const post = await createPost({ body: 'Everyone' });
+    const member = await createMember();
+    clock.advanceTime(MINUTE_MS);
+    runBeforeItemLoad(() => editPost(post, { body: 'South only', tagIds: [south.id] }));
+
+    expect(await getFeedTexts(member)).toEqual([]);
+  });
+
+  it('omit a post that is deleted during the request', async () => {
+    await createPost({ body: 'Kept' });
+    const post = await createPost({ body: 'Deleted' });
+    const member = await createMember();
+    runBeforeItemLoad(() => deleteContentRow(dependencies.pool, post.id));
+
+    expect(await getFeedTexts(member)).toEqual(['Kept']);
   });
 });

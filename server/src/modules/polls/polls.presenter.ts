@@ -5,7 +5,7 @@ import {
   presentSchedule,
 } from '../content/content.presenter.ts';
 import { calculatePercentages } from './percentages.ts';
-import type { MemberPollRow, PollRow } from './polls.repository.ts';
+import type { PollRow, PollStateRow } from './polls.repository.ts';
 import type { AdminPoll, Poll } from './polls.schemas.ts';
 
 function presentOptions(row: PollRow): Poll['options'] {
@@ -35,15 +35,15 @@ export function presentAdminPoll({ now }: Context, row: PollRow): AdminPoll {
   };
 }
 
-export function presentPoll(context: ActorContext, row: MemberPollRow): Poll {
+export function presentPoll(context: ActorContext, row: PollRow, state: PollStateRow): Poll {
   const poll = presentAdminPoll(context, row);
-  const areResultsShown = row.votedOptionId !== null || poll.isClosed;
+  const areResultsShown = state.votedOptionId !== null || poll.isClosed;
   return {
     ...poll,
     tagIds: presentMemberAudience(context.actor, row).tagIds,
     options: areResultsShown ? poll.options : poll.options.map(({ id, label }) => ({ id, label })),
     voteCount: areResultsShown ? poll.voteCount : undefined,
-    votedOptionId: row.votedOptionId,
-    votePoints: row.votePoints,
+    votedOptionId: state.votedOptionId,
+    votePoints: state.votePoints,
   };
 }

@@ -29,19 +29,22 @@ export interface PollRow extends ContentRow, ScheduleRow {
   options: { id: string; sortIndex: number; label: string; votes: number }[];
 }
 
-export interface MemberPollRow extends PollRow {
+/** One member's vote in a poll, and what their next vote earns. */
+export interface PollStateRow {
   votedOptionId: string | null;
   votePoints: number;
 }
 
-const POLL_COLUMNS = `polls.closes_at AS closesAt,
+/** Selects what a `PollRow` adds to a `ContentRow` and a `ScheduleRow`, from `polls`. */
+export const POLL_COLUMNS = `polls.closes_at AS closesAt,
   (SELECT JSON_ARRAYAGG(JSON_OBJECT('id', id, 'sortIndex', sort_index, 'label', label, 'votes', vote_count))
    FROM poll_options WHERE poll_id = polls.id) AS options`;
 
-/** Selects what a `MemberPollRow` adds to a `ContentRow` and a `ScheduleRow`, from `polls`. */
-export function buildMemberPollColumns(actor: Actor, now: Date): string {
-  return `${POLL_COLUMNS}, ${buildNextAwardColumn(actor, 'poll', now)} AS votePoints,
-    (SELECT option_id FROM poll_votes WHERE poll_id = polls.id AND user_id = ${escapeValue(actor.id)}) AS votedOptionId`;
+/** Selects a `PollStateRow` for `content_items`. */
+export function buildPollStateColumns(actor: Actor, now: Date): string {
+  return `${buildNextAwardColumn(actor, 'poll', now)} AS votePoints,
+    IF(content_items.kind = 'poll',
+      (SELECT option_id FROM poll_votes WHERE poll_id = content_items.id AND user_id = ${escapeValue(actor.id)}), NULL) AS votedOptionId`;
 }
 
 // Starting from `polls`, MySQL would sort every poll instead of reading one page from the index of `content_items`.
@@ -50,9 +53,9 @@ const POLL_TABLES = 'content_items STRAIGHT_JOIN polls ON polls.id = content_ite
 const ADMIN_POLL_SELECT = `SELECT ${CONTENT_COLUMNS}, ${SCHEDULE_COLUMNS}, ${POLL_COLUMNS} FROM ${POLL_TABLES}`;
 
 export function findVisiblePoll(database: Database, actor: Actor, id: string, now: Date) {
-  return selectRow<MemberPollRow>(
+  return selectRow<PollRow & PollStateRow>(
     database,
-    `SELECT ${CONTENT_COLUMNS}, ${SCHEDULE_COLUMNS}, ${buildMemberPollColumns(actor, now)}
+    `SELECT ${CONTENT_COLUMNS}, ${SCHEDULE_COLUMNS}, ${POLL_COLUMNS}, ${buildPollStateColumns(actor, now)}
      FROM ${POLL_TABLES} ${buildVisibilityJoin(actor.id)} WHERE content_items.id = ?`,
     [id],
   );

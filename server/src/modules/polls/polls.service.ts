@@ -16,7 +16,8 @@ export function createPollClosedError(id: string, closesAt: Date): ConflictError
 
 export async function getPoll(context: ActorContext, id: string): Promise<Poll> {
   const row = await findVisiblePoll(context.database, context.actor, id, context.now);
-  return presentPoll(context, requireFound(row, 'poll', id));
+  const poll = requireFound(row, 'poll', id);
+  return presentPoll(context, poll, poll);
 }
 
 export async function castVote(context: ActorContext, pollId: string, optionId: string): Promise<VoteResult> {

@@ -67,12 +67,12 @@ function resetStaleLinkCard(post: Post, input: UpdatePostInput): UpdatePostInput
 export async function listAdminPosts(context: ActorContext, query: AdminPostsQuery): Promise<Page<Post>> {
   const rows = await selectAdminPosts(context.database, context.actor.id, query);
   const page = buildPage(rows, query.limit, (row) => [row.createdAt, row.id]);
-  return mapPage(page, (row) => presentPost(context, row, presentAdminAudience(row)));
+  return mapPage(page, (row) => presentPost(context, row, row, presentAdminAudience(row)));
 }
 
 export async function getAdminPost(context: ActorContext, id: string): Promise<Post> {
   const row = requireFound(await findAdminPost(context.database, context.actor.id, id), 'post', id);
-  return presentPost(context, row, presentAdminAudience(row));
+  return presentPost(context, row, row, presentAdminAudience(row));
 }
 
 export async function createPost(context: ActorContext, input: CreatePostInput): Promise<Post> {

@@ -43,51 +43,67 @@ export interface PostRow extends ContentRow, ScheduleRow, PostFields {
   likeCount: number;
   commentCount: number;
   areCommentsEnabled: SqlBoolean;
-  isLiked: SqlBoolean;
   isMustRead: SqlBoolean;
   isUrgent: SqlBoolean;
-  isConfirmed: SqlBoolean;
   revision: number;
   pinnedUntil: Date | null;
 }
 
+/** What one member has done with a post. */
+export interface PostStateRow {
+  isLiked: SqlBoolean;
+  isConfirmed: SqlBoolean;
+}
+
+type MemberPostRow = PostRow & PostStateRow;
+
 /** Selects what a `PostRow` adds to a `ContentRow` and a `ScheduleRow`, from `posts` and the users row `author`. */
-export function buildPostColumns(userId: string): string {
-  return `author.id AS authorId, author.name AS authorName, author.photo_file_id AS authorPhotoFileId,
-    posts.type, posts.body, posts.files, posts.link_url AS linkUrl, posts.link_title AS linkTitle,
-    posts.pinned_until AS pinnedUntil,
-    posts.is_must_read AS isMustRead, posts.is_urgent AS isUrgent, posts.must_read_revision AS revision,
-    IF(posts.is_must_read, EXISTS (SELECT 1 FROM must_read_confirmations
-      WHERE post_id = posts.id AND user_id = ${escapeValue(userId)}), FALSE) AS isConfirmed,
-    posts.like_count AS likeCount, posts.comment_count AS commentCount,
-    posts.are_comments_enabled AS areCommentsEnabled,
-    EXISTS (SELECT 1 FROM likes WHERE post_id = posts.id AND user_id = ${escapeValue(userId)}) AS isLiked`;
+export const POST_COLUMNS = `author.id AS authorId, author.name AS authorName, author.photo_file_id AS authorPhotoFileId,
+  posts.type, posts.body, posts.files, posts.link_url AS linkUrl, posts.link_title AS linkTitle,
+  posts.pinned_until AS pinnedUntil,
+  posts.is_must_read AS isMustRead, posts.is_urgent AS isUrgent, posts.must_read_revision AS revision,
+  posts.like_count AS likeCount, posts.comment_count AS commentCount,
+  posts.are_comments_enabled AS areCommentsEnabled`;
+
+/** Selects a `PostStateRow` for `content_items`. */
+export function buildPostStateColumns(userId: string): string {
+  const isOwnRow = `post_id = content_items.id AND user_id = ${escapeValue(userId)}`;
+  return `EXISTS (SELECT 1 FROM likes WHERE ${isOwnRow}) AS isLiked,
+    EXISTS (SELECT 1 FROM must_read_confirmations WHERE ${isOwnRow}) AS isConfirmed`;
 }
 
 function buildPostSelect(userId: string): string {
-  return `SELECT ${CONTENT_COLUMNS}, ${SCHEDULE_COLUMNS}, ${buildPostColumns(userId)}
+  return `SELECT ${CONTENT_COLUMNS}, ${SCHEDULE_COLUMNS}, ${POST_COLUMNS}, ${buildPostStateColumns(userId)}
     FROM content_items
     JOIN posts ON posts.id = content_items.id
     JOIN users AS author ON author.id = content_items.author_id`;
 }
 
-export function selectVisiblePosts(database: Database, userId: string, ids: string[]): Promise<PostRow[]> {
-  return selectRows<PostRow>(
+export function selectVisiblePosts(
+  database: Database,
+  userId: string,
+  ids: string[],
+): Promise<MemberPostRow[]> {
+  return selectRows<MemberPostRow>(
     database,
     `${buildPostSelect(userId)} ${buildVisibilityJoin(userId)} WHERE content_items.id IN (${buildValueList(ids)})`,
   );
 }
 
-export function findAdminPost(database: Database, userId: string, id: string): Promise<PostRow | undefined> {
-  return selectRow<PostRow>(database, `${buildPostSelect(userId)} WHERE content_items.id = ?`, [id]);
+export function findAdminPost(
+  database: Database,
+  userId: string,
+  id: string,
+): Promise<MemberPostRow | undefined> {
+  return selectRow<MemberPostRow>(database, `${buildPostSelect(userId)} WHERE content_items.id = ?`, [id]);
 }
 
 export function selectAdminPosts(
   database: Database,
   userId: string,
   query: AdminPostsQuery,
-): Promise<PostRow[]> {
-  return selectRows<PostRow>(
+): Promise<MemberPostRow[]> {
+  return selectRows<MemberPostRow>(
     database,
     `${buildPostSelect(userId)}
      WHERE content_items.kind = 'post'

@@ -3,10 +3,15 @@ import { requireFound } from '../../http/errors.ts';
 import { presentContentFiles, presentMemberAudience, presentSchedule } from '../content/content.presenter.ts';
 import type { Audience } from '../content/content.schemas.ts';
 import { presentPerson } from '../members/person.ts';
-import { selectVisiblePosts, type PostRow } from './posts.repository.ts';
+import { selectVisiblePosts, type PostRow, type PostStateRow } from './posts.repository.ts';
 import type { Post } from './posts.schemas.ts';
 
-export function presentPost(context: ActorContext, row: PostRow, audience: Audience): Post {
+export function presentPost(
+  context: ActorContext,
+  row: PostRow,
+  state: PostStateRow,
+  audience: Audience,
+): Post {
   const media = presentContentFiles(context, row.files);
   // The feed calls this for every post, and spreading the row is much slower than naming its fields.
   return {
@@ -33,9 +38,9 @@ export function presentPost(context: ActorContext, row: PostRow, audience: Audie
     media,
     mediaUrls: media.map(({ url }) => url),
     areCommentsEnabled: Boolean(row.areCommentsEnabled),
-    isLiked: Boolean(row.isLiked),
+    isLiked: Boolean(state.isLiked),
     mustRead: row.isMustRead
-      ? { isUrgent: Boolean(row.isUrgent), isConfirmed: Boolean(row.isConfirmed), revision: row.revision }
+      ? { isUrgent: Boolean(row.isUrgent), isConfirmed: Boolean(state.isConfirmed), revision: row.revision }
       : null,
     pinnedUntil: row.pinnedUntil && row.pinnedUntil > context.now ? row.pinnedUntil : null,
     schedule: presentSchedule(row),
@@ -45,7 +50,7 @@ export function presentPost(context: ActorContext, row: PostRow, audience: Audie
 /** Returns those of the posts that the actor may see, in no defined order. */
 export async function getVisiblePosts(context: ActorContext, ids: string[]): Promise<Post[]> {
   const rows = await selectVisiblePosts(context.database, context.actor.id, ids);
-  return rows.map((row) => presentPost(context, row, presentMemberAudience(context.actor, row)));
+  return rows.map((row) => presentPost(context, row, row, presentMemberAudience(context.actor, row)));
 }
 
 export async function getPost(context: ActorContext, id: string): Promise<Post> {
