@@ -81,6 +81,11 @@ module.exports = defineConfig(
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[value=/^(#[0-9a-fA-F]{6}|rgba?\\()/]', message: 'Take colours from src/theme.' },
+        {
+          selector:
+            "JSXElement:not([openingElement.name.name=/Text$/]) > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type='Literal'])",
+          message: 'React Native accepts a string, even a space, only inside Text.',
+        },
       ],
     },
   },
