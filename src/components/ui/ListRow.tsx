@@ -9,7 +9,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 export interface ListRowProps {
-  title: string;
+  /** An element must be text, since it is nested in the title's `Text`. */
+  title: ReactNode;
   subtitle?: string;
   icon?: IconName;
   /** The icon's tone. `danger` also colours the title. */

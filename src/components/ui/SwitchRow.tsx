@@ -7,7 +7,8 @@ import { Touchable } from './Touchable';
 
 const THUMB_TRAVEL = 20;
 
-export interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone'> {
+export interface SwitchRowProps extends Pick<ListRowProps, 'subtitle' | 'icon' | 'tone'> {
+  title: string;
   value: boolean;
   onChange: (value: boolean) => void;
   isDisabled?: boolean;

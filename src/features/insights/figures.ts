@@ -1,11 +1,3 @@
-/** Rounds to a whole percentage, but gives 0 and 100 only for nobody and everybody. */
-export function calculatePercent(part: number, total: number): number {
-  if (part === 0 || part === total) {
-    return part === 0 ? 0 : 100;
-  }
-  return Math.min(99, Math.max(1, Math.round((100 * part) / total)));
-}
-
 export function calculateRunningTotals(values: number[]): number[] {
   let total = 0;
   return values.map((value) => {

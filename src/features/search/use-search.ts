@@ -8,7 +8,7 @@ import { addRecentSearch } from './recent-searches';
 export function useSearch() {
   const navigation = useNavigation();
   const [typedText, setTypedText] = useState('');
-  const [kind, setKind] = useState<SearchKind | null>(null);
+  const [kind, setKind] = useState<SearchKind>();
   const debouncedText = useDebouncedValue(typedText.trim());
   // Clearing the field does not wait for the delay.
   const text = typedText.trim() && debouncedText;
@@ -29,7 +29,7 @@ export function useSearch() {
   function changeText(newText: string) {
     setTypedText([...newText].slice(0, LIMITS.titleLength).join(''));
     if (!newText) {
-      setKind(null);
+      setKind(undefined);
     }
   }
 

@@ -31,7 +31,6 @@ export const audit = {
     until: 'Until {{end}}',
     range: '{{start}} to {{end}}',
   },
-  filterLabel: '{{name}}: {{value}}',
   emptyTitle: 'Nothing recorded yet',
   emptyMessage: 'Changes to accounts, points, the store and content are listed here.',
   noMatchTitle: 'No entries match',

@@ -11,9 +11,7 @@ export const search = {
   clearRecent: 'Clear',
   clearRecentLabel: 'Clear recent searches',
   emptyTitle: 'No results',
-  emptyMessage: 'Nothing matches "{{text}}". Check the spelling or try fewer words.',
-  emptyKindMessage: 'Nothing in {{kind}} matches "{{text}}".',
+  emptyMessage: 'Nothing matches “{{text}}”. Check the spelling or try fewer words.',
+  emptyKindMessage: 'Nothing in {{kind}} matches “{{text}}”.',
   searchEverything: 'Search everything',
-  photoCount_one: '{{count, number}} photo',
-  photoCount_other: '{{count, number}} photos',
 };

@@ -33,7 +33,6 @@ export const audit: typeof en.audit = {
     until: 'Hasta el {{end}}',
     range: '{{start}} al {{end}}',
   },
-  filterLabel: '{{name}}: {{value}}',
   emptyTitle: 'Aún no hay registros',
   emptyMessage: 'Aquí aparecen los cambios en cuentas, puntos, tienda y contenido.',
   noMatchTitle: 'Ningún registro coincide',

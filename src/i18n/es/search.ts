@@ -22,6 +22,4 @@ export const search: typeof en.search = {
   emptyMessage: 'Nada coincide con “{{text}}”. Revisa la ortografía o usa menos palabras.',
   emptyKindMessage: 'Nada en {{kind}} coincide con “{{text}}”.',
   searchEverything: 'Buscar en todo',
-  photoCount_one: '{{count, number}} foto',
-  photoCount_other: '{{count, number}} fotos',
 };

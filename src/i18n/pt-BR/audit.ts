@@ -33,7 +33,6 @@ export const audit: typeof en.audit = {
     until: 'Até {{end}}',
     range: '{{start}} a {{end}}',
   },
-  filterLabel: '{{name}}: {{value}}',
   emptyTitle: 'Nada registrado ainda',
   emptyMessage: 'Mudanças em contas, pontos, loja e conteúdo aparecem aqui.',
   noMatchTitle: 'Nenhum registro encontrado',

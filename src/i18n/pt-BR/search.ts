@@ -16,6 +16,4 @@ export const search: typeof en.search = {
   emptyMessage: 'Nada corresponde a “{{text}}”. Confira a grafia ou use menos palavras.',
   emptyKindMessage: 'Nada em {{kind}} corresponde a “{{text}}”.',
   searchEverything: 'Buscar em tudo',
-  photoCount_one: '{{count, number}} foto',
-  photoCount_other: '{{count, number}} fotos',
 };

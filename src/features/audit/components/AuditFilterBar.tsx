@@ -1,12 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { ChoiceChip } from '@/components/ui/ChoiceChip';
+import { FilterButton } from '@/components/ui/FilterButton';
+import { FilterChips } from '@/components/ui/FilterChips';
 import { Column, Row } from '@/components/ui/Stack';
-import { spacing } from '@/theme/tokens';
 import { formatPeriod, type AuditFilters } from '../audit-filters';
 import { CATEGORIES } from '../categories';
-import { FilterButton } from './FilterButton';
 import { PeriodSheet } from './PeriodSheet';
 import { PersonSheet } from './PersonSheet';
 
@@ -38,24 +36,13 @@ export function AuditFilterBar({ filters, onChange }: AuditFilterBarProps) {
           onPress={() => setOpenSheet('period')}
         />
       </Row>
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label={t('audit.category')}
-        showsHorizontalScrollIndicator={false}
-        style={styles.categories}
-        contentContainerStyle={styles.categoriesContent}
-      >
-        {[undefined, ...CATEGORIES].map((category) => (
-          <ChoiceChip
-            key={category ?? 'all'}
-            role="radio"
-            label={t(`audit.categories.${category ?? 'all'}`)}
-            isSelected={category === filters.category}
-            onPress={() => onChange({ category })}
-          />
-        ))}
-      </ScrollView>
+      <FilterChips
+        label={t('audit.category')}
+        unfilteredLabel={t('audit.categories.all')}
+        options={CATEGORIES.map((value) => ({ value, label: t(`audit.categories.${value}`) }))}
+        value={filters.category}
+        onChange={(category) => onChange({ category })}
+      />
       <PersonSheet
         isOpen={openSheet === 'person'}
         onClose={closeSheet}
@@ -70,9 +57,3 @@ export function AuditFilterBar({ filters, onChange }: AuditFilterBarProps) {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  // The chips scroll to the edges of the screen.
-  categories: { marginHorizontal: -spacing.lg },
-  categoriesContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
-});

@@ -1,16 +1,14 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
 import type { FileDirectory } from '@/api/files.api';
 import { LIMITS } from '@/api/limits';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { Button } from '@/components/ui/Button';
-import { ChoiceChip } from '@/components/ui/ChoiceChip';
+import { FilterChips } from '@/components/ui/FilterChips';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/lib/toast';
-import { spacing } from '@/theme/tokens';
 import { useRenameFileDirectory } from '../queries';
 
 export interface DirectoryFilterProps {
@@ -63,32 +61,13 @@ export function DirectoryFilter({ directories, selectedName, onSelect }: Directo
 
   return (
     <>
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label={t('files.directories')}
-        showsHorizontalScrollIndicator={false}
-        style={styles.scroller}
-        contentContainerStyle={styles.chips}
-      >
-        <ChoiceChip
-          role="radio"
-          label={t('files.allDirectories')}
-          isSelected={selectedName === undefined}
-          onPress={() => onSelect(undefined)}
-        />
-        {directories.map(({ name }) => (
-          <View key={name} style={styles.chip}>
-            <ChoiceChip
-              role="radio"
-              icon="folder-outline"
-              label={name}
-              isSelected={name === selectedName}
-              onPress={() => onSelect(name)}
-            />
-          </View>
-        ))}
-      </ScrollView>
+      <FilterChips
+        label={t('files.directories')}
+        unfilteredLabel={t('files.allDirectories')}
+        options={directories.map(({ name }) => ({ value: name, label: name, icon: 'folder-outline' }))}
+        value={selectedName}
+        onChange={onSelect}
+      />
       {selectedDirectory && (
         <SectionHeader
           title={t('files.fileCount', { count: selectedDirectory.itemCount })}
@@ -105,10 +84,3 @@ export function DirectoryFilter({ directories, selectedName, onSelect }: Directo
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // The chips scroll to the screen's edges.
-  scroller: { marginHorizontal: -spacing.lg },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
-  chip: { maxWidth: 240 },
-});

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { IconButton, type IconButtonProps } from '@/components/ui/IconButton';
@@ -7,7 +8,13 @@ import { useColors } from '@/theme/theme';
 import { formatTypeAndSize, getDocumentType, type Document } from '../document';
 import { useDocument } from '../use-document';
 
-export function DocumentRow({ document }: { document: Document }) {
+export interface DocumentRowProps {
+  document: Document;
+  /** Shown in place of `document.title`. */
+  highlightedTitle?: ReactNode;
+}
+
+export function DocumentRow({ document, highlightedTitle }: DocumentRowProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const { isOpening, isDownloaded, downloadPercent, ...actions } = useDocument(document);
@@ -51,7 +58,7 @@ export function DocumentRow({ document }: { document: Document }) {
     <ListRow
       icon={icon}
       tone={tone}
-      title={title}
+      title={highlightedTitle ?? title}
       subtitle={subtitle}
       trailing={isOpening && <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />}
       action={<IconButton tone="muted" {...button} />}

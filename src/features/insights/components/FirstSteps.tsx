@@ -9,8 +9,8 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { calculatePercent } from '@/lib/percent';
 import { useCurrentUser } from '@/stores/current-user';
-import { calculatePercent } from '../figures';
 
 export function WelcomeCard() {
   const { t } = useTranslation();
@@ -70,7 +70,7 @@ export function FirstSteps({ setup }: Pick<AdminTasks, 'setup'>) {
       <RowGroup>
         {steps.map(({ isDone, ...step }) => (
           <ListRow
-            key={step.title}
+            key={step.icon}
             {...step}
             trailing={
               isDone ? <Chip tone="success" icon="checkmark" label={t('insights.setup.done')} /> : undefined

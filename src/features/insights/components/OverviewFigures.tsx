@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatDateTime, formatNumber } from '@/lib/format';
-import { calculatePercent } from '../figures';
+import { calculatePercent } from '@/lib/percent';
 import { ActiveMembersCard, CertificatesCard, PointsCard } from './ChartCards';
 import { ReachCard } from './ReachCard';
 

@@ -11,12 +11,12 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { getReachTone } from '@/features/reach/reach-tone';
+import { TAG_DIMENSIONS } from '@/features/tags/dimensions';
+import { calculatePercent } from '@/lib/percent';
 import { useIsTextLarge } from '@/theme/font-scale';
-import { calculatePercent } from '../figures';
 
-const DIMENSIONS: TagDimension[] = ['region', 'sector', 'role', 'project'];
 const COLLAPSED_TAG_COUNT = 5;
-const LOW_REACH_PERCENT = 60;
 
 function ReachBar({ name, reachedMemberCount, memberCount }: TagReachTotals) {
   const { t } = useTranslation();
@@ -40,7 +40,7 @@ function ReachBar({ name, reachedMemberCount, memberCount }: TagReachTotals) {
       </Row>
       <ProgressBar
         percent={percent}
-        tone={percent < LOW_REACH_PERCENT ? 'warning' : 'accent'}
+        tone={getReachTone(percent)}
         label={t('insights.reach.barLabel', { name, part: reachedMemberCount, total: memberCount })}
       />
       {isTextLarge && memberCounts}
@@ -53,7 +53,7 @@ export function ReachCard({ tags }: { tags: TagReachTotals[] }) {
   const [chosenDimension, setChosenDimension] = useState<TagDimension>();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [isExpanded, setIsExpanded] = useState(false);
-  const dimensions = DIMENSIONS.filter((option) => tags.some((tag) => tag.dimension === option));
+  const dimensions = TAG_DIMENSIONS.filter((option) => tags.some((tag) => tag.dimension === option));
   const dimension = dimensions.find((option) => option === chosenDimension) ?? dimensions[0];
 
   if (!dimension) {

@@ -1,6 +1,12 @@
 import dayjs from 'dayjs';
 import { useState } from 'react';
-import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { IconName } from '@/components/ui/Icon';
@@ -21,6 +27,8 @@ export interface FutureTimeRowProps<Values extends FieldValues> {
   getSuggestedTime: () => Date;
   /** Returns the error for a time in the future, or undefined when it is valid. */
   validate?: (time: Date, values: Values) => string | undefined;
+  /** A field whose validation reads this time, and runs again when it changes. */
+  dependentName?: FieldPath<Values>;
 }
 
 /** A row of a form that holds a time in the future, or none. */
@@ -33,6 +41,7 @@ export function FutureTimeRow<Values extends FieldValues>({
   clearLabel,
   getSuggestedTime,
   validate,
+  dependentName,
 }: FutureTimeRowProps<Values>) {
   const { t } = useTranslation();
   const { DateTimePicker } = useServices();
@@ -44,7 +53,11 @@ export function FutureTimeRow<Values extends FieldValues>({
     }
     return time > new Date() ? validate?.(time, values) : t('errors.time_in_past');
   }
-  const { field, fieldState } = useController({ control, name, rules: { validate: findError } });
+  const { field, fieldState } = useController({
+    control,
+    name,
+    rules: { validate: findError, deps: dependentName },
+  });
 
   return (
     <>

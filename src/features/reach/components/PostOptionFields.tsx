@@ -53,7 +53,7 @@ export function PostOptionFields({ control, isSchedulable }: PostOptionFieldsPro
           scheduledAt && time <= scheduledAt ? t('reach.editor.pinEndsTooEarly') : undefined
         }
       />
-      {isSchedulable && <ScheduleRow control={control} name="scheduledAt" />}
+      {isSchedulable && <ScheduleRow control={control} name="scheduledAt" dependentName="pinnedUntil" />}
     </RowGroup>
   );
 }

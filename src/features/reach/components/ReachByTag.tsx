@@ -14,11 +14,10 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { groupTagsByDimension } from '@/features/tags/dimensions';
 import { joinCaption } from '@/lib/format';
+import { calculatePercent } from '@/lib/percent';
 import { spacing } from '@/theme/tokens';
-import { calculatePercent } from '../percent';
 import type { ReachReport } from '../queries';
-
-const LOW_REACH_PERCENT = 60;
+import { getReachTone } from '../reach-tone';
 
 interface TagReachRowProps {
   tag: TagReach;
@@ -39,18 +38,13 @@ function TagReachRow({ tag, count, onPress }: TagReachRowProps) {
             {tag.name}
           </Text>
           <Row gap="sm">
-            {' '}
             <Text variant="caption" tone="muted">
               {t('reach.report.share', { count, total: tag.audienceCount })}
             </Text>
             <Text variant="label">{t('common.percent', { value: percent })}</Text>
           </Row>
         </Row>
-        <ProgressBar
-          percent={percent}
-          label={tag.name}
-          tone={percent < LOW_REACH_PERCENT ? 'warning' : 'accent'}
-        />
+        <ProgressBar percent={percent} label={tag.name} tone={getReachTone(percent)} />
         <Text variant="caption" tone="muted">
           {joinCaption([
             t('reach.report.seenCount', { count: tag.seenCount }),

@@ -9,7 +9,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatNumber } from '@/lib/format';
-import { calculatePercent } from '../percent';
+import { calculatePercent } from '@/lib/percent';
 
 export function ConfirmationTotal({ postId, total }: { postId: string; total: ReachCounts }) {
   const { t } = useTranslation();

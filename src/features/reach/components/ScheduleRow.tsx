@@ -8,7 +8,7 @@ const SUGGESTED_HOUR = 9;
 
 /** Chooses when a post or a poll is published. An editor shows it until the item is first published. */
 export function ScheduleRow<Values extends FieldValues>(
-  props: Pick<FutureTimeRowProps<Values>, 'control' | 'name' | 'validate'>,
+  props: Pick<FutureTimeRowProps<Values>, 'control' | 'name' | 'validate' | 'dependentName'>,
 ) {
   const { t } = useTranslation();
   return (

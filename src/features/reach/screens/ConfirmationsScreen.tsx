@@ -14,7 +14,7 @@ import { ExportButton } from '@/features/exports/components/ExportButton';
 import { formatDateTime } from '@/lib/format';
 import type { ScreenProps } from '@/lib/screen-types';
 import { hasPeopleToRemind, ReminderButton } from '../components/ReminderButton';
-import { TagFilterField } from '../components/TagFilterField';
+import { TagFilter } from '../components/TagFilter';
 import { useConfirmations, useReachReport } from '../queries';
 
 type ConfirmationTab = 'unconfirmed' | 'confirmed';
@@ -61,9 +61,7 @@ export function ConfirmationsScreen({ route }: ScreenProps<'Confirmations'>) {
         value={tab}
         onChange={setTab}
       />
-      {report && report.tags.length > 0 && (
-        <TagFilterField tags={report.tags} tagId={tagId} onChange={setTagId} />
-      )}
+      {report && report.tags.length > 0 && <TagFilter tags={report.tags} tagId={tagId} onChange={setTagId} />}
     </>
   );
 

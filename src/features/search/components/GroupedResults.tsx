@@ -61,7 +61,7 @@ export function GroupedResults({ text, onChangeKind }: GroupedResultsProps) {
 
   return (
     <ScrollContent queries={[query]}>
-      <KindFilter kind={null} onChangeKind={onChangeKind} />
+      <KindFilter onChangeKind={onChangeKind} />
       <QueryState query={query}>
         {({ groups }) => (groups.length > 0 ? groups.map(renderGroup) : renderEmptyState())}
       </QueryState>

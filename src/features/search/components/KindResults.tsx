@@ -23,7 +23,7 @@ export function KindResults({ text, kind, onChangeKind }: KindResultsProps) {
         icon: 'search',
         title: t('search.emptyTitle'),
         message: t('search.emptyKindMessage', { text, kind: t(`search.kinds.${kind}`) }),
-        action: { label: t('search.searchEverything'), onPress: () => onChangeKind(null) },
+        action: { label: t('search.searchEverything'), onPress: () => onChangeKind(undefined) },
       }}
     />
   );

@@ -32,7 +32,7 @@ function formatCaption({ kind, authorName, publishedAt, startsAt, date, isYearly
     return isYearly ? formatYearlyDate(date) : formatDate(date);
   }
   if (fileItem) {
-    return joinCaption([t('search.photoCount', { count: fileItem.fileCount }), fileItem.directoryName]);
+    return joinCaption([t('files.photoCount', { count: fileItem.fileCount }), fileItem.directoryName]);
   }
   return kind === 'course' ? null : joinCaption([authorName, formatTimeAgo(publishedAt)]);
 }
@@ -60,7 +60,12 @@ export function ResultRow({ result }: { result: SearchResult }) {
   }
 
   if (fileItem?.kind === 'document') {
-    return <DocumentRow document={buildDocument(fileItem)} />;
+    return (
+      <DocumentRow
+        document={buildDocument(fileItem)}
+        highlightedTitle={<HighlightedText segments={title} variant="label" />}
+      />
+    );
   }
   return (
     <Touchable onPress={openResult} style={styles.row}>

@@ -1,10 +1,8 @@
-import { useTranslation } from 'react-i18next';
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { applyOpacity } from '@/theme/colors';
 import { createThemedStyles } from '@/theme/theme';
 import { radii, sizes, spacing } from '@/theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 export interface FilterButtonProps {
   icon: IconName;
@@ -16,11 +14,10 @@ export interface FilterButtonProps {
 
 /** Shows a filter's value and opens the sheet that changes it. */
 export function FilterButton({ icon, name, value, isSet, onPress }: FilterButtonProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Touchable
-      aria-label={t('audit.filterLabel', { name, value })}
+      aria-label={`${name}: ${value}`}
       onPress={onPress}
       style={[styles.button, isSet && styles.setButton]}
     >
@@ -48,6 +45,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  setButton: { borderColor: colors.accent, backgroundColor: applyOpacity(colors.primary, 0.22) },
+  setButton: { borderColor: colors.accent, backgroundColor: colors.selection },
   value: { flexGrow: 1, flexShrink: 1 },
 }));

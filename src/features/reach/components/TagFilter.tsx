@@ -1,21 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Tag } from '@/api/tags.api';
-import { SelectField } from '@/components/forms/SelectField';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
+import { FilterButton } from '@/components/ui/FilterButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { groupTagsByDimension } from '@/features/tags/dimensions';
 
-export interface TagFilterFieldProps {
+export interface TagFilterProps {
   tags: Tag[];
   /** Undefined stands for all tags. */
   tagId: string | undefined;
   onChange: (tagId: string | undefined) => void;
 }
 
-export function TagFilterField({ tags, tagId, onChange }: TagFilterFieldProps) {
+export function TagFilter({ tags, tagId, onChange }: TagFilterProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -29,10 +29,11 @@ export function TagFilterField({ tags, tagId, onChange }: TagFilterFieldProps) {
 
   return (
     <>
-      <SelectField
-        label={t('reach.confirmations.tag')}
-        valueText={tags.find((tag) => tag.id === tagId)?.name}
-        placeholder={t('reach.confirmations.allTags')}
+      <FilterButton
+        icon="pricetag-outline"
+        name={t('reach.confirmations.tag')}
+        value={tags.find((tag) => tag.id === tagId)?.name ?? t('reach.confirmations.allTags')}
+        isSet={tagId !== undefined}
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} title={t('reach.confirmations.tag')} onClose={() => setIsOpen(false)}>
