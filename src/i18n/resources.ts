@@ -34,7 +34,6 @@ function mergeErrors({ commonErrors, ...sections }: typeof en) {
       ...sections.calendar.errors,
       ...sections.courseAdmin.errors,
       ...sections.courses.errors,
-      ...sections.files.errors,
       ...sections.imports.errors,
       ...sections.media.errors,
       ...sections.members.errors,

@@ -44,6 +44,14 @@ function useSuggestedTitle(
   }, [suggestion, getValues, setValue]);
 }
 
+/** Omits what the admin left as it was, so that a save does not undo another admin's rename. */
+function getTextChanges({ title, directoryName }: Omit<FileFormValues, 'audience'>, item: FileItem) {
+  return {
+    ...(title !== item.title && { title }),
+    ...(directoryName !== item.directoryName && { directoryName }),
+  };
+}
+
 export function useFileEditor({ kind, item, directoryName = '' }: FileEditorOptions) {
   const { t } = useTranslation();
   const { documents } = useServices();
@@ -114,7 +122,7 @@ export function useFileEditor({ kind, item, directoryName = '' }: FileEditorOpti
     if (item) {
       const fileIds = uploads.isDirty ? uploads.fileIds : undefined;
       updateItem.submitRequest(
-        { ...fields, ...getAudienceChanges(audience), id: item.id, fileIds },
+        { id: item.id, ...getTextChanges(fields, item), ...getAudienceChanges(audience), fileIds },
         { onSuccess: () => finishEditing(t('common.saved')) },
       );
     } else if (isBatch) {

@@ -41,6 +41,7 @@ export const files = {
   openFailed: "Couldn't open this file",
   noDownloadsTitle: 'No downloads',
   noDownloadsMessage: 'Tap the cloud beside a document to read it without a connection.',
+  browseFiles: 'Browse files',
   offlineNotice: 'Offline. Your downloads still open.',
 
   allDirectories: 'All',
@@ -74,5 +75,4 @@ export const files = {
   directoryRenamed: 'Folder renamed',
   directoryName: 'Name',
   mergeHint: "Using another folder's name merges the two.",
-  errors: {},
 };

@@ -43,6 +43,7 @@ export const files: typeof en.files = {
   openFailed: 'No se pudo abrir este archivo',
   noDownloadsTitle: 'No hay descargas',
   noDownloadsMessage: 'Toca la nube junto a un documento para leerlo sin conexión.',
+  browseFiles: 'Ver archivos',
   offlineNotice: 'Sin conexión. Puedes abrir tus descargas.',
 
   allDirectories: 'Todas',
@@ -79,5 +80,4 @@ export const files: typeof en.files = {
   directoryRenamed: 'Carpeta renombrada',
   directoryName: 'Nombre',
   mergeHint: 'Si usas el nombre de otra carpeta, las dos se unen.',
-  errors: {},
 };

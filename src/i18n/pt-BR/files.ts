@@ -43,6 +43,7 @@ export const files: typeof en.files = {
   openFailed: 'Não foi possível abrir este arquivo',
   noDownloadsTitle: 'Nenhum download',
   noDownloadsMessage: 'Toque na nuvem ao lado de um documento para ler sem conexão.',
+  browseFiles: 'Ver arquivos',
   offlineNotice: 'Offline. Seus downloads ainda abrem.',
 
   allDirectories: 'Todas',
@@ -79,5 +80,4 @@ export const files: typeof en.files = {
   directoryRenamed: 'Pasta renomeada',
   directoryName: 'Nome',
   mergeHint: 'Usar o nome de outra pasta une as duas.',
-  errors: {},
 };

@@ -21,7 +21,10 @@ export function DirectoryField({ control, onChoose }: DirectoryFieldProps) {
   const text = useWatch({ control, name: 'directoryName' }).trim().toLowerCase();
   const names = directories?.map(({ name }) => name) ?? [];
   const selectedName = names.find((name) => name.toLowerCase() === text);
-  const suggestions = selectedName ? names : names.filter((name) => name.toLowerCase().includes(text));
+  const matchingNames = selectedName ? names : names.filter((name) => name.toLowerCase().includes(text));
+  const suggestions = matchingNames.filter(
+    (name, index) => index < MAX_SUGGESTION_COUNT || name === selectedName,
+  );
 
   return (
     <Column>
@@ -35,7 +38,7 @@ export function DirectoryField({ control, onChoose }: DirectoryFieldProps) {
       />
       {suggestions.length > 0 && (
         <Row role="radiogroup" aria-label={t('files.directories')} gap="sm" isWrapping>
-          {suggestions.slice(0, MAX_SUGGESTION_COUNT).map((name) => (
+          {suggestions.map((name) => (
             <ChoiceChip
               key={name}
               role="radio"

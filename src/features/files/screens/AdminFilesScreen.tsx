@@ -18,7 +18,13 @@ import { DirectoryFilter } from '../components/DirectoryFilter';
 import { formatTypeAndSize, getDocumentType } from '../document';
 import { useAdminFileDirectories, useAdminFileItems } from '../queries';
 
-function AdminFileRow({ item, tags }: { item: FileItem; tags: Tag[] | undefined }) {
+interface AdminFileRowProps {
+  item: FileItem;
+  tags: Tag[] | undefined;
+  isDirectoryShown: boolean;
+}
+
+function AdminFileRow({ item, tags, isDirectoryShown }: AdminFileRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isGallery = item.kind === 'gallery';
@@ -34,7 +40,7 @@ function AdminFileRow({ item, tags }: { item: FileItem; tags: Tag[] | undefined 
         )
       }
       title={item.title}
-      subtitle={`${joinCaption([item.directoryName, contents])}\n${formatAudience(item, tags)}`}
+      subtitle={`${joinCaption([isDirectoryShown && item.directoryName, contents])}\n${formatAudience(item, tags)}`}
       onPress={() => navigation.navigate('FileEditor', { fileItemId: item.id })}
     />
   );
@@ -85,7 +91,7 @@ export function AdminFilesScreen() {
           )
         }
         getItemType={(item) => item.kind}
-        renderItem={(item) => <AdminFileRow item={item} tags={tags} />}
+        renderItem={(item) => <AdminFileRow item={item} tags={tags} isDirectoryShown={!directoryName} />}
         empty={{ icon: 'folder-open', title: t('files.emptyTitle'), message: t('files.adminEmptyMessage') }}
       />
     </Screen>

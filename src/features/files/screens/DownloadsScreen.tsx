@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
@@ -11,6 +12,7 @@ import { useDownloadSyncRefresh } from '../use-download-sync';
 
 export function DownloadsScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const downloads = useDownloadStore((state) => state.documents);
   const downloadSync = useDownloadSyncRefresh();
   return (
@@ -26,6 +28,7 @@ export function DownloadsScreen() {
             icon="cloud-download"
             title={t('files.noDownloadsTitle')}
             message={t('files.noDownloadsMessage')}
+            action={{ label: t('files.browseFiles'), onPress: navigation.goBack }}
           />
         )}
       </ScrollContent>
