@@ -27,10 +27,10 @@ describe('formatDate', () => {
 
 describe('formatFileSize', () => {
   it.each([
-    [1, '1 KB'],
-    [389_120, '380 KB'],
-    [4_404_019, '4.2 MB'],
-    [209_715_200, '200 MB'],
+    [1, '1\u00a0KB'],
+    [389_120, '380\u00a0KB'],
+    [4_404_019, '4.2\u00a0MB'],
+    [209_715_200, '200\u00a0MB'],
   ])('describes %i bytes as "%s"', (sizeBytes, expectedText) => {
     expect(formatFileSize(sizeBytes)).toBe(expectedText);
   });
@@ -39,5 +39,9 @@ describe('formatFileSize', () => {
 describe('formatSignedNumber', () => {
   it('writes a minus sign and groups the digits', () => {
     expect(formatSignedNumber(-1_600)).toBe('−1,600');
+  });
+
+  it('gives zero no sign', () => {
+    expect(formatSignedNumber(0)).toBe('0');
   });
 });

@@ -41,12 +41,13 @@ export function resetFormats(language: Language): void {
 }
 
 export function formatNumber(value: number): string {
-  return formats.numberFormat.format(value);
+  // Most locales write a hyphen, which is narrower than the minus sign and than the plus beside it.
+  return formats.numberFormat.format(value).replace('-', '−');
 }
 
-/** Returns, for example, "+5" or "−180". */
+/** Returns, for example, "+5", "0" or "−180". */
 export function formatSignedNumber(value: number): string {
-  return `${value < 0 ? '−' : '+'}${formatNumber(Math.abs(value))}`;
+  return value > 0 ? `+${formatNumber(value)}` : formatNumber(value);
 }
 
 /** Formats an instant, or a YYYY-MM-DD date as that day, in the phone's time zone. Names are in the app's language. */

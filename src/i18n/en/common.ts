@@ -37,7 +37,7 @@ export const time = {
   dateTime: '{{date}}, {{time}}',
 };
 
-export const units = { kilobytes: '{{size}} KB', megabytes: '{{size}} MB' };
+export const units = { kilobytes: '{{size}}\u00a0KB', megabytes: '{{size}}\u00a0MB' };
 
 export const states = {
   offlineBanner: 'Offline',

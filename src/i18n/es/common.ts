@@ -39,7 +39,7 @@ export const time: typeof en.time = {
   dateTime: '{{date}}, {{time}}',
 };
 
-export const units: typeof en.units = { kilobytes: '{{size}} KB', megabytes: '{{size}} MB' };
+export const units: typeof en.units = { kilobytes: '{{size}}\u00a0KB', megabytes: '{{size}}\u00a0MB' };
 
 export const states: typeof en.states = {
   offlineBanner: 'Sin conexión',
