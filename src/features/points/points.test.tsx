@@ -33,6 +33,19 @@ describe('point history', () => {
 
     expect(await screen.findByText('Like removed')).toBeOnTheScreen();
   });
+
+  it('shows a refund that was made since the last visit', async () => {
+    mockApi('get', '/me/point-entries', { items: [], nextCursor: null });
+    await renderApp();
+    await navigateTo('PointHistory');
+    await screen.findByText('No points yet');
+    await pressButton('Back');
+    mockApi('get', '/me/point-entries', { items: [{ ...LIKE_ENTRY, reason: 'refund' }], nextCursor: null });
+
+    await navigateTo('PointHistory');
+
+    expect(await screen.findByText('Refund')).toBeOnTheScreen();
+  });
 });
 
 describe('how to earn points', () => {

@@ -29,14 +29,16 @@ export function usePointBalance(): number {
   return useSummary().data?.pointBalance ?? user.pointBalance;
 }
 
+/** Reloaded on each visit, because refunds and adjustments add entries without a write by this member. */
 export function usePointEntries() {
-  return usePagedQuery({ queryKey: pointKeys.entries, getPage: listPointEntries });
+  return usePagedQuery({ queryKey: pointKeys.entries, getPage: listPointEntries, staleTime: 0 });
 }
 
 export function useUserPointEntries(userId: string) {
   return usePagedQuery({
     queryKey: pointKeys.userEntries(userId),
     getPage: (cursor) => listUserPointEntries(userId, cursor),
+    staleTime: 0,
   });
 }
 

@@ -15,9 +15,9 @@ interface AdjustmentValues {
   note: string;
 }
 
-/** Returns 0 while `amount` is not a whole number. */
+/** Returns 0 while `amount` is not a positive whole number. */
 function getSignedAmount(direction: AdjustmentValues['direction'], amount: string): number {
-  if (!/^\d+$/.test(amount.trim())) {
+  if (!/^0*[1-9]\d*$/.test(amount.trim())) {
     return 0;
   }
   return direction === 'add' ? Number(amount) : -Number(amount);

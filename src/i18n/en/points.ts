@@ -6,6 +6,7 @@ export const points = {
   openHistory: 'Your balance: {{balance}}. Open the point history',
   historyEmptyTitle: 'No points yet',
   historyEmptyMessage: 'Like a post, vote in a poll or finish a lesson to earn your first ones.',
+  openFeed: 'Go to the feed',
   reasons: {
     like: 'Like',
     comment: 'Comment',
@@ -20,6 +21,7 @@ export const points = {
   likeRemoved: 'Like removed',
   commentDeleted: 'Comment deleted',
 
+  earn: 'Earn',
   howToEarn: 'How to earn points',
   actions: {
     like: 'Like a post',
@@ -53,8 +55,9 @@ export const points = {
   adjustTitle: 'Adjust points',
   directions: { add: 'Add', remove: 'Remove' },
   amount: 'Points',
+  amountPlaceholder: 'For example, 100',
   note: 'Note',
-  notePlaceholder: 'Safety idea of the month',
+  notePlaceholder: 'For example, Safety idea',
   noteHint: 'They see it in their point history',
   currentBalance: 'Balance now',
   adjustment: 'Adjustment',

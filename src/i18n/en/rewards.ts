@@ -28,8 +28,10 @@ export const rewards = {
   memberNote: 'Note',
   memberNotePlaceholder: 'Size, pickup site…',
   costChanged: 'The cost changed from {{previousCost, number}} to {{points}}. Nothing was charged.',
+  unavailableTitle: "Can't redeem this",
   notCharged: 'No points were taken from your balance.',
-  unconfirmed: "We couldn't confirm your request. Try again: you won't be charged twice.",
+  unconfirmedTitle: 'Request not confirmed',
+  unconfirmed: "We didn't get an answer. Try again: you won't be charged twice.",
 
   redeemedHeader: 'Redeemed',
   redeemedTitle: 'Nice choice!',
@@ -104,7 +106,7 @@ export const rewards = {
     create: 'Add to the store',
     created: 'Item added',
     deleteItem: 'Delete item',
-    deleteTitle: 'Delete "{{name}}"?',
+    deleteTitle: 'Delete “{{name}}”?',
     deleteMessage: "It is removed from the store. This can't be undone.",
     deleted: 'Item deleted',
     inUse:

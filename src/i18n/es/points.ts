@@ -8,6 +8,7 @@ export const points: typeof en.points = {
   openHistory: 'Tu saldo: {{balance}}. Abrir el historial de puntos',
   historyEmptyTitle: 'Aún no hay puntos',
   historyEmptyMessage: 'Da un me gusta, vota en una encuesta o termina una lección para ganar los primeros.',
+  openFeed: 'Ir al inicio',
   reasons: {
     like: 'Me gusta',
     comment: 'Comentario',
@@ -22,6 +23,7 @@ export const points: typeof en.points = {
   likeRemoved: 'Me gusta retirado',
   commentDeleted: 'Comentario eliminado',
 
+  earn: 'Ganar',
   howToEarn: 'Cómo ganar puntos',
   actions: {
     like: 'Dar me gusta',
@@ -55,8 +57,9 @@ export const points: typeof en.points = {
   adjustTitle: 'Ajustar puntos',
   directions: { add: 'Sumar', remove: 'Restar' },
   amount: 'Puntos',
+  amountPlaceholder: 'Por ejemplo, 100',
   note: 'Nota',
-  notePlaceholder: 'Idea de seguridad del mes',
+  notePlaceholder: 'Por ejemplo, Idea de seguridad',
   noteHint: 'La verá en su historial de puntos',
   currentBalance: 'Saldo actual',
   adjustment: 'Ajuste',

@@ -30,8 +30,10 @@ export const rewards: typeof en.rewards = {
   memberNote: 'Nota',
   memberNotePlaceholder: 'Talla, lugar de entrega…',
   costChanged: 'El costo cambió de {{previousCost, number}} a {{points}}. No se cobró nada.',
+  unavailableTitle: 'No se puede canjear',
   notCharged: 'No se descontaron puntos de tu saldo.',
-  unconfirmed: 'No pudimos confirmar tu solicitud. Vuelve a intentarlo: no se te cobrará dos veces.',
+  unconfirmedTitle: 'Solicitud sin confirmar',
+  unconfirmed: 'No recibimos respuesta. Vuelve a intentarlo: no se te cobrará dos veces.',
 
   redeemedHeader: 'Canjeado',
   redeemedTitle: '¡Buena elección!',

@@ -8,6 +8,7 @@ export const points: typeof en.points = {
   openHistory: 'Seu saldo: {{balance}}. Abrir o histórico de pontos',
   historyEmptyTitle: 'Nenhum ponto ainda',
   historyEmptyMessage: 'Curta um post, vote em uma enquete ou conclua uma aula para ganhar os primeiros.',
+  openFeed: 'Ir para o feed',
   reasons: {
     like: 'Curtida',
     comment: 'Comentário',
@@ -22,6 +23,7 @@ export const points: typeof en.points = {
   likeRemoved: 'Curtida removida',
   commentDeleted: 'Comentário excluído',
 
+  earn: 'Ganhar',
   howToEarn: 'Como ganhar pontos',
   actions: {
     like: 'Curtir um post',
@@ -55,8 +57,9 @@ export const points: typeof en.points = {
   adjustTitle: 'Ajustar pontos',
   directions: { add: 'Adicionar', remove: 'Retirar' },
   amount: 'Pontos',
+  amountPlaceholder: 'Por exemplo, 100',
   note: 'Observação',
-  notePlaceholder: 'Ideia de segurança do mês',
+  notePlaceholder: 'Por exemplo, Ideia de segurança',
   noteHint: 'A pessoa vê no histórico de pontos',
   currentBalance: 'Saldo atual',
   adjustment: 'Ajuste',

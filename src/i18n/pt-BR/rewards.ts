@@ -30,8 +30,10 @@ export const rewards: typeof en.rewards = {
   memberNote: 'Observação',
   memberNotePlaceholder: 'Tamanho, local de retirada…',
   costChanged: 'O custo mudou de {{previousCost, number}} para {{points}}. Nada foi cobrado.',
+  unavailableTitle: 'Não é possível resgatar',
   notCharged: 'Nenhum ponto foi descontado do seu saldo.',
-  unconfirmed: 'Não conseguimos confirmar seu pedido. Tente de novo: não haverá cobrança em dobro.',
+  unconfirmedTitle: 'Pedido não confirmado',
+  unconfirmed: 'Não recebemos resposta. Tente de novo: não haverá cobrança em dobro.',
 
   redeemedHeader: 'Resgatado',
   redeemedTitle: 'Boa escolha!',

@@ -17,20 +17,28 @@ const ACTION_HEIGHT = 36;
 
 export interface BalanceActionProps {
   icon: IconName;
+  iconTone?: 'onFill' | 'gold';
   label: string;
+  accessibilityLabel?: string;
   onPress: () => void;
 }
 
-export function BalanceAction({ icon, label, onPress }: BalanceActionProps) {
+export function BalanceAction({
+  icon,
+  iconTone = 'onFill',
+  label,
+  accessibilityLabel = label,
+  onPress,
+}: BalanceActionProps) {
   const styles = useStyles();
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibilityLabel}
       hitSlop={(sizes.touchTarget - ACTION_HEIGHT) / 2}
       onPress={() => onPress()}
       style={styles.action}
     >
-      <Icon name={icon} size={15} tone="onFill" />
+      <Icon name={icon} size={15} tone={iconTone} />
       <Text variant="label" tone="onFill" style={styles.actionLabel}>
         {label}
       </Text>
@@ -40,7 +48,7 @@ export function BalanceAction({ icon, label, onPress }: BalanceActionProps) {
 
 export interface BalanceCardProps {
   onOpenHistory?: () => void;
-  /** `BalanceAction`s before "How to earn points". */
+  /** `BalanceAction`s below the balance. */
   children?: ReactNode;
 }
 
@@ -59,15 +67,15 @@ export function BalanceCard({ onOpenHistory, children }: BalanceCardProps) {
       end={{ x: 1, y: 1 }}
       style={styles.card}
     >
-      <Container
-        accessible
-        aria-label={
-          onOpenHistory && t('points.openHistory', { balance: t('common.pointCount', { count: balance }) })
-        }
-        onPress={onOpenHistory}
-        style={styles.summary}
-      >
-        <View style={styles.balance}>
+      <Row gap="sm" justify="space-between" isWrapping>
+        <Container
+          accessible
+          aria-label={
+            onOpenHistory && t('points.openHistory', { balance: t('common.pointCount', { count: balance }) })
+          }
+          onPress={onOpenHistory}
+          style={styles.balance}
+        >
           <Text variant="overline" tone="onFill">
             {t('points.balance')}
           </Text>
@@ -80,28 +88,27 @@ export function BalanceCard({ onOpenHistory, children }: BalanceCardProps) {
               {onOpenHistory && <Icon name="chevron-forward" size={15} tone="onFill" />}
             </Row>
           </Row>
-        </View>
-        <View style={styles.badge}>
-          <Icon name="sparkles" size={24} tone="gold" />
-        </View>
-      </Container>
-      <Row gap="sm" isWrapping>
-        {children}
+        </Container>
         <BalanceAction
-          icon="help-circle-outline"
-          label={t('points.howToEarn')}
+          icon="sparkles"
+          iconTone="gold"
+          label={t('points.earn')}
+          accessibilityLabel={t('points.howToEarn')}
           onPress={() => navigation.navigate('EarnPoints')}
         />
       </Row>
+      {children && (
+        <Row gap="sm" isWrapping>
+          {children}
+        </Row>
+      )}
     </LinearGradient>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { gap: spacing.lg, padding: 18, borderRadius: radii.card },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  balance: { flex: 1, gap: 2 },
-  badge: { padding: spacing.md, borderRadius: radii.pill, backgroundColor: applyOpacity(colors.onFill, 0.2) },
+  card: { gap: spacing.lg, padding: spacing.lg, borderRadius: radii.card },
+  balance: { gap: 2, maxWidth: '100%' },
   action: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { MemberPointRule } from '@/api/points.api';
 import { Header } from '@/components/layout/Header';
@@ -29,12 +30,17 @@ function RuleSection({ title, rules }: { title: string; rules: MemberPointRule[]
 
 function EarningRules({ rules }: { rules: MemberPointRule[] }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   if (rules.length === 0) {
     return (
       <StateView
         icon="pause"
         title={t('points.earningPausedTitle')}
         message={t('points.earningPausedMessage')}
+        action={{
+          label: t('rewards.browseRewards'),
+          onPress: () => navigation.navigate('Tabs', { screen: 'Store' }, { pop: true }),
+        }}
       />
     );
   }

@@ -45,6 +45,7 @@ function AdjustmentForm({ member }: { member: User }) {
           control={control}
           name="amount"
           label={t('points.amount')}
+          placeholder={t('points.amountPlaceholder')}
           integerRange={{ min: 1, max: LIMITS.pointAmount }}
         />
         <FormTextField

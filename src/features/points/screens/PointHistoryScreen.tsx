@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Header } from '@/components/layout/Header';
 import { PagedList } from '@/components/layout/PagedList';
@@ -9,6 +10,7 @@ import { usePointEntries } from '../queries';
 
 export function PointHistoryScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const entriesQuery = usePointEntries();
   const summaryQuery = useSummary();
   return (
@@ -24,6 +26,10 @@ export function PointHistoryScreen() {
           tone: 'points',
           title: t('points.historyEmptyTitle'),
           message: t('points.historyEmptyMessage'),
+          action: {
+            label: t('points.openFeed'),
+            onPress: () => navigation.navigate('Tabs', { screen: 'Feed' }, { pop: true }),
+          },
         }}
       />
     </Screen>

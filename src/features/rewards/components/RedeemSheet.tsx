@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '@/api/limits';
-import type { StoreItem } from '@/api/rewards.api';
+import type { RedemptionInput, StoreItem } from '@/api/rewards.api';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -19,33 +19,28 @@ export interface RedeemSheetProps {
   flow: RedeemFlow;
 }
 
+function CostChangeNotice({ item, flow }: Omit<RedeemSheetProps, 'balance'>) {
+  const { t } = useTranslation();
+  const points = t('common.pointCount', { count: item.cost });
+  return (
+    <Notice
+      tone="warning"
+      icon="pricetag"
+      message={t('rewards.costChanged', { previousCost: flow.seenCost, points })}
+    />
+  );
+}
+
 function RedeemForm({ item, balance, flow }: RedeemSheetProps) {
   const { t } = useTranslation();
-  const unavailableReason = findUnavailableReason(item, balance);
-
-  const costMessage =
-    item.cost === flow.seenCost
-      ? undefined
-      : t('rewards.costChanged', {
-          previousCost: flow.seenCost,
-          points: t('common.pointCount', { count: item.cost }),
-        });
-  const costNotice = costMessage && <Notice tone="warning" icon="pricetag" message={costMessage} />;
-
-  if (unavailableReason) {
-    return (
-      <>
-        {costNotice}
-        <Notice tone="danger" icon="alert-circle" message={unavailableReason} />
-        {!costNotice && <Text tone="secondary">{t('rewards.notCharged')}</Text>}
-        <Button variant="secondary" label={t('common.close')} onPress={flow.close} />
-      </>
-    );
-  }
   return (
     <>
-      {costNotice ??
-        (flow.conflictMessage && <Notice tone="danger" icon="alert-circle" message={flow.conflictMessage} />)}
+      <RewardSummary image={item.image} name={item.name} caption={formatStock(item.stock)} />
+      {item.cost === flow.seenCost ? (
+        flow.conflictMessage && <Notice tone="danger" icon="alert-circle" message={flow.conflictMessage} />
+      ) : (
+        <CostChangeNotice item={item} flow={flow} />
+      )}
       <BalanceBreakdown
         balance={balance}
         change={-item.cost}
@@ -70,22 +65,75 @@ function RedeemForm({ item, balance, flow }: RedeemSheetProps) {
   );
 }
 
-export function RedeemSheet(props: RedeemSheetProps) {
+function UnavailableItem({ item, flow, reason }: Omit<RedeemSheetProps, 'balance'> & { reason: string }) {
   const { t } = useTranslation();
-  const { item, flow } = props;
   return (
-    <Sheet isOpen={flow.isOpen} title={t('rewards.confirmTitle')} onClose={flow.close}>
-      {flow.unconfirmedInput && (
-        <Notice tone="warning" icon="cloud-offline" message={t('rewards.unconfirmed')} />
-      )}
-      <RewardSummary image={item.image} name={item.name} caption={formatStock(item.stock)} />
-      {flow.unconfirmedInput?.memberNote ? <NoteBubble text={flow.unconfirmedInput.memberNote} /> : null}
-      {/* The reloaded stock and balance may already include an unconfirmed redemption, so they do not block its retry. */}
-      {flow.unconfirmedInput ? (
-        <Button label={t('common.tryAgain')} isLoading={flow.isPending} onPress={flow.confirm} />
+    <>
+      <RewardSummary
+        image={item.image}
+        name={item.name}
+        caption={t('common.pointCount', { count: item.cost })}
+      />
+      <Notice tone="danger" icon="alert-circle" message={reason} />
+      {item.cost === flow.seenCost ? (
+        <Text tone="secondary">{t('rewards.notCharged')}</Text>
       ) : (
-        <RedeemForm {...props} />
+        <CostChangeNotice item={item} flow={flow} />
       )}
-    </Sheet>
+      <Button variant="secondary" label={t('common.close')} onPress={flow.close} />
+    </>
   );
+}
+
+function UnconfirmedRequest({
+  item,
+  flow,
+  input,
+}: Omit<RedeemSheetProps, 'balance'> & { input: RedemptionInput }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <RewardSummary
+        image={item.image}
+        name={item.name}
+        caption={t('common.pointCount', { count: input.expectedCost })}
+      />
+      {input.memberNote ? <NoteBubble text={input.memberNote} /> : null}
+      <Notice tone="warning" icon="cloud-offline" message={t('rewards.unconfirmed')} />
+      <SheetButtons
+        label={t('common.tryAgain')}
+        isLoading={flow.isPending}
+        onPress={flow.confirm}
+        onCancel={flow.close}
+        cancelLabel={t('common.close')}
+      />
+    </>
+  );
+}
+
+export function RedeemSheet({ item, balance, flow }: RedeemSheetProps) {
+  const { t } = useTranslation();
+  const unavailableReason = findUnavailableReason(item, balance);
+
+  function buildContent() {
+    // The reloaded stock and balance may already include an unconfirmed redemption, so they do not block its retry.
+    if (flow.unconfirmedInput) {
+      return {
+        title: t('rewards.unconfirmedTitle'),
+        children: <UnconfirmedRequest item={item} flow={flow} input={flow.unconfirmedInput} />,
+      };
+    }
+    if (unavailableReason) {
+      return {
+        title: t('rewards.unavailableTitle'),
+        children: <UnavailableItem item={item} flow={flow} reason={unavailableReason} />,
+      };
+    }
+    return {
+      title: t('rewards.confirmTitle'),
+      children: <RedeemForm item={item} balance={balance} flow={flow} />,
+    };
+  }
+
+  return <Sheet isOpen={flow.isOpen} onClose={flow.close} {...buildContent()} />;
 }

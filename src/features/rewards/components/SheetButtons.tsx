@@ -4,17 +4,18 @@ import { Row } from '@/components/ui/Stack';
 
 export interface SheetButtonsProps extends Pick<ButtonProps, 'label' | 'variant' | 'isLoading' | 'onPress'> {
   onCancel: () => void;
+  cancelLabel?: string;
 }
 
 /** "Cancel" beside a sheet's main action. A request that has been sent cannot be cancelled. */
-export function SheetButtons({ onCancel, ...actionProps }: SheetButtonsProps) {
+export function SheetButtons({ onCancel, cancelLabel, ...actionProps }: SheetButtonsProps) {
   const { t } = useTranslation();
   return (
     <Row align="stretch" isStackedForLargeText>
       <Button
         isFlexible
         variant="secondary"
-        label={t('common.cancel')}
+        label={cancelLabel ?? t('common.cancel')}
         isDisabled={actionProps.isLoading}
         onPress={onCancel}
       />

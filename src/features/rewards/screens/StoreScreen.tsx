@@ -30,6 +30,7 @@ export function StoreScreen() {
     onPress: () => setIsFiltered(!isFiltered),
   };
   const addAction = { label: t('rewards.newReward'), onPress: () => navigation.navigate('StoreItemEditor') };
+  const earnAction = { label: t('points.howToEarn'), onPress: () => navigation.navigate('EarnPoints') };
 
   const header = (
     <>
@@ -66,7 +67,7 @@ export function StoreScreen() {
             icon="gift"
             title={t(isFiltered ? 'rewards.noneAffordableTitle' : 'rewards.emptyTitle')}
             message={t(isFiltered ? 'rewards.noneAffordableMessage' : 'rewards.emptyMessage')}
-            action={isStoreEmpty && canAddRewards ? addAction : undefined}
+            action={isStoreEmpty && canAddRewards ? addAction : earnAction}
           />
         }
       />
