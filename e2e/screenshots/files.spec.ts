@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { callApi, createMember, createSession, createTag } from '../support/api';
 import { captureFailedWrite } from '../support/failed-write';
 import { buildPdf, createDocument } from '../support/files';
+import { capturePagingStates } from '../support/paging-states';
 import { captureScreen, captureStates, interceptApi, scrollBy } from '../support/screenshots';
 import {
   chooseFiles,
@@ -118,6 +119,18 @@ test('directory states', async ({ page }) => {
   });
 });
 
+test('document pages', async ({ page }) => {
+  await capturePagingStates(page, {
+    name: 'files/documents',
+    apiPath: '/file-items',
+    pageSize: 7,
+    async openScreen() {
+      await openFiles(page);
+      await getButton(page, 'See all: Recently added').click();
+    },
+  });
+});
+
 test('gallery states', async ({ page }) => {
   await captureStates(page, {
     name: 'files/gallery',
@@ -190,6 +203,15 @@ test('a new gallery without photos', async ({ page }) => {
   await getButton(page, 'Publish').click();
   await expect(getText(page, 'Add at least one photo').first()).toBeVisible();
   await captureScreen(page, 'files/editor-gallery-errors');
+});
+
+test('admin file list pages', async ({ page }) => {
+  await capturePagingStates(page, {
+    name: 'files/admin-list',
+    apiPath: '/admin/file-items',
+    pageSize: 10,
+    openScreen: () => openAdminFiles(page),
+  });
 });
 
 test('admin file list states', async ({ page }) => {

@@ -67,7 +67,7 @@ test('overview of a large company with a long tag name', async ({ page }) => {
     tags: overview.tags.map((tag, index) => ({
       ...tag,
       dimension: 'region',
-      name: index === 0 ? name : tag.name,
+      name: index === 0 ? name : `District ${index}`,
       memberCount: 12_000,
       reachedMemberCount: 6_100 + 350 * index,
     })),

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import dayjs from 'dayjs';
 import { createSession } from '../support/api';
+import { capturePagingStates } from '../support/paging-states';
 import { createTeam, deletePost, getMessageField, openNewPost, publishPost } from '../support/posts';
 import { openPostAction, pickRowTime } from '../support/reach';
 import { captureScreen, captureStates, fulfillJson, interceptApi, scrollBy } from '../support/screenshots';
@@ -32,7 +33,7 @@ test('an urgent must-read post before and after its confirmation', async ({ page
   const { tag, member } = await createTeam();
   const post = await publishPost(tag, { title: 'Gate B reopens', isMustRead: true, isUrgent: true });
   await openPostAction(page, 'Gate B reopens', 'See reach');
-  await getButton(page, 'See who has and has not confirmed').click();
+  await getButton(page, 'See who has confirmed').click();
   await page.getByRole('tab', { name: /^Confirmed/ }).click();
   await expect(getText(page, 'No confirmations yet')).toBeVisible();
   await captureScreen(page, 'reach/confirmed-by-nobody');
@@ -60,10 +61,12 @@ test('editor and scheduled items', async ({ page }) => {
   await openNewPost(page);
   await page.getByRole('switch', { name: 'Must-read' }).click();
   await pickRowTime(page, 'Pin above the feed', dayjs().add(2, 'day').startOf('hour'));
+  await scrollBy(page, 900);
+  await captureScreen(page, 'reach/editor');
   await pickRowTime(page, 'Publish', dayjs().add(3, 'day').startOf('hour'));
   await getButton(page, 'Schedule').click();
   await scrollBy(page, 900);
-  await captureScreen(page, 'reach/editor');
+  await captureScreen(page, 'reach/editor-errors');
 
   await openPostAction(page, MUST_READ_TITLE, 'Edit post');
   await getMessageField(page).fill('Forklift 9 has been recalled too.');
@@ -94,7 +97,7 @@ test('reach and confirmations', async ({ page }) => {
   await captureScreen(page, 'reach/report-must-read');
   await scrollBy(page, 900);
   await captureScreen(page, 'reach/report-by-tag');
-  await getButton(page, 'See who has and has not confirmed').click();
+  await getButton(page, 'See who has confirmed').click();
   await captureScreen(page, 'reach/unconfirmed');
   await getButton(page, /^Remind/).click();
   await captureScreen(page, 'reach/reminder');
@@ -127,13 +130,25 @@ test('report states', async ({ page }) => {
   });
 });
 
+test('confirmation list pages', async ({ page }) => {
+  await capturePagingStates(page, {
+    name: 'reach/confirmations',
+    apiPath: '/admin/posts/[^/]+/confirmations',
+    pageSize: 10,
+    async openScreen() {
+      await openPostAction(page, 'New fire exits', 'See reach');
+      await getButton(page, 'See who has confirmed').click();
+    },
+  });
+});
+
 test('confirmation list states', async ({ page }) => {
   await captureStates(page, {
     name: 'reach/confirmations',
     apiPath: /\/confirmations$/,
     async openScreen() {
       await openPostAction(page, CONFIRMED_TITLE, 'See reach');
-      await getButton(page, 'See who has and has not confirmed').click();
+      await getButton(page, 'See who has confirmed').click();
     },
   });
 });

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { callApi, createSession } from '../support/api';
+import { capturePagingStates } from '../support/paging-states';
 import { failWrites, openRedeemSheet, openStore, pressListButton } from '../support/rewards';
 import { captureScreen, captureStates, fulfillJson, interceptApi, scrollBy } from '../support/screenshots';
 import { expect, getButton, getText, launchApp, openAdminSection, test } from '../support/test';
@@ -26,7 +27,7 @@ test('store', async ({ page }) => {
   await expect(getText(page, 'Team mug')).toBeVisible();
   await captureScreen(page, 'store/list');
   await scrollBy(page, 2_000);
-  await captureScreen(page, 'store/list-end');
+  await captureScreen(page, 'store/list-scrolled');
 
   await openStore(page, await createSession('priya'));
   await getButton(page, 'Within my balance').click();
@@ -49,6 +50,16 @@ test('store states', async ({ page }) => {
   await captureStates(page, {
     name: 'store/list',
     apiPath: '/store-items',
+    openScreen: () => openStore(page, session),
+  });
+});
+
+test('store pages', async ({ page }) => {
+  const session = await createSession('sam');
+  await capturePagingStates(page, {
+    name: 'store/list',
+    apiPath: '/store-items',
+    pageSize: 6,
     openScreen: () => openStore(page, session),
   });
 });
@@ -130,8 +141,14 @@ test('my redemptions', async ({ page }) => {
   await expect(getText(page, 'Pending')).toBeVisible();
   await captureScreen(page, 'redemptions/list');
   await scrollBy(page, 2_000);
-  await captureScreen(page, 'redemptions/list-end');
+  await captureScreen(page, 'redemptions/list-closed');
   await captureStates(page, { name: 'redemptions/list', apiPath: '/redemptions', openScreen });
+  await capturePagingStates(page, {
+    name: 'redemptions/list',
+    apiPath: '/redemptions',
+    pageSize: 3,
+    openScreen,
+  });
 });
 
 test('redemption queue', async ({ page }) => {
@@ -165,6 +182,15 @@ test('redemption queue states', async ({ page }) => {
   await captureStates(page, {
     name: 'redemptions/queue',
     apiPath: '/admin/redemptions',
+    openScreen: () => openAdminScreen(page, 'Redemptions'),
+  });
+});
+
+test('redemption queue pages', async ({ page }) => {
+  await capturePagingStates(page, {
+    name: 'redemptions/queue',
+    apiPath: '/admin/redemptions',
+    pageSize: 4,
     openScreen: () => openAdminScreen(page, 'Redemptions'),
   });
 });

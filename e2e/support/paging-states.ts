@@ -7,17 +7,23 @@ interface PagingCapture {
   apiPath: string;
   /** Launches the app and goes to a list that has more than one page. */
   openScreen: () => Promise<void>;
+  /** Requested from the server as `limit`, for a list whose demo data fits in one default page. */
+  pageSize?: number;
 }
 
 /** Captures a list's next-page, failed next-page and end states. */
 export async function capturePagingStates(
   page: Page,
-  { name, apiPath, openScreen }: PagingCapture,
+  { name, apiPath, openScreen, pageSize }: PagingCapture,
 ): Promise<void> {
   const pendingRoutes: Route[] = [];
-  await interceptApi(page, apiPath, (route) =>
-    new URL(route.request().url()).searchParams.get('cursor') ? pendingRoutes.push(route) : route.fallback(),
-  );
+  await interceptApi(page, apiPath, (route) => {
+    const url = new URL(route.request().url());
+    if (pageSize) {
+      url.searchParams.set('limit', String(pageSize));
+    }
+    return url.searchParams.get('cursor') ? pendingRoutes.push(route) : route.fallback({ url: url.href });
+  });
 
   async function fulfillNextPage(body: object, status: number) {
     await expect.poll(() => pendingRoutes.length).toBe(1);
