@@ -41,11 +41,11 @@ describe('useUploads', () => {
   it.each([
     {
       file: { ...PHOTO, fileName: 'clip.mp4', mimeType: 'video/mp4', sizeBytes: 209_715_201 },
-      expectedMessage: 'clip.mp4 is over 200 MB',
+      expectedMessage: 'clip.mp4 is over 200\u00a0MB',
     },
     {
       file: { ...PHOTO, fileName: 'plan.pdf', mimeType: 'application/pdf', sizeBytes: 20_971_521 },
-      expectedMessage: 'plan.pdf is over 20 MB',
+      expectedMessage: 'plan.pdf is over 20\u00a0MB',
     },
   ])('refuses a file before sending it: $expectedMessage', async ({ file, expectedMessage }) => {
     const showToast = jest.spyOn(Toast, 'show');
