@@ -1,65 +1,30 @@
-import { describe, expect, it, onTestFinished } from 'vitest';
-import { createEmptyDatabase } from '../../../test/empty-database.ts';
-import { migrateDatabase } from '../../database/migrations.ts';
-import { createPool } from '../../database/pool.ts';
-import { insertRow, selectRows } from '../../database/sql.ts';
+import { describe, expect, it } from 'vitest';
+import { migrateStoredRows } from '../../../test/migration.ts';
 
-const PREVIOUS_VERSION = 20;
+const CREATED_AT = "'2027-03-01 09:00'";
+
+const INSERT_SQL = `
+  INSERT INTO users (id, email, name, role, kind, last_signed_in_at, created_at)
+  VALUES ('sam', 'sam@example.com', 'Sam', 'admin', 'employee', ${CREATED_AT}, ${CREATED_AT});
+  INSERT INTO sessions (token_hash, user_id, created_at, last_used_at)
+  VALUES ('first', 'sam', ${CREATED_AT}, '2027-03-01 18:00'), ('second', 'sam', ${CREATED_AT}, '2027-03-04 08:00');
+  INSERT INTO content_items (id, kind, author_id, status, is_targeted, is_employees_only, created_at, updated_at)
+  VALUES ('post', 'post', 'sam', 'draft', FALSE, FALSE, ${CREATED_AT}, ${CREATED_AT});
+  INSERT INTO post_views (post_id, user_id, seen_at) VALUES ('post', 'sam', '2027-03-03 10:00');
+  INSERT INTO daily_totals (date, issued_points, spent_points, certificate_count)
+  VALUES ('2027-03-01', 0, 0, 0), ('2027-03-02', 0, 0, 0), ('2027-03-03', 0, 0, 0), ('2027-03-04', 0, 0, 0)`;
 
 describe('the migration that adds active_dates', () => {
   it('counts each date on which a stored member signed in, used a session or saw a post', async () => {
-    const url = await createEmptyDatabase();
-    await migrateDatabase(url, PREVIOUS_VERSION);
-    const pool = createPool(url, 2);
-    onTestFinished(() => pool.end());
-    const createdAt = '2027-03-01 09:00';
-    await insertRow(pool, 'users', {
-      id: 'sam',
-      email: 'sam@example.com',
-      name: 'Sam',
-      role: 'admin',
-      kind: 'employee',
-      last_signed_in_at: createdAt,
-      created_at: createdAt,
-    });
-    for (const [tokenHash, lastUsedAt] of Object.entries({
-      first: '2027-03-01 18:00',
-      second: '2027-03-04 08:00',
-    })) {
-      await insertRow(pool, 'sessions', {
-        token_hash: tokenHash,
-        user_id: 'sam',
-        created_at: createdAt,
-        last_used_at: lastUsedAt,
-      });
-    }
-    await insertRow(pool, 'content_items', {
-      id: 'post',
-      kind: 'post',
-      author_id: 'sam',
-      title: '',
-      status: 'draft',
-      is_targeted: false,
-      is_employees_only: false,
-      created_at: createdAt,
-      updated_at: createdAt,
-    });
-    await insertRow(pool, 'post_views', { post_id: 'post', user_id: 'sam', seen_at: '2027-03-03 10:00' });
-    for (const date of ['2027-03-01', '2027-03-02', '2027-03-03', '2027-03-04']) {
-      await insertRow(pool, 'daily_totals', {
-        date,
-        issued_points: 0,
-        spent_points: 0,
-        certificate_count: 0,
-      });
-    }
+    const selectValues = await migrateStoredRows(21, INSERT_SQL);
 
-    await migrateDatabase(url, PREVIOUS_VERSION + 1);
-
-    const rows = await selectRows<{ memberCount: number }>(
-      pool,
-      'SELECT active_member_count AS memberCount FROM daily_totals ORDER BY date',
-    );
-    expect(rows.map((row) => row.memberCount)).toEqual([1, 0, 1, 1]);
+    expect(
+      await selectValues('SELECT DAY(date), active_member_count FROM daily_totals ORDER BY date'),
+    ).toEqual([
+      [1, 1],
+      [2, 0],
+      [3, 1],
+      [4, 1],
+    ]);
   });
 });
