@@ -19,7 +19,6 @@ const TABLES_DELETED_BY_USER_ID = [
 interface UserIdentity {
   id: string;
   name: string;
-  email: string;
 }
 
 async function selectIds(database: Database, sql: string, userId: string): Promise<string[]> {
@@ -36,11 +35,14 @@ export function selectUploadedFileIds(database: Database, userId: string): Promi
   return selectIds(database, 'SELECT id FROM files WHERE uploader_id = ?', userId);
 }
 
-export async function deletePersonalRows(database: Database, { id, email }: UserIdentity): Promise<void> {
+export async function deleteRowsByUserId(database: Database, userId: string): Promise<void> {
   for (const table of TABLES_DELETED_BY_USER_ID) {
-    await executeStatement(database, 'DELETE FROM ?? WHERE user_id = ?', [table, id]);
+    await executeStatement(database, 'DELETE FROM ?? WHERE user_id = ?', [table, userId]);
   }
-  await executeStatement(database, 'DELETE FROM user_blocks WHERE blocker_id = ?', [id]);
+  await executeStatement(database, 'DELETE FROM user_blocks WHERE blocker_id = ?', [userId]);
+}
+
+export async function deleteRowsByEmail(database: Database, email: string): Promise<void> {
   await executeStatement(database, 'DELETE FROM sign_in_codes WHERE email = ?', [email]);
   await executeStatement(database, 'DELETE FROM member_import_rows WHERE email = ?', [email]);
 }

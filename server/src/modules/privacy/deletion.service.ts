@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { ActorContext, Context } from '../../context.ts';
 import { defineJobType, enqueueJob } from '../../jobs/job.ts';
 import { idSchema } from '../../lib/schemas.ts';
+import { addMilliseconds, MINUTE_MS } from '../../lib/time.ts';
 import { recordAuditEvent } from '../audit/audit.service.ts';
 import { deleteFileIfUnused } from '../media/media.service.ts';
 import { getUser } from '../members/members.service.ts';
@@ -14,7 +15,8 @@ import { rejectRedemption } from '../rewards/admin-redemptions.service.ts';
 import {
   anonymizeRecords,
   anonymizeUser,
-  deletePersonalRows,
+  deleteRowsByEmail,
+  deleteRowsByUserId,
   deleteStoredResponses,
   deleteUserJobs,
   selectPendingRedemptionIds,
@@ -22,6 +24,9 @@ import {
 } from './deletion.repository.ts';
 
 export const deleteUploadsJobType = defineJobType('delete_uploads', z.object({ uploaderId: idSchema }));
+
+/** A request or job that was in progress during a deletion can insert a row after it. This job deletes such rows. */
+export const deleteLateRowsJobType = defineJobType('delete_late_rows', z.object({ deletedUserId: idSchema }));
 
 /** Removes the user's personal data. Their content and ledger stay, under a row that no longer identifies them. */
 export async function deleteAccount(context: ActorContext, userId: string): Promise<void> {
@@ -38,11 +43,18 @@ export async function deleteAccount(context: ActorContext, userId: string): Prom
     await rejectRedemption(context, redemptionId, {});
   }
   await deleteUserJobs(database, userId);
-  await deletePersonalRows(database, user);
+  await deleteRowsByUserId(database, userId);
+  await deleteRowsByEmail(database, user.email);
   await deleteStoredResponses(database, user);
   await anonymizeRecords(database, userId);
   await anonymizeUser(database, userId, now);
   await enqueueJob(context, deleteUploadsJobType, { uploaderId: userId });
+  await enqueueJob(
+    context,
+    deleteLateRowsJobType,
+    { deletedUserId: userId },
+    addMilliseconds(now, MINUTE_MS),
+  );
   await recordAuditEvent(context, { action: 'account_deleted', memberId: userId });
 }
 
