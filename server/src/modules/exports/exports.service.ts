@@ -6,10 +6,9 @@ import { requireFound } from '../../http/errors.ts';
 import { createId } from '../../lib/ids.ts';
 import { getLocalDate } from '../../lib/time.ts';
 import { recordAuditEvent } from '../audit/audit.service.ts';
-import { getContentLabel } from '../audit/content-events.service.ts';
 import { findAdminCourse } from '../courses/admin-courses.repository.ts';
 import { getLinkExpiry, signPath } from '../media/media-links.ts';
-import { getAdminPost } from '../posts/admin-posts.service.ts';
+import { requireMustRead } from '../reach/must-reads.service.ts';
 import { findExport, insertExport } from './exports.repository.ts';
 import type { CreateExportInput, ExportLink, ExportSource } from './exports.schemas.ts';
 import { generateRecords } from './tables.service.ts';
@@ -29,8 +28,7 @@ async function recordExport(context: ActorContext, source: ExportSource): Promis
       return `report ${title}`;
     }
     case 'confirmations': {
-      await getAdminPost(context, source.postId);
-      const title = await getContentLabel(context, source.postId);
+      const { title } = await requireMustRead(context, source.postId);
       await recordAuditEvent(context, { action: 'confirmations_exported', title });
       return `confirmations ${title ?? ''}`;
     }
@@ -62,6 +60,7 @@ export async function createExport(context: ActorContext, request: CreateExportI
 
 export async function sendExport(context: Context, id: string, response: Response): Promise<void> {
   const { fileName, request } = requireFound(await findExport(context.database, id), 'export', id);
+  const records = await generateRecords(context, request.source);
   // The Swedish short format, such as 2027-03-10 12:00, is one that Excel reads as a date in every locale.
   const instantFormat = new Intl.DateTimeFormat('sv-SE', {
     timeZone: context.config.COMPANY_TIME_ZONE,
@@ -79,5 +78,5 @@ export async function sendExport(context: Context, id: string, response: Respons
   });
 
   response.attachment(fileName);
-  await pipeline(generateRecords(context, request.source), stringifier, response);
+  await pipeline(records, stringifier, response);
 }

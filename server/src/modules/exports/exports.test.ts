@@ -1,7 +1,7 @@
 import { parse } from 'csv-parse/sync';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createClient, requireSuccess } from '../../../test/client.ts';
-import { attemptQuiz, createQuizCourse } from '../../../test/factories/courses.ts';
+import { attemptQuiz, createCourse, createQuizCourse } from '../../../test/factories/courses.ts';
 import { exportCsv, importCsv, previewCsv } from '../../../test/factories/imports.ts';
 import {
   createAdmin,
@@ -10,6 +10,7 @@ import {
   createTag,
   type TestMember,
 } from '../../../test/factories/members.ts';
+import { createPost, editPost } from '../../../test/factories/posts.ts';
 import { confirmMustRead, createMustRead } from '../../../test/factories/reach.ts';
 import { createPendingRedemption } from '../../../test/factories/rewards.ts';
 import { clock, dependencies } from '../../../test/test-server.ts';
@@ -29,8 +30,8 @@ async function exportRecords(source: object): Promise<Record<string, string>[]> 
   return parse(await exportCsv(superadmin, source), { bom: true, columns: true });
 }
 
-async function createLink({ client }: TestMember): Promise<string> {
-  return (await requireSuccess(client.post('/admin/exports', { source: ALL_MEMBERS }))).url;
+async function createLink({ client }: TestMember, source: object = ALL_MEMBERS): Promise<string> {
+  return (await requireSuccess(client.post('/admin/exports', { source }))).url;
 }
 
 describe('member export', () => {
@@ -147,6 +148,14 @@ describe('other exports', () => {
     expect(preview).toMatchObject({ rowCounts: { create: 2, invalid: 0 }, ignoredHeaders: [] });
   });
 
+  it('refuses the confirmations of a post that is not a must-read', async () => {
+    const source = { kind: 'confirmations', postId: (await createPost()).id, filters: {} };
+
+    const response = await superadmin.client.post('/admin/exports', { source });
+
+    expect([response.status, response.body.code]).toEqual([409, 'not_must_read']);
+  });
+
   it('answers 404 for a course that does not exist', async () => {
     const source = { kind: 'course_report', courseId: createId(), filters: {} };
 
@@ -163,6 +172,24 @@ describe('export link', () => {
     clock.advanceTime(15 * MINUTE_MS);
 
     expect((await createClient().get(url)).body.code).toBe('link_expired');
+  });
+
+  it('answers 409 once its post is no longer a must-read', async () => {
+    const post = await createMustRead();
+    const url = await createLink(superadmin, { kind: 'confirmations', postId: post.id, filters: {} });
+
+    await editPost(post, { isMustRead: false });
+
+    expect((await createClient().get(url)).status).toBe(409);
+  });
+
+  it('answers 404 once its course is deleted', async () => {
+    const course = await createCourse();
+    const url = await createLink(superadmin, { kind: 'course_report', courseId: course.id, filters: {} });
+
+    await requireSuccess(superadmin.client.delete(`/admin/courses/${course.id}`));
+
+    expect((await createClient().get(url)).status).toBe(404);
   });
 
   it('stops working when its admin is demoted', async () => {

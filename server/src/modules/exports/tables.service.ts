@@ -2,11 +2,11 @@
 import type { Context } from '../../context.ts';
 import type { InstantPageQuery, NamePageQuery } from '../../http/pagination.ts';
 import type { Role } from '../../lib/schemas.ts';
-import type { ReportState } from '../courses/report.schemas.ts';
+import type { Report, ReportQuery, ReportState } from '../courses/report.schemas.ts';
 import { getCourseReport, listReportMembers } from '../courses/report.service.ts';
 import { selectUsers } from '../members/admin-members.repository.ts';
 import type { UserRow } from '../members/members.repository.ts';
-import { selectConfirmations } from '../reach/confirmations.repository.ts';
+import { selectConfirmations, type MustReadPost } from '../reach/confirmations.repository.ts';
 import { requireMustRead } from '../reach/must-reads.service.ts';
 import { presentRedemption } from '../rewards/redemptions.presenter.ts';
 import { selectAdminRedemptions } from '../rewards/redemptions.repository.ts';
@@ -108,8 +108,7 @@ async function* generateMembers({ database }: Context, { filters }: SourceOfKind
   }
 }
 
-async function* generateCourseReport(context: Context, { courseId, filters }: SourceOfKind<'course_report'>) {
-  const { quizzes } = await getCourseReport(context, courseId, filters);
+async function* generateCourseReport(context: Context, { courseId, quizzes }: Report, filters: ReportQuery) {
   yield [
     'Name',
     'Email',
@@ -148,8 +147,11 @@ async function* generateCourseReport(context: Context, { courseId, filters }: So
   }
 }
 
-async function* generateConfirmations(context: Context, { postId, filters }: SourceOfKind<'confirmations'>) {
-  const post = await requireMustRead(context, postId);
+async function* generateConfirmations(
+  context: Context,
+  post: MustReadPost,
+  filters: SourceOfKind<'confirmations'>['filters'],
+) {
   yield ['Name', 'Email', 'Kind', ...TAG_HEADERS, 'Confirmed', 'Confirmed at'];
   // A member who confirms during the download would otherwise be in both lists.
   const writtenUserIds = new Set<string>();
@@ -211,17 +213,20 @@ async function* generateRedemptions(context: Context, { filters }: SourceOfKind<
   }
 }
 
-export function generateRecords(
+/** Loads the source's course or post first, since an error inside a generator can only abort the download. */
+export async function generateRecords(
   context: Context,
   source: ExportSource,
-): AsyncIterable<Cell[]> | Iterable<Cell[]> {
+): Promise<AsyncIterable<Cell[]> | Iterable<Cell[]>> {
   switch (source.kind) {
     case 'members':
       return generateMembers(context, source);
-    case 'course_report':
-      return generateCourseReport(context, source);
+    case 'course_report': {
+      const report = await getCourseReport(context, source.courseId, source.filters);
+      return generateCourseReport(context, report, source.filters);
+    }
     case 'confirmations':
-      return generateConfirmations(context, source);
+      return generateConfirmations(context, await requireMustRead(context, source.postId), source.filters);
     case 'redemptions':
       return generateRedemptions(context, source);
     case 'import_template':

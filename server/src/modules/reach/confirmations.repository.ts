@@ -15,13 +15,13 @@ import type { PersonRow } from '../members/person.ts';
 export const IS_CONFIRMED = `EXISTS (SELECT 1 FROM must_read_confirmations
   WHERE post_id = content_items.id AND user_id = viewer.id)`;
 
-interface ReportedPost {
+export interface MustReadPost {
   id: string;
   audience: Audience;
 }
 
 /** Returns the source of a post's current audience: `users`, each with their row of `confirmations` or NULLs. */
-function buildConfirmationSource({ id, audience }: ReportedPost): string {
+function buildConfirmationSource({ id, audience }: MustReadPost): string {
   return `users LEFT JOIN must_read_confirmations AS confirmations
       ON confirmations.post_id = ${escapeValue(id)} AND confirmations.user_id = users.id
     WHERE ${buildAudienceSetCondition('users.id', audience)}`;
@@ -29,7 +29,7 @@ function buildConfirmationSource({ id, audience }: ReportedPost): string {
 
 export function selectConfirmations(
   database: Database,
-  post: ReportedPost,
+  post: MustReadPost,
   { isConfirmed, tagId, cursor, limit }: NamePageQuery & { isConfirmed: boolean; tagId?: string },
 ) {
   const tagCondition = tagId
@@ -45,7 +45,7 @@ export function selectConfirmations(
   );
 }
 
-export async function countUnconfirmedMembers(database: Database, post: ReportedPost): Promise<number> {
+export async function countUnconfirmedMembers(database: Database, post: MustReadPost): Promise<number> {
   const { memberCount } = await selectRequiredRow<{ memberCount: number }>(
     database,
     `SELECT COUNT(*) AS memberCount FROM ${buildConfirmationSource(post)} AND confirmations.user_id IS NULL`,
