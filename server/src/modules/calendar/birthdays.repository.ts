@@ -16,7 +16,7 @@ export interface BirthdayRow extends PersonRow {
   sortGroup: number;
 }
 
-const DAY = 'listed_birthday % 100';
+const DAY_OF_MONTH = 'listed_birthday % 100';
 
 /** `listed_birthday` is MMDD, or 0 for a birthday that is missing, hidden or a deactivated member's. */
 function buildRangeCondition({ monthNumber, firstDay, lastDay }: DayRange): string {
@@ -29,10 +29,10 @@ function buildTagHolderSource(actor: Actor, range: DayRange): string {
 
 /** Returns the source of `id` and `listed_birthday` for the birthdays in `range` that `actor` may see. */
 function buildVisibleSource(actor: Actor, range: DayRange): string {
-  const everyone = `users WHERE ${buildRangeCondition(range)}`;
+  const userSource = `users WHERE ${buildRangeCondition(range)}`;
   return actor.kind === 'employee'
-    ? everyone
-    : `(SELECT id, listed_birthday FROM ${everyone} AND id = ${escapeValue(actor.id)}
+    ? userSource
+    : `(SELECT id, listed_birthday FROM ${userSource} AND id = ${escapeValue(actor.id)}
         UNION SELECT user_id, listed_birthday FROM ${buildTagHolderSource(actor, range)}) AS teammates`;
 }
 
@@ -41,7 +41,7 @@ export function selectBirthdayDays(database: Database, actor: Actor, range: DayR
   const source = buildVisibleSource(actor, range);
   return selectRows<{ day: number; cappedCount: number }>(
     database,
-    `SELECT ${DAY} AS day, (SELECT COUNT(*) FROM (SELECT 1 FROM ${source} LIMIT ${maxCount}) AS capped) AS cappedCount
+    `SELECT ${DAY_OF_MONTH} AS day, (SELECT COUNT(*) FROM (SELECT 1 FROM ${source} LIMIT ${maxCount}) AS capped) AS cappedCount
      FROM (SELECT DISTINCT listed_birthday FROM ${source}) AS days ORDER BY day`,
   );
 }
@@ -49,7 +49,7 @@ export function selectBirthdayDays(database: Database, actor: Actor, range: DayR
 export function countBirthdaysByDay(database: Database, actor: Actor, range: DayRange) {
   return selectRows<{ day: number; count: number }>(
     database,
-    `SELECT ${DAY} AS day, COUNT(*) AS count FROM ${buildVisibleSource(actor, range)}
+    `SELECT ${DAY_OF_MONTH} AS day, COUNT(*) AS count FROM ${buildVisibleSource(actor, range)}
      GROUP BY listed_birthday ORDER BY listed_birthday`,
   );
 }
@@ -66,7 +66,7 @@ export function selectBirthdays(
   const source = buildVisibleSource(actor, range);
   return selectRows<BirthdayRow>(
     database,
-    `SELECT id, name, photo_file_id AS photoFileId, ${DAY} AS day, IF(${isTeammate}, 0, 1) AS sortGroup
+    `SELECT id, name, photo_file_id AS photoFileId, ${DAY_OF_MONTH} AS day, IF(${isTeammate}, 0, 1) AS sortGroup
      FROM ${actor.kind === 'employee' ? source : `${source} JOIN users USING (id, listed_birthday)`}
      HAVING ${cursor ? `(sortGroup, name, id) > (${escapeValue(cursor)})` : 'TRUE'}
      ORDER BY sortGroup, name, id LIMIT ${limit + 1}`,
