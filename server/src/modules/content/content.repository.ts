@@ -1,9 +1,11 @@
 import {
+  buildValueList,
   escapeValue,
   executeStatement,
   insertRow,
   insertRows,
   selectRow,
+  selectRows,
   updateRow,
   type Database,
   type SqlBoolean,
@@ -97,6 +99,14 @@ export function lockContentRow(database: Database, kind: ContentKind, id: string
     `SELECT status, published_at AS publishedAt, ${SCHEDULE_COLUMNS}
      FROM content_items WHERE id = ? AND kind = ? FOR UPDATE`,
     [id, kind],
+  );
+}
+
+/** Locks the rows in id order. */
+export async function lockContentRows(database: Database, ids: string[]): Promise<void> {
+  await selectRows(
+    database,
+    `SELECT id FROM content_items FORCE INDEX (PRIMARY) WHERE id IN (${buildValueList(ids)}) ORDER BY id FOR UPDATE`,
   );
 }
 

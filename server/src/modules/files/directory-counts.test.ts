@@ -1,7 +1,10 @@
 import { describe, expect, it } from 'vitest';
+import { runWithBlockedRequest } from '../../../test/blocked-request.ts';
 import { requireSuccess } from '../../../test/client.ts';
 import { createDocument } from '../../../test/factories/files.ts';
 import { createAdmin, createMember, createTag } from '../../../test/factories/members.ts';
+import { updateContent } from '../content/content.service.ts';
+import { updateFileItemRow } from './files.repository.ts';
 
 async function getDirectories(memberOptions?: Parameters<typeof createMember>[0]): Promise<unknown> {
   const page = await requireSuccess((await createMember(memberOptions)).client.get('/file-directories'));
@@ -82,6 +85,24 @@ describe("a member's directory counts", () => {
     await Promise.all(Array.from({ length: 8 }, () => createDocument()));
 
     expect(await getDirectories()).toEqual([{ name: 'Manuals', itemCount: 8 }]);
+  });
+
+  it('keep an item in the directory to which it is moved during a rename', async () => {
+    const [document] = [await createDocument(), await createDocument()];
+
+    await runWithBlockedRequest({
+      takeLocks: async (scope) => {
+        await updateContent(scope, 'file_item', document.id, {});
+        await updateFileItemRow(scope.database, document.id, { directoryName: 'Fleet' });
+      },
+      sendRequest: () => renameDirectory('Manuals', 'Guides'),
+      blockedSqlPattern: 'SELECT%FOR UPDATE',
+    });
+
+    expect(await getDirectories()).toEqual([
+      { name: 'Fleet', itemCount: 1 },
+      { name: 'Guides', itemCount: 1 },
+    ]);
   });
 
   it('stay exact when items are edited while their directory is renamed', async () => {

@@ -15,6 +15,7 @@ import {
   buildContentFilesColumn,
   CONTENT_COLUMNS,
   EVERYONE_AUDIENCE_KEY,
+  lockContentRows,
   type ContentFileRows,
   type ContentRow,
 } from '../content/content.repository.ts';
@@ -144,15 +145,20 @@ export async function findDirectoryName(database: Database, name: string): Promi
   return row?.name;
 }
 
-/** Locks the items of the directories, as an edit of each would, and returns their ids. */
-export async function lockDirectoryItems(database: Database, names: string[]): Promise<string[]> {
+async function selectDirectoryItemIds(database: Database, names: string[]): Promise<string[]> {
   const rows = await selectRows<{ id: string }>(
     database,
-    `SELECT file_items.id FROM file_items STRAIGHT_JOIN content_items ON content_items.id = file_items.id
-     WHERE directory_name IN (?) FOR UPDATE`,
+    'SELECT id FROM file_items WHERE directory_name IN (?)',
     [names],
   );
   return rows.map((row) => row.id);
+}
+
+/** Takes the lock with which an edit of each item starts. Returns the ids of the items that have not moved meanwhile. */
+export async function lockDirectoryItems(database: Database, names: string[]): Promise<string[]> {
+  const lockedIds = new Set(await selectDirectoryItemIds(database, names));
+  await lockContentRows(database, [...lockedIds]);
+  return (await selectDirectoryItemIds(database, names)).filter((id) => lockedIds.has(id));
 }
 
 export async function updateDirectoryName(database: Database, ids: string[], name: string): Promise<void> {

@@ -113,5 +113,7 @@ export async function replaceUserTags(database: Database, userId: string, tagIds
 
 /** Locks the rows in id order. A transaction calls it once, for every user involved, before any other write or lock. */
 export async function lockUsers(database: Database, userIds: string[]): Promise<void> {
-  await selectRows(database, 'SELECT id FROM users WHERE id IN (?) ORDER BY id FOR UPDATE', [userIds]);
+  // Through users_id_birthday, MySQL would lock that index before the row, while an update locks the row first.
+  const sql = 'SELECT id FROM users FORCE INDEX (PRIMARY) WHERE id IN (?) ORDER BY id FOR UPDATE';
+  await selectRows(database, sql, [userIds]);
 }

@@ -4,8 +4,8 @@ import { buildValueList, executeStatement, selectRows, type Database } from '../
 export async function lockInvitableUserIds(database: Database, userIds: string[]): Promise<string[]> {
   const rows = await selectRows<{ id: string }>(
     database,
-    `SELECT id FROM users WHERE id IN (${buildValueList(userIds)}) AND is_active AND last_signed_in_at IS NULL
-     ORDER BY id FOR UPDATE`,
+    `SELECT id FROM users FORCE INDEX (PRIMARY)
+     WHERE id IN (${buildValueList(userIds)}) AND is_active AND last_signed_in_at IS NULL ORDER BY id FOR UPDATE`,
   );
   return rows.map((row) => row.id);
 }

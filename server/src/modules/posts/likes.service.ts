@@ -44,7 +44,7 @@ export async function unlikePost(context: ActorContext, postId: string): Promise
   }
 
   const pointsChange = await reversePoints(context, { userId: actor.id, reason: 'like', refId: postId });
-  const likeCount = requireFound(await changePostCounter(database, postId, 'like_count', -1), 'post', postId);
   await deleteLike(database, postId, actor.id);
+  const likeCount = requireFound(await changePostCounter(database, postId, 'like_count', -1), 'post', postId);
   return { isLiked: false, likeCount, ...pointsChange };
 }
