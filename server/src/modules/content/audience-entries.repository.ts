@@ -1,9 +1,10 @@
 import type { Actor } from '../../context.ts';
 import { buildValueList, escapeValue, executeStatement, type Database } from '../../database/sql.ts';
 import { changeDirectoryCounts } from '../files/directory-counts.repository.ts';
-import { EVERYONE_AUDIENCE_KEY } from './content.repository.ts';
 import type { ContentKind } from './content.schemas.ts';
 import { buildAudienceCondition } from './visibility.repository.ts';
+
+export const EVERYONE_AUDIENCE_KEY = 'everyone';
 
 interface EntryTable {
   name: string;
@@ -19,6 +20,8 @@ interface EntryTable {
  * reads no row of content that is hidden by its tags.
  */
 export const ENTRY_TABLES = {
+  post: { name: 'feed_entries', sourceTable: 'posts', expressionsByColumn: { published_at: 'published_at' } },
+  poll: { name: 'feed_entries', sourceTable: 'polls', expressionsByColumn: { published_at: 'published_at' } },
   course: {
     name: 'course_entries',
     sourceTable: 'courses',

@@ -13,8 +13,6 @@ import {
 import { MEDIA_FIELDS, type MediaRow } from '../media/media.repository.ts';
 import type { ContentKind, ContentStatus, FeedStatusFilter } from './content.schemas.ts';
 
-export const EVERYONE_AUDIENCE_KEY = 'everyone';
-
 export interface ContentRow {
   id: string;
   title: string | null;
@@ -141,19 +139,6 @@ export async function replaceContentFiles(database: Database, id: string, fileId
   await executeStatement(database, 'DELETE FROM content_files WHERE content_id = ?', [id]);
   const rows = fileIds.map((fileId, index) => ({ content_id: id, sort_index: index, file_id: fileId }));
   await insertRows(database, 'content_files', rows);
-}
-
-/** Derives the item's rows in the feed index from its current status and audience. */
-export async function rebuildFeedEntries(database: Database, id: string): Promise<void> {
-  await executeStatement(database, 'DELETE FROM feed_entries WHERE content_id = ?', [id]);
-  await executeStatement(
-    database,
-    `INSERT INTO feed_entries (audience_key, published_at, content_id, is_employees_only)
-     SELECT COALESCE(content_tags.tag_id, ?), published_at, id, is_employees_only
-     FROM content_items LEFT JOIN content_tags ON content_tags.content_id = content_items.id
-     WHERE id = ? AND status = 'published' AND kind IN ('post', 'poll')`,
-    [EVERYONE_AUDIENCE_KEY, id],
-  );
 }
 
 export async function deleteContentRow(database: Database, id: string): Promise<void> {

@@ -12,7 +12,6 @@ import {
   deleteContentRow,
   insertDraftContent,
   lockContentRow,
-  rebuildFeedEntries,
   replaceContentFiles,
   replaceContentTags,
   updateContentRow,
@@ -91,7 +90,6 @@ async function writeContent(
     shouldNotify,
     updatedAt: now,
   });
-  await rebuildFeedEntries(database, id);
   // The caller may write the item's own table after this function returns.
   runBeforeCommit(context, () => updateSearchEntry(context, id));
   runBeforeCommit(context, () => rebuildAudienceEntries(database, kind, [id]));

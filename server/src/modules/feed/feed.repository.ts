@@ -9,7 +9,8 @@ import {
   type SqlBoolean,
 } from '../../database/sql.ts';
 import type { InstantPageQuery } from '../../http/pagination.ts';
-import { CONTENT_COLUMNS, EVERYONE_AUDIENCE_KEY, SCHEDULE_COLUMNS } from '../content/content.repository.ts';
+import { getAudienceKeys } from '../content/audience-entries.repository.ts';
+import { CONTENT_COLUMNS, SCHEDULE_COLUMNS } from '../content/content.repository.ts';
 import { buildVisibilityJoin } from '../content/visibility.repository.ts';
 import {
   buildPollStateColumns,
@@ -40,7 +41,7 @@ const VERSION_COLUMN = 'CAST(content_items.updated_at AS CHAR) AS version';
 /** Merges one short index range per tag, so the cost depends neither on the page's depth nor on how rare a tag is. */
 function buildIndexSelect(actor: Actor, { cursor, limit }: InstantPageQuery): string {
   const order = `ORDER BY published_at DESC, content_id DESC LIMIT ${limit + 1}`;
-  const ranges = [EVERYONE_AUDIENCE_KEY, ...actor.tagIds].map(
+  const ranges = getAudienceKeys(actor).map(
     (audienceKey) => `(SELECT content_id, published_at FROM feed_entries
       WHERE audience_key = ${escapeValue(audienceKey)}
         AND ${actor.kind === 'partner' ? 'NOT is_employees_only' : 'TRUE'}

@@ -10,11 +10,10 @@ import {
   updateRow,
   type Database,
 } from '../../database/sql.ts';
-import { buildVisibleEntryTables } from '../content/audience-entries.repository.ts';
+import { buildVisibleEntryTables, EVERYONE_AUDIENCE_KEY } from '../content/audience-entries.repository.ts';
 import {
   buildContentFilesColumn,
   CONTENT_COLUMNS,
-  EVERYONE_AUDIENCE_KEY,
   lockContentRows,
   type ContentFileRows,
   type ContentRow,
