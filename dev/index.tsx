@@ -21,6 +21,9 @@ document.addEventListener(
 );
 document.getElementById('root')?.setAttribute('style', 'position: fixed; inset: 0; overflow: clip');
 
+// On a phone a multiline input grows with its text.
+document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
+
 installFontScaling();
 installRouteInspector();
 

@@ -19,7 +19,7 @@ export interface RowProps extends StackProps {
 
 export function Column({ gap = 'md', align, justify, isFlexible, isWrapping, style, ...props }: StackProps) {
   const layout: FlexStyle = {
-    gap: gap === 'none' ? 0 : spacing[gap],
+    gap: gap === 'none' ? undefined : spacing[gap],
     alignItems: align,
     justifyContent: justify,
     flex: isFlexible ? 1 : undefined,
