@@ -36,8 +36,9 @@ test('calendar and event details', async ({ page }) => {
   await getButton(page, 'Back').click();
   await selectDate(page, getUtcDate(4));
   await getText(page, 'Family open day').click();
-  await page.getByRole('switch', { name: 'Remind me' }).click();
   await captureScreen(page, 'calendar/event');
+  await page.getByRole('switch', { name: 'Remind me' }).click();
+  await captureScreen(page, 'calendar/event-reminder');
 
   await getButton(page, 'Back').click();
   await captureScreen(page, 'calendar/month-reminder');
@@ -45,6 +46,15 @@ test('calendar and event details', async ({ page }) => {
   await getButton(page, 'Today').click();
   await selectDate(page, getUtcDate(5));
   await captureScreen(page, 'calendar/month-empty-day');
+});
+
+test('days are 44 points wide on the smallest phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openCalendar(page);
+
+  const dayBox = await page.getByRole('radio', { checked: true }).boundingBox();
+
+  expect(dayBox?.width).toBeGreaterThanOrEqual(44);
 });
 
 test('a day with many birthdays', async ({ page }) => {
@@ -108,6 +118,7 @@ test('a multi-day event with a long title', async ({ page }) => {
   await expect(getText(page, 'Place')).toBeAttached();
   await captureScreen(page, 'calendar/event-long-title');
   await callApi(admin, 'delete', '/admin/events/{id}', { params: { id } });
+  await callApi(admin, 'delete', '/admin/tags/{id}', { params: { id: tag.id } });
 });
 
 test('calendar states', async ({ page }) => {
@@ -151,6 +162,10 @@ test('admin event list and editor', async ({ page }) => {
   await getButton(page, 'Back').click();
   await getButton(page, 'Discard').click();
   await getText(page, 'Family open day').click();
+  await scrollBy(page, 600);
+  await getButton(page, 'Delete event').click();
+  await captureScreen(page, 'calendar/editor-delete');
+  await getButton(page, 'Cancel').click();
   await pickDateTime(page, 'Starts', `${getUtcDate(5)}T11:00`);
   await captureScreen(page, 'calendar/editor-moved');
   await page.getByRole('textbox', { name: 'Title' }).fill('Open day');
@@ -160,9 +175,6 @@ test('admin event list and editor', async ({ page }) => {
     button: getButton(page, 'Save changes'),
   });
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Open day');
-  await scrollBy(page, 600);
-  await getButton(page, 'Delete event').click();
-  await captureScreen(page, 'calendar/editor-delete');
 });
 
 test('admin event list states', async ({ page }) => {

@@ -2,7 +2,7 @@ import type { EventSummary } from '@/api/calendar.api';
 import { initializeI18n } from '@/i18n/i18n';
 import { buildEvent } from '../../../test/fixtures/calendar';
 import { buildAgendas, getEntryKinds, getLaterEvents } from './agenda';
-import { formatTimeOnDate } from './event-format';
+import { formatCountdown, formatTimeOnDate } from './event-format';
 
 const THREE_DAY_EVENT = buildEvent({ startsAt: '2027-03-20T10:00', endsAt: '2027-03-22T17:00' });
 
@@ -74,6 +74,20 @@ describe('getLaterEvents', () => {
     ]);
 
     expect(getLaterEvents(calendar, '2027-03-10').map(({ id }) => id)).toEqual(['date', 'event']);
+  });
+});
+
+describe('formatCountdown', () => {
+  afterEach(() => jest.useRealTimers());
+
+  it.each([
+    ['2027-03-16T12:00', 'In 4 days'],
+    ['2027-03-20T10:01', 'Started'],
+    ['2027-03-21T00:01', 'Ended'],
+  ])('describes an event without an end at %s as "%s"', (now, expectedText) => {
+    jest.useFakeTimers({ now: new Date(now) });
+
+    expect(formatCountdown(buildEvent({ startsAt: '2027-03-20T10:00', endsAt: null }))).toBe(expectedText);
   });
 });
 

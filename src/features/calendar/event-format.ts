@@ -54,10 +54,12 @@ export function isEventOver({ startsAt, endsAt }: EventSummary): boolean {
   return startsAt !== null && dayjs().isAfter(endsAt ?? startsAt);
 }
 
-/** Says how far away an event is: "In 4 days", "Tomorrow", "Happening now" or "Ended". */
+/** Says how far away an event is: "In 4 days", "Tomorrow", "Happening now", "Started" or "Ended". */
 export function formatCountdown(event: EventSummary): string {
   if (isEventOver(event)) {
-    return t('calendar.ended');
+    // An event without an end may go on for the rest of its day.
+    const mayBeRunning = !event.endsAt && dayjs().isSame(event.startsAt, 'day');
+    return t(mayBeRunning ? 'calendar.started' : 'calendar.ended');
   }
   if (dayjs().isAfter(event.startsAt)) {
     return t('calendar.happeningNow');

@@ -14,6 +14,7 @@ export const calendar = {
   fromTime: 'From {{time}}',
   untilTime: 'Until {{time}}',
   happeningNow: 'Happening now',
+  started: 'Started',
   ended: 'Ended',
   inDays_one: 'In {{count, number}} day',
   inDays_other: 'In {{count, number}} days',

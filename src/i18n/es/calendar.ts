@@ -16,6 +16,7 @@ export const calendar: typeof en.calendar = {
   fromTime: 'Inicio: {{time}}',
   untilTime: 'Fin: {{time}}',
   happeningNow: 'En curso',
+  started: 'Ya empezó',
   ended: 'Finalizado',
   inDays_one: 'En {{count, number}} día',
   inDays_other: 'En {{count, number}} días',

@@ -16,6 +16,7 @@ export const calendar: typeof en.calendar = {
   fromTime: 'Início: {{time}}',
   untilTime: 'Até {{time}}',
   happeningNow: 'Acontecendo agora',
+  started: 'Já começou',
   ended: 'Encerrado',
   inDays_one: 'Em {{count, number}} dia',
   inDays_other: 'Em {{count, number}} dias',

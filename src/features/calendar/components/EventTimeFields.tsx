@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { DateTimeField } from '@/components/forms/DateTimeField';
 import { IconButton } from '@/components/ui/IconButton';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -15,6 +16,7 @@ interface FieldsProps {
 
 export function EventTimeFields({ control }: FieldsProps) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { field: startField } = useController({ control, name: 'start', rules: { deps: 'end' } });
   const { field: endField, fieldState: endState } = useController({
     control,
@@ -59,7 +61,8 @@ export function EventTimeFields({ control }: FieldsProps) {
             tone="muted"
             label={t('calendar.removeEnd')}
             onPress={() => endField.onChange(null)}
-            style={{ marginTop: spacing.lg }}
+            // Aligns the button with the value, below a label that grows with the text size.
+            style={{ marginTop: spacing.lg * fontScale }}
           />
         )}
       </Row>

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { getCalendars } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Card } from '@/components/ui/Card';
@@ -17,6 +17,8 @@ import { DayCell } from './DayCell';
 
 const SWIPE_START_DISTANCE = 16;
 const SWIPE_DISTANCE = 48;
+// In a narrower window, seven touch targets do not fit inside the screen's margins and the card's padding.
+const MIN_PADDED_WINDOW_WIDTH = 360;
 const GRID_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 // expo-localization numbers the weekdays from 1 for Sunday; dayjs and the grid from 0. The default is Monday.
 const FIRST_WEEKDAY_INDEX = (getCalendars()[0].firstWeekday ?? 2) - 1;
@@ -51,6 +53,7 @@ function WeekdayNames() {
 export function MonthCard({ today, selectedDate, agendasByDate, onSelectDate }: MonthCardProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const isNarrow = useWindowDimensions().width < MIN_PADDED_WINDOW_WIDTH;
   const firstDay = dayjs(selectedDate).startOf('month');
   const monthName = formatDateParts(firstDay, { month: 'long', year: 'numeric' });
 
@@ -86,7 +89,7 @@ export function MonthCard({ today, selectedDate, agendasByDate, onSelectDate }: 
     });
 
   return (
-    <Card isFlush style={styles.card}>
+    <Card isFlush style={[styles.card, isNarrow && styles.narrowCard]}>
       <Row gap="none" style={styles.header}>
         <Text
           role="heading"
@@ -120,6 +123,7 @@ export function MonthCard({ today, selectedDate, agendasByDate, onSelectDate }: 
             firstDay={FIRST_WEEKDAY_INDEX}
             hideExtraDays
             theme={GRID_THEME}
+            style={isNarrow ? styles.narrowGrid : styles.grid}
             customHeader={WeekdayNames}
             dayComponent={DayCell}
             markedDates={Object.fromEntries(
@@ -134,8 +138,12 @@ export function MonthCard({ today, selectedDate, agendasByDate, onSelectDate }: 
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: spacing.xs, paddingTop: 6, paddingBottom: spacing.sm },
-  header: { paddingLeft: spacing.md },
+  card: { paddingTop: 6, paddingBottom: spacing.sm },
+  narrowCard: { marginHorizontal: -spacing.md },
+  header: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  // The library sets each side's padding, which `paddingHorizontal` would not override.
+  grid: { paddingLeft: spacing.sm, paddingRight: spacing.sm },
+  narrowGrid: { paddingLeft: 0, paddingRight: 0 },
   weekdays: { paddingBottom: spacing.sm },
   flexible: { flex: 1 },
 });
