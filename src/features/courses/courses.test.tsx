@@ -3,6 +3,7 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { captureRef } from 'react-native-view-shot';
 import { mockApi, mockApiError } from '../../../test/api-mock';
 import {
+  buildCertificate,
   buildCourse,
   buildLesson,
   buildModule,
@@ -27,16 +28,7 @@ async function openLesson(content = 'Text') {
 }
 
 async function openCertificate() {
-  mockApi('get', '/certificates/{id}', {
-    id: 'certificate',
-    userId: 'sam',
-    courseId: null,
-    code: '7KQ4M2XD',
-    courseTitle: 'Safety',
-    recipientName: 'Sam Ito',
-    companyName: 'Example Ltd',
-    issuedAt: '2027-03-14T09:00:00.000Z',
-  });
+  mockApi('get', '/certificates/{id}', buildCertificate());
   const services = await renderApp();
   await navigateTo('Certificate', { certificateId: 'certificate' });
   return services;

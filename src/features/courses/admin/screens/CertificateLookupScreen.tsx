@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { hasErrorStatus } from '@/api/api-error';
@@ -42,16 +42,18 @@ function FoundCertificate({ certificate }: { certificate: Certificate }) {
 export function CertificateLookupScreen() {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({ defaultValues: { code: '' } });
-  const [code, setCode] = useState<string>();
+  const typedCode = normalizeCode(useWatch({ control, name: 'code' }));
+  const [submittedCode, setSubmittedCode] = useState<string>();
+  // The result of one code must not appear below another.
+  const code = submittedCode === typedCode ? submittedCode : undefined;
   const query = useCertificateLookup(code);
 
-  const lookUpCode = handleSubmit((values) => {
+  const lookUpCode = handleSubmit(() => {
     Keyboard.dismiss();
-    const newCode = normalizeCode(values.code);
-    if (newCode === code) {
+    if (typedCode === submittedCode) {
       void query.refetch();
     }
-    setCode(newCode);
+    setSubmittedCode(typedCode);
   });
 
   function renderResult() {
