@@ -1,6 +1,7 @@
 import { callApi, createSession } from '../support/api';
 import { chooseCourseAction, getTextbox, openCourseList } from '../support/course-builder';
-import { captureScreen, captureStates, fulfillJson, interceptApi, scrollBy } from '../support/screenshots';
+import { capturePagingStates } from '../support/paging-states';
+import { captureScreen, captureStates } from '../support/screenshots';
 import { expect, getButton, getText, test } from '../support/test';
 
 const SAFETY_TITLE = 'Warehouse safety essentials';
@@ -29,22 +30,14 @@ test('report', async ({ page }) => {
 });
 
 test('next page and end of the report', async ({ page }) => {
-  await interceptApi(page, /\/report\/members$/, (route) =>
-    new URL(route.request().url()).searchParams.get('cursor')
-      ? fulfillJson(route, { code: 'internal_error', message: '' }, 500)
-      : route.fallback(),
-  );
-  await openCourseList(page, await createSession('alex'));
-  await chooseCourseAction(page, SAFETY_TITLE, 'Course report');
-  await expect(getText(page, 'Alex Rivera')).toBeVisible();
-  await scrollBy(page, 3_000);
-  await getButton(page, 'Try again').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'course-report/report-next-page-error');
-
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
-  await getButton(page, 'Try again').click();
-  await getText(page, "You're all caught up").scrollIntoViewIfNeeded();
-  await captureScreen(page, 'course-report/report-end');
+  await capturePagingStates(page, {
+    name: 'course-report/report',
+    apiPath: '/admin/courses/\\w+/report/members',
+    async openScreen() {
+      await openCourseList(page, await createSession('alex'));
+      await chooseCourseAction(page, SAFETY_TITLE, 'Course report');
+    },
+  });
 });
 
 test('certificate look-up', async ({ page }) => {

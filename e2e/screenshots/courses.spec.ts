@@ -16,6 +16,7 @@ import {
   shareCertificate,
 } from '../support/courses';
 import { captureFailedWrite } from '../support/failed-write';
+import { capturePagingStates } from '../support/paging-states';
 import { captureScreen, captureStates, scrollBy } from '../support/screenshots';
 import { expect, getButton, getText, openTab, test } from '../support/test';
 
@@ -110,6 +111,15 @@ test('quiz', async ({ page }) => {
   await captureScreen(page, 'courses/quiz');
   await getButton(page, 'Back').click();
   await captureScreen(page, 'courses/quiz-discard');
+  await getButton(page, 'Stay').click();
+  for (const question of await page.getByRole('radiogroup').all()) {
+    await question.getByRole('radio').first().click();
+  }
+  await captureFailedWrite(page, {
+    name: 'courses/quiz',
+    apiPath: /\/submit$/,
+    button: getButton(page, 'Submit answers'),
+  });
 
   await openCourse(page, session, 'Protecting customer data');
   await pressRow(page, 'Module 1 quiz');
@@ -125,11 +135,6 @@ test('quiz results and celebration', async ({ page }) => {
   await getButton(page, 'Continue').click();
 
   await answerQuiz(page, 5);
-  await captureFailedWrite(page, {
-    name: 'courses/quiz',
-    apiPath: /\/submit$/,
-    button: getButton(page, 'Submit answers'),
-  });
   await getButton(page, 'Submit answers').click();
   await expect(getText(page, 'Not passed')).toBeVisible();
   await captureScreen(page, 'courses/result-failed');
@@ -159,6 +164,17 @@ test('performance and certificate', async ({ page }) => {
   await getButton(page, 'My performance').click();
   await expect(getText(page, 'No points yet')).toBeVisible();
   await captureScreen(page, 'courses/performance-empty');
+});
+
+test('next page and end of the point history', async ({ page }) => {
+  await capturePagingStates(page, {
+    name: 'courses/performance',
+    apiPath: '/me/point-entries',
+    async openScreen() {
+      await openLearnTab(page, await createSession('sam'));
+      await getButton(page, 'My performance').click();
+    },
+  });
 });
 
 for (const [name, memberName] of Object.entries(CERTIFICATE_NAMES)) {

@@ -82,7 +82,7 @@ export const courses: typeof en.courses = {
     leaveTitle: '¿Salir de esta prueba?',
     leaveMessage: 'Se perderán las respuestas que no enviaste.',
     leave: 'Salir',
-    stay: 'Seguir respondiendo',
+    stay: 'Quedarme',
     score: 'Tu nota',
     passed: 'Aprobaste',
     passedMessage: 'Muy bien. Completaste este paso.',

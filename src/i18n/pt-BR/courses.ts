@@ -83,7 +83,7 @@ export const courses: typeof en.courses = {
     leaveTitle: 'Sair deste teste?',
     leaveMessage: 'As respostas que você não enviou serão perdidas.',
     leave: 'Sair',
-    stay: 'Continuar respondendo',
+    stay: 'Ficar',
     score: 'Sua nota',
     passed: 'Você passou',
     passedMessage: 'Muito bem. Etapa concluída.',

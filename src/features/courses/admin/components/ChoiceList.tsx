@@ -47,10 +47,14 @@ export function ChoiceList({ question, onChange, findError }: ChoiceListProps) {
         <Column isFlexible>
           <TextField
             label={t('courseAdmin.question.choice', { number })}
+            multiline
+            submitBehavior="blurAndSubmit"
+            returnKeyType="done"
             value={choice}
             onChangeText={(text) =>
               onChange({ choices: choices.map((item, itemIndex) => (itemIndex === index ? text : item)) })
             }
+            style={styles.input}
             characterLimit={LIMITS.titleLength}
             error={findError(`choices.${index}`)}
           />
@@ -90,8 +94,9 @@ export function ChoiceList({ question, onChange, findError }: ChoiceListProps) {
   );
 }
 
-// The top margins align both controls with the input below its label.
 const styles = StyleSheet.create({
+  input: { minHeight: sizes.touchTarget, paddingVertical: 10 },
+  // The top margins align both controls with the input below its label.
   radio: {
     justifyContent: 'center',
     width: sizes.touchTarget,
