@@ -12,7 +12,7 @@ import {
 import { buildTextLesson, deleteCourse } from '../support/courses';
 import { captureFailedWrite } from '../support/failed-write';
 import { VIDEO_PATH } from '../support/posts';
-import { captureScreen, captureStates, interceptApi, scrollBy } from '../support/screenshots';
+import { captureScreen, captureStates, fulfillJson, interceptApi, scrollBy } from '../support/screenshots';
 import { chooseFiles, expect, getButton, getText, test } from '../support/test';
 
 const SAFETY_TITLE = 'Warehouse safety essentials';
@@ -109,6 +109,19 @@ test('a save that fails', async ({ page }) => {
     button: getButton(page, 'Save changes'),
   });
   await expect(getTextbox(page, 'Title')).toHaveValue('Warehouse safety');
+});
+
+test('a session that ends with unsaved changes', async ({ page }) => {
+  await openBuilder(page, await createSession('alex'), SAFETY_TITLE);
+  await getTextbox(page, 'Title').fill('Warehouse safety');
+  await interceptApi(page, '/admin/courses/\\w+', (route) =>
+    route.request().method() === 'PUT'
+      ? fulfillJson(route, { code: 'unauthenticated', message: '' }, 401)
+      : route.fallback(),
+  );
+  await getButton(page, 'Save changes').click();
+  await expect(getText(page, /^You were signed out/)).toBeVisible();
+  await captureScreen(page, 'course-builder/session-ended');
 });
 
 test('an uploaded video lesson', async ({ page }) => {

@@ -1,6 +1,6 @@
 import axios, { isAxiosError } from 'axios';
 import { isOffline } from '@/lib/network';
-import { clearSession, useSessionStore } from '@/stores/session-store';
+import { expireSession, useSessionStore } from '@/stores/session-store';
 import { ApiError } from './api-error';
 import type {
   ApiPath,
@@ -101,7 +101,7 @@ export async function requestApi<Method extends HttpMethod, Path extends ApiPath
     .catch((error: unknown) => {
       const apiError = convertToApiError(error);
       if (apiError.status === 401 && isSameSession()) {
-        clearSession();
+        expireSession();
       }
       throw apiError;
     });

@@ -4,13 +4,24 @@ import { createAccountStore } from './account-store';
 
 export type User = Schemas['User'];
 
-/** The token is held in memory here. Its only copy at rest is in the phone's secure storage. */
-export const useSessionStore = create<{ token: string | null }>(() => ({ token: null }));
+interface SessionState {
+  /** Held in memory here. Its only copy at rest is in the phone's secure storage. */
+  token: string | null;
+  /** Whether the server, and not the member, ended the previous session. */
+  wasExpired: boolean;
+}
+
+export const useSessionStore = create<SessionState>(() => ({ token: null, wasExpired: false }));
 
 export const useUserStore = createAccountStore<{ user: User | null }>('user', { user: null });
 
 export function clearSession(): void {
-  useSessionStore.setState({ token: null });
+  useSessionStore.setState({ token: null, wasExpired: false });
+}
+
+/** Clears a session whose token the server has refused. */
+export function expireSession(): void {
+  useSessionStore.setState({ token: null, wasExpired: true });
 }
 
 /** Stores the signed-in member's account as the server last returned it. */

@@ -1,5 +1,6 @@
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { Image } from 'expo-image';
+import { restoreRetainedDrafts, retainDrafts } from '@/features/courses/admin/draft/retained-drafts';
 import { useServices, type Services } from '@/services/services';
 import { hydrateAccountStores, resetAccountStores } from '@/stores/account-store';
 import { setCurrentUser, useSessionStore, useUserStore, type User } from '@/stores/session-store';
@@ -31,11 +32,15 @@ export async function restoreSession({ secureStorage }: Services): Promise<void>
   useSessionStore.setState({ token: useUserStore.getState().user ? token : null });
 }
 
-/** Erases the account's data whenever `clearSession` ends a session. Returns the function that stops watching. */
+/** Erases the account's data whenever a session ends. Returns the function that stops watching. */
 export function watchSessionEnd(services: Services, queryClient: QueryClient): () => void {
-  return useSessionStore.subscribe(({ token }, previousState) => {
+  return useSessionStore.subscribe(async ({ token, wasExpired }, previousState) => {
     if (previousState.token && !token) {
-      void eraseAccountData(services, queryClient);
+      // Unlike a sign-out, a 401 has no confirmation that warns of unsaved courses.
+      if (wasExpired) {
+        await retainDrafts(services.fileStore);
+      }
+      await eraseAccountData(services, queryClient);
     }
   });
 }
@@ -47,6 +52,7 @@ export function useStartSession() {
     // The app may have been closed before the previous account's data was fully erased.
     await eraseAccountData(services, queryClient);
     await services.secureStorage.setItem(TOKEN_KEY, token);
+    await restoreRetainedDrafts(services.fileStore, user);
     setCurrentUser(user);
     useSessionStore.setState({ token });
   };

@@ -13,6 +13,14 @@ export const courseAdmin = {
   signOutWarning_other: 'Your unsaved changes to these courses will be erased:',
   dueDays_one: '{{count}} day to finish',
   dueDays_other: '{{count}} days to finish',
+  retainedDrafts: {
+    notice_one:
+      'You were signed out with unsaved changes to {{count}} course. Sign in again before you close the app to keep them.',
+    notice_other:
+      'You were signed out with unsaved changes to {{count}} courses. Sign in again before you close the app to keep them.',
+    restored: 'Your unsaved changes are back in Courses',
+    restoreFailed: "Couldn't restore your unsaved course changes",
+  },
   list: {
     newCourse: 'New course',
     filters: { all: 'All', published: 'Live', draft: 'Drafts', archived: 'Archived' },
@@ -43,7 +51,7 @@ export const courseAdmin = {
     tabs: { details: 'Details', content: 'Content' },
     savedBy: 'Saved by {{name}}',
     neverSaved: 'Members see nothing until you publish',
-    unsaved: 'Unsaved changes are kept on this phone',
+    unsaved: 'Unsaved, kept on this phone',
     backupFailed: "Couldn't keep your changes on this phone. Save the course before you leave.",
     discardTitle: 'Discard your changes?',
     discardMessage: 'Everything since the last save is removed from this phone.',

@@ -15,6 +15,14 @@ export const courseAdmin: typeof en.courseAdmin = {
   signOutWarning_other: 'Se borrarán tus cambios sin guardar en estos cursos:',
   dueDays_one: '{{count}} día para terminar',
   dueDays_other: '{{count}} días para terminar',
+  retainedDrafts: {
+    notice_one:
+      'Tu sesión terminó con cambios sin guardar en {{count}} curso. Para conservarlos, inicia sesión antes de cerrar la app.',
+    notice_other:
+      'Tu sesión terminó con cambios sin guardar en {{count}} cursos. Para conservarlos, inicia sesión antes de cerrar la app.',
+    restored: 'Tus cambios sin guardar están de nuevo en Cursos',
+    restoreFailed: 'No se pudieron recuperar los cambios sin guardar de tus cursos',
+  },
   list: {
     newCourse: 'Nuevo curso',
     filters: { all: 'Todos', published: 'Activos', draft: 'Borradores', archived: 'Archivados' },
@@ -51,7 +59,7 @@ export const courseAdmin: typeof en.courseAdmin = {
     tabs: { details: 'Detalles', content: 'Contenido' },
     savedBy: 'Guardado por {{name}}',
     neverSaved: 'Nadie ve nada hasta que publiques',
-    unsaved: 'Los cambios sin guardar quedan en este teléfono',
+    unsaved: 'Sin guardar, queda en este teléfono',
     backupFailed: 'No se pudieron conservar los cambios en este teléfono. Guarda el curso antes de salir.',
     discardTitle: '¿Descartar los cambios?',
     discardMessage: 'Todo lo hecho desde la última vez que guardaste se quita de este teléfono.',

@@ -15,6 +15,14 @@ export const courseAdmin: typeof en.courseAdmin = {
   signOutWarning_other: 'Suas alterações não salvas nestes cursos serão apagadas:',
   dueDays_one: '{{count}} dia para concluir',
   dueDays_other: '{{count}} dias para concluir',
+  retainedDrafts: {
+    notice_one:
+      'Sua sessão terminou com alterações não salvas em {{count}} curso. Para mantê-las, entre de novo antes de fechar o app.',
+    notice_other:
+      'Sua sessão terminou com alterações não salvas em {{count}} cursos. Para mantê-las, entre de novo antes de fechar o app.',
+    restored: 'Suas alterações não salvas estão de volta em Cursos',
+    restoreFailed: 'Não foi possível recuperar as alterações não salvas dos cursos',
+  },
   list: {
     newCourse: 'Novo curso',
     filters: { all: 'Todos', published: 'No ar', draft: 'Rascunhos', archived: 'Arquivados' },
@@ -51,7 +59,7 @@ export const courseAdmin: typeof en.courseAdmin = {
     tabs: { details: 'Detalhes', content: 'Conteúdo' },
     savedBy: 'Salvo por {{name}}',
     neverSaved: 'Ninguém vê nada até você publicar',
-    unsaved: 'Alterações não salvas ficam neste celular',
+    unsaved: 'Não salvo, fica neste celular',
     backupFailed: 'Não foi possível guardar as alterações neste celular. Salve o curso antes de sair.',
     discardTitle: 'Descartar as alterações?',
     discardMessage: 'Tudo desde o último salvamento é removido deste celular.',

@@ -6,6 +6,7 @@ import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Logo } from '@/components/ui/Logo';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { RetainedDraftNotice } from '@/features/courses/admin/components/RetainedDraftNotice';
 import { spacing } from '@/theme/tokens';
 import { CodeStep } from '../components/CodeStep';
 import { EmailStep } from '../components/EmailStep';
@@ -45,6 +46,7 @@ export function SignInScreen() {
               {t('auth.appName')}
             </Text>
           </Column>
+          <RetainedDraftNotice />
           {isCodeSent ? (
             <CodeStep email={email} onChangeEmail={() => setIsCodeSent(false)} />
           ) : (

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { clearSession } from '@/stores/session-store';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { clearSession, type User } from '@/stores/session-store';
 import {
   getRequests,
   mockApi,
@@ -11,13 +11,15 @@ import {
 import { buildAdminCourse } from '../../../../test/fixtures/admin-courses';
 import { buildUser } from '../../../../test/fixtures/members';
 import { navigateTo, relaunchApp, renderApp } from '../../../../test/render-app';
+import { useRetainedDrafts } from './draft/retained-drafts';
 
 const DRAFT_PATH = 'course-drafts/safety/draft.json';
+const ADMIN = buildUser({ role: 'admin' });
 
 async function editDescription(text: string) {
   mockApi('get', '/admin/courses/{id}', buildAdminCourse());
   mockApi('get', '/admin/audience/size', { memberCount: 3, partnerCount: 0 });
-  const services = await renderApp({ user: buildUser({ role: 'admin' }) });
+  const services = await renderApp({ user: ADMIN });
   await navigateTo('CourseBuilder', { courseId: 'safety' });
   await screen.findByText('3 people, no partners');
   await userEvent.paste(screen.getByLabelText('Description (optional)'), text);
@@ -33,6 +35,66 @@ async function storeDescription(text: string) {
 function pressButton(name: string) {
   return userEvent.press(screen.getByRole('button', { name }));
 }
+
+async function expireSessionOnSave() {
+  mockApiError('put', '/admin/courses/{id}', 401, 'unauthenticated');
+  await pressButton('Save draft');
+  await screen.findByText(/^You were signed out with unsaved changes to 1 course\./);
+}
+
+async function signIn(user: User) {
+  mockApi('post', '/auth/code', undefined);
+  mockApi('post', '/auth/verify', { token: 'new-token', user });
+  await userEvent.paste(screen.getByLabelText('E-mail address'), user.email);
+  await pressButton('Send code');
+  // userEvent would go on to blur the input, which a successful sign-in has unmounted.
+  fireEvent.changeText(await screen.findByLabelText('6-digit code'), '482913');
+  await screen.findByRole('tab', { name: 'Learn' });
+}
+
+describe('unsaved changes after a 401', () => {
+  it('leaves no file on the phone', async () => {
+    const { fileStore } = await storeDescription('Confidential');
+
+    await expireSessionOnSave();
+
+    expect(fileStore.files.size).toBe(0);
+  });
+
+  it('restores an open draft when its author signs in again', async () => {
+    await editDescription('Worth keeping');
+    await expireSessionOnSave();
+
+    await signIn(ADMIN);
+    await navigateTo('CourseBuilder', { courseId: 'safety' });
+
+    expect(await screen.findByDisplayValue('Worth keeping')).toBeOnTheScreen();
+  });
+
+  it('restores a draft whose builder was closed', async () => {
+    const { fileStore } = await storeDescription('Worth keeping');
+    await pressButton('Back');
+    mockApiError('get', '/admin/courses/{id}', 401, 'unauthenticated');
+    await navigateTo('CourseBuilder', { courseId: 'other' });
+    await screen.findByText(/^You were signed out/);
+
+    await signIn(ADMIN);
+
+    expect(fileStore.files.get(DRAFT_PATH)).toContain('Worth keeping');
+  });
+
+  it.each([
+    ['another admin', { ...ADMIN, id: 'another-admin' }],
+    ['an author who is no longer an admin', buildUser({ role: 'member' })],
+  ])('discards them when %s signs in', async (_description, user) => {
+    const { fileStore } = await storeDescription('Confidential');
+    await expireSessionOnSave();
+
+    await signIn(user);
+
+    expect([fileStore.files.has(DRAFT_PATH), useRetainedDrafts.getState().drafts]).toEqual([false, []]);
+  });
+});
 
 describe('course builder', () => {
   it('opens unsaved changes after a relaunch without the server', async () => {
@@ -78,6 +140,24 @@ describe('course builder', () => {
     await userEvent.paste(screen.getByLabelText('Title'), 'Second');
 
     expect(await screen.findByText(/Couldn't keep your changes on this phone/)).toBeOnTheScreen();
+  });
+
+  it('updates a new course that was edited while it was being created', async () => {
+    mockApi('get', '/admin/audience/size', { memberCount: 3, partnerCount: 0 });
+    await renderApp({ user: ADMIN });
+    await navigateTo('CourseBuilder');
+    await userEvent.paste(await screen.findByLabelText('Title'), 'Safty');
+    mockApi('get', '/admin/courses/{id}', buildAdminCourse({ title: 'Safty' }));
+    mockApi('post', '/admin/courses', async () => {
+      fireEvent.changeText(screen.getByLabelText('Title'), 'Safety');
+      return buildAdminCourse({ title: 'Safty' });
+    });
+    await pressButton('Save draft');
+    await screen.findByText('Draft saved');
+
+    await pressButton('Save draft');
+
+    expect(getRequests('put', '/admin/courses/{id}')[0]?.body).toMatchObject({ title: 'Safety' });
   });
 
   it('repeats a save that timed out with the same idempotency key', async () => {

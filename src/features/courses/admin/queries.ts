@@ -125,9 +125,12 @@ export function useSaveCourse(builderId: string) {
     },
     onSuccess(course, { draft }) {
       queryClient.setQueryData(adminCourseKeys.detail(course.id), course);
-      // Edits made while the request was in progress are kept, and then reviewed like another admin's.
-      if (isSameContent(findOpenDraft(builderId)?.fields ?? draft.fields, draft.fields)) {
-        setDraft(builderId, createDraft(course));
+      // Edits made while the request was in progress, as by autocorrect when the keyboard closes, are kept.
+      const fields = findOpenDraft(builderId)?.fields ?? draft.fields;
+      const isEdited = !isSameContent(fields, draft.fields);
+      // In an existing course they are reviewed like another admin's. A new one must not be created twice.
+      if (!isEdited || !draft.course) {
+        setDraft(builderId, isEdited ? { id: course.id, course, fields } : createDraft(course));
         void deleteStoredDraft(fileStore, draft.id);
       }
       invalidateCourses(queryClient);

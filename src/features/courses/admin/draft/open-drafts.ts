@@ -24,6 +24,10 @@ export function findOpenDraft(builderId: string): CourseDraft | undefined {
   return useOpenDrafts.getState()[builderId]?.draft;
 }
 
+export function listOpenDrafts(): CourseDraft[] {
+  return Object.values(useOpenDrafts.getState()).flatMap((entry) => entry?.draft ?? []);
+}
+
 export function useOpenDraft(builderId: string): CourseDraft | undefined {
   return useOpenDrafts((state) => state[builderId]?.draft);
 }
