@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { CourseReport, ReportState } from '@/api/admin-courses.api';
-import { ChoiceChip } from '@/components/ui/ChoiceChip';
+import { FilterChips } from '@/components/ui/FilterChips';
 import { MetricCard } from '@/components/ui/MetricCard';
 import { Row } from '@/components/ui/Stack';
 import { formatNumber } from '@/lib/format';
@@ -40,27 +40,23 @@ export interface ReportStateFilterProps {
 
 export function ReportStateFilter({ report, value, onChange }: ReportStateFilterProps) {
   const { t } = useTranslation();
-  const options: { state?: ReportState; count: number }[] = [
-    { count: report.memberCount },
+  const formatLabel = (state: string, count: number) => t('courseAdmin.report.stateCount', { state, count });
+  const stateCounts: { state: ReportState; count: number }[] = [
     { state: 'not_started', count: report.notStartedCount },
     { state: 'in_progress', count: report.inProgressCount },
     { state: 'overdue', count: report.overdueCount },
     { state: 'completed', count: report.completedCount },
   ];
   return (
-    <Row role="radiogroup" aria-label={t('courseAdmin.report.filterByState')} gap="sm" isWrapping>
-      {options.map(({ state, count }) => (
-        <ChoiceChip
-          key={state ?? 'all'}
-          role="radio"
-          label={t('courseAdmin.report.stateCount', {
-            state: t(state ? `courseAdmin.report.states.${state}` : 'courseAdmin.report.allStates'),
-            count,
-          })}
-          isSelected={state === value}
-          onPress={() => onChange(state)}
-        />
-      ))}
-    </Row>
+    <FilterChips
+      label={t('courseAdmin.report.filterByState')}
+      unfilteredLabel={formatLabel(t('courseAdmin.report.allStates'), report.memberCount)}
+      options={stateCounts.map(({ state, count }) => ({
+        value: state,
+        label: formatLabel(t(`courseAdmin.report.states.${state}`), count),
+      }))}
+      value={value}
+      onChange={onChange}
+    />
   );
 }
