@@ -1,12 +1,22 @@
+import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { YoutubePlayerProps } from '@/services/youtube-player';
+import { spacing } from '@/theme/tokens';
 
 /** The preview contacts no outside host, so it only marks where the player is. */
-export function YoutubePlayer({ videoId, width, height }: YoutubePlayerProps) {
+export function YoutubePlayer({ width, height }: YoutubePlayerProps) {
   return (
-    <Column align="center" justify="center" style={{ width, height, backgroundColor: 'black' }}>
-      <Text tone="onFill">YouTube video {videoId} plays here on a phone</Text>
+    <Column
+      gap="sm"
+      align="center"
+      justify="center"
+      style={{ width, height, padding: spacing.lg, backgroundColor: 'black' }}
+    >
+      <Icon name="logo-youtube" size={40} tone="onFill" />
+      <Text variant="caption" tone="onFill" isCentered>
+        The video plays here on a phone
+      </Text>
     </Column>
   );
 }

@@ -1,5 +1,6 @@
 import type { Services } from '@/services/services';
 import { DateTimePicker } from './DateTimePicker';
+import { RefreshControl } from './RefreshControl';
 import { YoutubePlayer } from './YoutubePlayer';
 import { documents } from './documents';
 import { fileStore } from './file-store';
@@ -31,6 +32,7 @@ export function createPreviewServices(): Services {
       document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
     },
     DateTimePicker,
+    RefreshControl,
     YoutubePlayer,
   };
 }

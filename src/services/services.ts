@@ -1,4 +1,5 @@
 import { createContext, use, type ComponentType } from 'react';
+import type { RefreshControlProps } from 'react-native';
 import type { ThemePreference } from '@/stores/preferences-store';
 import type { CrashReporter } from './crash-reporter';
 import type { DateTimePickerProps } from './date-time-picker';
@@ -27,6 +28,7 @@ export interface Services {
   /** Makes what the system draws for the app, such as its dialogs and bars, follow the app's theme. */
   setSystemTheme(theme: ThemePreference): void;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  RefreshControl: ComponentType<RefreshControlProps>;
   YoutubePlayer: ComponentType<YoutubePlayerProps>;
 }
 

@@ -1,3 +1,4 @@
+import { RefreshControl } from 'react-native';
 import type { SecureStorage } from '@/services/secure-storage';
 import type { Services } from '@/services/services';
 import { createFakeDocuments } from './documents';
@@ -30,6 +31,7 @@ export function createFakeServices() {
     createVideoPoster: jest.fn(),
     setSystemTheme: jest.fn(),
     DateTimePicker: () => null,
+    RefreshControl,
     YoutubePlayer: () => null,
   } satisfies Services;
 }

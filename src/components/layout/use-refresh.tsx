@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
-import { RefreshControl } from 'react-native';
+import { useServices } from '@/services/services';
 import { useColors } from '@/theme/theme';
 import { useScreenInsets } from './screen-insets';
 
@@ -11,6 +11,7 @@ export interface RefreshableQuery {
 
 /** Returns the pull-to-refresh control for `queries`, and reloads the stale ones when the screen regains focus. */
 export function useRefreshControl(queries: RefreshableQuery[]) {
+  const { RefreshControl } = useServices();
   const colors = useColors();
   const insets = useScreenInsets();
   const [isRefreshing, setIsRefreshing] = useState(false);

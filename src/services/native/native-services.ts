@@ -1,3 +1,4 @@
+import { RefreshControl } from 'react-native';
 import type { Services } from '../services';
 import { DateTimePicker } from './DateTimePicker';
 import { YoutubePlayer } from './YoutubePlayer';
@@ -27,6 +28,7 @@ export function createNativeServices(): Services {
     createVideoPoster,
     setSystemTheme,
     DateTimePicker,
+    RefreshControl,
     YoutubePlayer,
   };
 }
