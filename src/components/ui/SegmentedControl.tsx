@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { createThemedStyles } from '@/theme/theme';
 import { COMPACT_FONT_SCALE_LIMIT, radii, sizes, spacing } from '@/theme/tokens';
 import { Text } from './Text';
@@ -7,6 +7,8 @@ import { Touchable } from './Touchable';
 // About as many characters fit a small phone. Where equal widths would need more, each segment follows its label,
 // and the track scrolls if it must.
 const TRACK_CHARACTER_COUNT = 30;
+// Below this window width, segments that follow their labels use less padding and a smaller font.
+const MIN_REGULAR_WIDTH = 360;
 
 export interface SegmentedControlProps<Value extends string> {
   options: { value: Value; label: string }[];
@@ -21,6 +23,7 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   const hasEqualWidths = options.every(({ label }) => label.length * options.length <= TRACK_CHARACTER_COUNT);
+  const isDense = useWindowDimensions().width < MIN_REGULAR_WIDTH && !hasEqualWidths;
   return (
     <View style={styles.track}>
       <ScrollView
@@ -40,7 +43,12 @@ export function SegmentedControl<Value extends string>({
                 aria-selected={isSelected}
                 hitSlop={spacing.xs}
                 onPress={() => onChange(option.value)}
-                style={[styles.segment, hasEqualWidths && styles.equalWidth, isSelected && styles.selected]}
+                style={[
+                  styles.segment,
+                  hasEqualWidths && styles.equalWidth,
+                  isDense && styles.denseSegment,
+                  isSelected && styles.selected,
+                ]}
               >
                 <Text
                   variant={isSelected ? 'label' : 'body'}
@@ -48,7 +56,7 @@ export function SegmentedControl<Value extends string>({
                   numberOfLines={1}
                   adjustsFontSizeToFit={hasEqualWidths}
                   maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-                  style={styles.label}
+                  style={isDense ? styles.denseLabel : styles.label}
                 >
                   {option.label}
                 </Text>
@@ -84,4 +92,6 @@ const useStyles = createThemedStyles((colors) => ({
   equalWidth: { flexBasis: 0 },
   selected: { backgroundColor: colors.selection },
   label: { fontSize: 14 },
+  denseSegment: { paddingHorizontal: spacing.xs },
+  denseLabel: { fontSize: 12.5 },
 }));
