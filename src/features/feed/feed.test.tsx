@@ -248,6 +248,33 @@ describe('the cached page', () => {
     expect(await screen.findByText('Offline')).toBeOnTheScreen();
   });
 
+  it('has the shortcuts when the server cannot be reached', async () => {
+    mockApi('get', '/me/summary', buildSummary({ openRaffleCount: 2 }));
+    const services = await cacheFeed();
+    await findButton('2 open raffles');
+    mockNetworkError('get', '/me/summary');
+
+    await relaunchApp(services);
+
+    expect(await findButton('2 open raffles')).toBeOnTheScreen();
+  });
+
+  it('has only the pins that have not expired when the server cannot be reached', async () => {
+    const pinnedPosts = [
+      { id: 'current', title: 'Current pin', pinnedUntil: '2100-01-01T12:00:00.000Z' },
+      { id: 'expired', title: 'Expired pin', pinnedUntil: '2020-01-01T12:00:00.000Z' },
+    ];
+    mockApi('get', '/me/summary', buildSummary({ pinnedPosts }));
+    const services = await cacheFeed();
+    await screen.findByText('Expired pin');
+    mockNetworkError('get', '/me/summary');
+
+    await relaunchApp(services);
+
+    await screen.findByText('Current pin');
+    expect(screen.queryByText('Expired pin')).toBeNull();
+  });
+
   it('loses a post that the server no longer lists', async () => {
     const services = await cacheFeed();
     mockFeed([]);

@@ -8,7 +8,7 @@ export const feed: typeof en.feed = {
   getStarted: 'Empezar',
   points_one: 'punto',
   points_other: 'puntos',
-  openCount: '{{count, number}} en curso',
+  openCount: '{{count, number}}',
   raffles_one: 'sorteo',
   raffles_other: 'sorteos',
 };

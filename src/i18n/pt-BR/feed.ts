@@ -8,7 +8,7 @@ export const feed: typeof en.feed = {
   getStarted: 'Começar',
   points_one: 'ponto',
   points_other: 'pontos',
-  openCount: '{{count, number}} no ar',
+  openCount: '{{count, number}}',
   raffles_one: 'sorteio',
   raffles_other: 'sorteios',
 };

@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: 6,
     minHeight: 60,
     paddingLeft: spacing.sm + 2,
     paddingRight: spacing.sm,

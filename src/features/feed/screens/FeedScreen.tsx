@@ -6,12 +6,11 @@ import { CardsSkeleton } from '@/components/states/Skeleton';
 import { PinnedPosts } from '@/features/reach/components/PinnedPosts';
 import { queuePostViews } from '@/features/reach/post-views';
 import { TabHeader } from '@/features/shell/components/MainHeader';
-import { useSummary } from '@/features/shell/queries';
 import { useCurrentUser } from '@/stores/current-user';
 import { FeedCard } from '../components/FeedCard';
 import { ShortcutRow } from '../components/ShortcutRow';
 import type { FeedItem } from '../feed-cache';
-import { useFeed } from '../queries';
+import { useFeed, useFeedSummary } from '../queries';
 
 function queueSeenPosts(items: FeedItem[]): void {
   const postIds = items.filter((item) => item.kind === 'post').map((post) => post.id);
@@ -23,10 +22,11 @@ export function FeedScreen() {
   const navigation = useNavigation();
   const { role } = useCurrentUser();
   const feedQuery = useFeed();
-  const summaryQuery = useSummary();
-  const hasOpenRaffles = Boolean(summaryQuery.data?.openRaffleCount);
+  const { summaryQuery, summary } = useFeedSummary();
+  const isSummaryUnavailable = !summary && summaryQuery.isError;
+  const hasOpenRaffles = Boolean(summary?.openRaffleCount);
   const hasShortcuts =
-    feedQuery.data && (feedQuery.data.length > 0 || hasOpenRaffles) && !summaryQuery.isLoadingError;
+    feedQuery.data && (feedQuery.data.length > 0 || hasOpenRaffles) && !isSummaryUnavailable;
 
   const emptyActionsByRole = {
     member: {
@@ -49,8 +49,8 @@ export function FeedScreen() {
         header={
           hasShortcuts && (
             <>
-              <ShortcutRow summary={summaryQuery.data} items={feedQuery.data ?? []} />
-              <PinnedPosts posts={summaryQuery.data?.pinnedPosts ?? []} />
+              <ShortcutRow summary={summary} items={feedQuery.data ?? []} />
+              <PinnedPosts posts={summary?.pinnedPosts ?? []} />
             </>
           )
         }
