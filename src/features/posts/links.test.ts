@@ -31,6 +31,13 @@ describe('splitTextByUrls', () => {
     ]);
   });
 
+  it('keeps a closing parenthesis that belongs to the address', () => {
+    expect(splitTextByUrls('https://example.com/wiki/Pallet_(transport).')).toEqual([
+      { text: 'https://example.com/wiki/Pallet_(transport)', isUrl: true },
+      { text: '.', isUrl: false },
+    ]);
+  });
+
   it('links no other scheme', () => {
     expect(splitTextByUrls('javascript:alert(1)')).toEqual([{ text: 'javascript:alert(1)', isUrl: false }]);
   });

@@ -6,8 +6,9 @@ import { showToast } from '@/lib/toast';
 
 // A colon before a digit starts a port, as in example.com:8080.
 const SCHEME_PATTERN = /^[a-z][a-z\d+.-]*:(?!\d)/i;
-// Punctuation at the end belongs to the sentence.
-const URL_IN_TEXT_PATTERN = /(https?:\/\/[^\s<>]*[^\s<>.,;:!?'"’”)\]])/i;
+// Parentheses belong to the address only in pairs. Punctuation at the end belongs to the sentence.
+const URL_IN_TEXT_PATTERN =
+  /(https?:\/\/(?:[^\s<>()]|\([^\s<>()]*\))*(?:[^\s<>().,;:!?'"’”\]]|\([^\s<>()]*\)))/i;
 
 /** Returns the http or https URL that an admin typed, with or without its scheme, or undefined for anything else. */
 export function parseLinkUrl(input: string): string | undefined {
