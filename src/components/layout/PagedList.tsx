@@ -32,6 +32,8 @@ export interface PagedListProps<Item> {
   /** Shown above the items in every state. */
   header?: ReactNode;
   skeleton?: ReactNode;
+  /** Replaces the full-size error and offline states, for a list that is only a part of its screen. */
+  renderError?: (error: Error) => ReactElement;
   /** Draws the items as the rows of one card. */
   isGrouped?: boolean;
   columnCount?: number;
@@ -52,6 +54,7 @@ export function PagedList<Item extends { id: string }>({
   empty,
   header,
   skeleton,
+  renderError,
   isGrouped,
   columnCount,
   getItemType,
@@ -92,6 +95,9 @@ export function PagedList<Item extends { id: string }>({
   function renderPlaceholder() {
     if (items) {
       return 'title' in empty ? <StateView {...empty} /> : empty;
+    }
+    if (query.error && renderError) {
+      return renderError(query.error);
     }
     return (
       <QueryState query={query} skeleton={skeleton}>

@@ -2,7 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { openBrowserAsync } from 'expo-web-browser';
 import type { Post } from '@/api/posts.api';
-import { getRequests, mockApi, mockApiTimeout } from '../../../test/api-mock';
+import { getRequests, mockApi, mockApiError, mockApiTimeout } from '../../../test/api-mock';
 import { buildMedia } from '../../../test/fixtures/media';
 import { buildUser } from '../../../test/fixtures/members';
 import { buildComment, buildPost } from '../../../test/fixtures/posts';
@@ -60,6 +60,17 @@ describe('post screen', () => {
     await navigateTo('Post', { postId: 'post' });
 
     expect(await screen.findByText('Added later')).toBeOnTheScreen();
+  });
+
+  it('loads the comments again after they failed to load', async () => {
+    mockApiError('get', '/posts/{id}/comments', 500, 'internal_error');
+    await openPost(buildPost());
+    await screen.findByText("Couldn't load the comments");
+    mockApi('get', '/posts/{id}/comments', { items: [buildComment()], nextCursor: null });
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Well done')).toBeOnTheScreen();
   });
 
   it('keeps a comment whose request timed out', async () => {

@@ -65,6 +65,7 @@ export const moderation = {
     turnedOff: 'Comments are off',
     offNotice: 'Comments are off for this post',
     allHidden: 'No comments to show',
+    allHiddenHint: 'Comments from people you blocked are hidden.',
     emptyTitle: 'No comments',
     emptyMessage: 'What people write under this post is listed here.',
   },

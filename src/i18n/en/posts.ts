@@ -17,6 +17,8 @@ export const posts = {
     send: 'Send comment',
     emptyTitle: 'No comments yet',
     emptyMessage: 'Be the first to say something.',
+    offline: 'Comments need a connection',
+    loadFailed: "Couldn't load the comments",
     delete: 'Delete your comment',
     deleteTitle: 'Delete your comment?',
     deleteMessage: 'Any points that it earned are taken back.',

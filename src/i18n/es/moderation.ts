@@ -67,6 +67,7 @@ export const moderation: typeof en.moderation = {
     turnedOff: 'Comentarios desactivados',
     offNotice: 'Esta publicación no admite comentarios',
     allHidden: 'No hay comentarios que mostrar',
+    allHiddenHint: 'Los comentarios de las personas que bloqueaste están ocultos.',
     emptyTitle: 'No hay comentarios',
     emptyMessage: 'Aquí aparece lo que se escribe en esta publicación.',
   },

@@ -19,6 +19,8 @@ export const posts: typeof en.posts = {
     send: 'Enviar comentario',
     emptyTitle: 'Aún no hay comentarios',
     emptyMessage: 'Empieza la conversación.',
+    offline: 'Los comentarios necesitan conexión',
+    loadFailed: 'No se pudieron cargar los comentarios',
     delete: 'Eliminar tu comentario',
     deleteTitle: '¿Eliminar tu comentario?',
     deleteMessage: 'Se restan los puntos que hayas ganado con él.',

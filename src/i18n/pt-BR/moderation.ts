@@ -67,6 +67,7 @@ export const moderation: typeof en.moderation = {
     turnedOff: 'Comentários desativados',
     offNotice: 'Os comentários deste post estão desativados',
     allHidden: 'Nenhum comentário para mostrar',
+    allHiddenHint: 'Os comentários de quem você bloqueou ficam ocultos.',
     emptyTitle: 'Nenhum comentário',
     emptyMessage: 'O que as pessoas escrevem neste post aparece aqui.',
   },

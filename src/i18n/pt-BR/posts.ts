@@ -19,6 +19,8 @@ export const posts: typeof en.posts = {
     send: 'Enviar comentário',
     emptyTitle: 'Nenhum comentário ainda',
     emptyMessage: 'Comece a conversa.',
+    offline: 'Os comentários precisam de conexão',
+    loadFailed: 'Não foi possível carregar os comentários',
     delete: 'Excluir seu comentário',
     deleteTitle: 'Excluir seu comentário?',
     deleteMessage: 'Os pontos que ele rendeu serão retirados.',

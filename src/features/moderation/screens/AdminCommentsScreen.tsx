@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { Comment } from '@/api/posts.api';
 import { Header } from '@/components/layout/Header';
 import { PagedList } from '@/components/layout/PagedList';
@@ -48,10 +49,11 @@ export function AdminCommentsScreen({ route }: ScreenProps<'AdminComments'>) {
       {(post) => (
         <Screen header={<Header title={title} />}>
           <PagedList
+            isGrouped
             query={commentsQuery}
             otherQueries={[postQuery]}
             header={
-              <Column style={{ paddingBottom: spacing.sm }}>
+              <Column>
                 <Text role="heading" variant="section" numberOfLines={3}>
                   {getPostLabel(post)}
                 </Text>
@@ -62,10 +64,12 @@ export function AdminCommentsScreen({ route }: ScreenProps<'AdminComments'>) {
               </Column>
             }
             renderItem={(comment) => (
-              <CommentRow
-                comment={comment}
-                action={<RemoveCommentButton key={comment.id} comment={comment} />}
-              />
+              <View style={styles.row}>
+                <CommentRow
+                  comment={comment}
+                  action={<RemoveCommentButton key={comment.id} comment={comment} />}
+                />
+              </View>
             )}
             empty={{
               icon: 'chatbubbles',
@@ -78,3 +82,12 @@ export function AdminCommentsScreen({ route }: ScreenProps<'AdminComments'>) {
     </QueryScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+  },
+});

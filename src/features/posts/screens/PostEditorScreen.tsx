@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { QueryScreen } from '@/components/layout/QueryScreen';
-import { CardsSkeleton } from '@/components/states/Skeleton';
+import { FormSkeleton } from '@/components/states/Skeleton';
 import type { ScreenProps } from '@/lib/screen-types';
 import { useAdminPost } from '../admin-queries';
 import { PostForm } from '../components/PostForm';
@@ -8,11 +8,7 @@ import { PostForm } from '../components/PostForm';
 function ExistingPostEditor({ postId }: { postId: string }) {
   const { t } = useTranslation();
   return (
-    <QueryScreen
-      title={t('posts.admin.editPost')}
-      query={useAdminPost(postId)}
-      skeleton={<CardsSkeleton pictureHeight={0} />}
-    >
+    <QueryScreen title={t('posts.admin.editPost')} query={useAdminPost(postId)} skeleton={<FormSkeleton />}>
       {(post) => <PostForm post={post} />}
     </QueryScreen>
   );

@@ -7,10 +7,9 @@ import { Header } from '@/components/layout/Header';
 import { PagedList, type PagedListHandle } from '@/components/layout/PagedList';
 import { QueryScreen } from '@/components/layout/QueryScreen';
 import { Screen } from '@/components/layout/Screen';
-import { CardsSkeleton, RowsSkeleton } from '@/components/states/Skeleton';
+import { StaleDataBanner } from '@/components/states/StaleDataBanner';
 import { Divider } from '@/components/ui/Divider';
 import { Column } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import { CommentMenu } from '@/features/moderation/components/CommentMenu';
 import { ConfirmationPanel } from '@/features/reach/components/ConfirmationPanel';
 import { useOpenedPostView } from '@/features/reach/post-views';
@@ -19,29 +18,13 @@ import { useCurrentUser } from '@/stores/current-user';
 import { spacing } from '@/theme/tokens';
 import { CommentComposer } from '../components/CommentComposer';
 import { CommentRow } from '../components/CommentRow';
+import { CommentsError, NoComments } from '../components/CommentStates';
 import { DeleteCommentButton } from '../components/DeleteCommentButton';
 import { PostDetail } from '../components/PostDetail';
 import { PostMenu } from '../components/PostMenu';
 import { PostReactions } from '../components/PostReactions';
+import { CommentsSkeleton, PostSkeleton } from '../components/PostSkeleton';
 import { useComments, usePost } from '../queries';
-
-function NoComments({ post }: { post: Post }) {
-  const { t } = useTranslation();
-  // The count includes the comments of people whom the member has blocked.
-  const hasHiddenComments = post.commentCount > 0;
-  return (
-    <Column gap="xs" align="center" style={styles.noComments}>
-      <Text variant="label">
-        {t(hasHiddenComments ? 'moderation.comments.allHidden' : 'posts.comments.emptyTitle')}
-      </Text>
-      {post.areCommentsEnabled && !hasHiddenComments && (
-        <Text tone="muted" isCentered>
-          {t('posts.comments.emptyMessage')}
-        </Text>
-      )}
-    </Column>
-  );
-}
 
 export function PostScreen({ route }: ScreenProps<'Post'>) {
   const { postId, shouldAutoplay } = route.params;
@@ -84,7 +67,7 @@ export function PostScreen({ route }: ScreenProps<'Post'>) {
   }
 
   return (
-    <QueryScreen title={t('posts.title')} query={postQuery} skeleton={<CardsSkeleton cardCount={1} />}>
+    <QueryScreen title={t('posts.title')} query={postQuery} skeleton={<PostSkeleton />}>
       {(post) => (
         <Screen
           header={<Header title={t('posts.title')} />}
@@ -102,9 +85,18 @@ export function PostScreen({ route }: ScreenProps<'Post'>) {
             isKeyboardAware
             query={commentsQuery}
             otherQueries={[postQuery]}
-            header={renderPost(post)}
+            header={
+              <>
+                {/* The list shows this banner itself once it has comments. */}
+                {!commentsQuery.data && (
+                  <StaleDataBanner error={postQuery.error} savedAt={postQuery.dataUpdatedAt} />
+                )}
+                {renderPost(post)}
+              </>
+            }
             renderItem={renderComment}
-            skeleton={<RowsSkeleton rowCount={2} />}
+            skeleton={<CommentsSkeleton />}
+            renderError={(error) => <CommentsError error={error} onRetry={commentsQuery.refetch} />}
             empty={<NoComments post={post} />}
           />
         </Screen>
@@ -115,5 +107,4 @@ export function PostScreen({ route }: ScreenProps<'Post'>) {
 
 const styles = StyleSheet.create({
   post: { paddingBottom: spacing.xs },
-  noComments: { paddingVertical: spacing.xl },
 });
