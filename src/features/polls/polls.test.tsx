@@ -121,3 +121,14 @@ describe('poll editor', () => {
     await waitFor(() => expect(screen.getAllByText('Choose a time in the future')).toHaveLength(2));
   });
 });
+
+it('asks before an archived poll without tags is published again', async () => {
+  mockApi('get', '/admin/polls', { items: [buildAdminPoll({ status: 'archived' })], nextCursor: null });
+  await renderApp({ user: buildUser({ role: 'admin' }) });
+  await navigateTo('Admin', { screen: 'AdminPolls' });
+  await userEvent.press(await screen.findByRole('button', { name: 'Actions for Where should we meet?' }));
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Publish again' }));
+
+  expect(await screen.findByText('Publish to everyone?')).toBeOnTheScreen();
+});

@@ -27,6 +27,7 @@ import { useHasPassed } from '@/lib/use-has-passed';
 const pollKeys = {
   all: ['polls'] as const,
   detail: (id: string) => ['polls', 'detail', id] as const,
+  admin: ['polls', 'admin'] as const,
   adminList: (status: PollFilter) => ['polls', 'admin', 'list', status] as const,
   adminDetail: (id: string | undefined) => ['polls', 'admin', 'detail', id] as const,
 };
@@ -70,6 +71,7 @@ export function useCastVote(id: string) {
     onSuccess({ pointsDelta, pointBalance, ...poll }) {
       patchQueryData(queryClient, pollKeys.detail(id), () => poll);
       replaceFeedItem(queryClient, poll);
+      void queryClient.invalidateQueries({ queryKey: pollKeys.admin });
     },
     async onError(error) {
       if (hasErrorStatus(error, 404)) {

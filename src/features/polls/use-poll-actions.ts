@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import type { AdminPoll } from '@/api/polls.api';
 import { requestConfirmation } from '@/components/ui/Confirmation';
+import { confirmAudience } from '@/features/content/audience';
 import { useClosePoll, useDeletePoll, useSetPollStatus } from './queries';
 
 /** What an admin can do with one poll, with the confirmations. */
-export function usePollActions(id: string) {
+export function usePollActions(poll: AdminPoll) {
+  const { id } = poll;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const setPollStatus = useSetPollStatus(id);
@@ -18,7 +21,11 @@ export function usePollActions(id: string) {
 
     archivePoll: () => setPollStatus.submitRequest('archived'),
 
-    restorePoll: () => setPollStatus.submitRequest('published'),
+    async restorePoll() {
+      if (await confirmAudience(poll)) {
+        setPollStatus.submitRequest('published');
+      }
+    },
 
     async confirmClosing() {
       const isConfirmed = await requestConfirmation({

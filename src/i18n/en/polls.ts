@@ -54,6 +54,7 @@ export const polls = {
   questionPlaceholder: 'What do you want to ask?',
   options: 'Options',
   option: 'Option {{position}}',
+  optionPlaceholder: 'Type an answer',
   addOption: 'Add an option',
   removeOption: 'Remove option {{position}}',
   repeatedOption: 'Another option already says this',

@@ -60,6 +60,7 @@ export const polls: typeof en.polls = {
   questionPlaceholder: '¿Qué quieres preguntar?',
   options: 'Opciones',
   option: 'Opción {{position}}',
+  optionPlaceholder: 'Escribe una respuesta',
   addOption: 'Agregar opción',
   removeOption: 'Quitar opción {{position}}',
   repeatedOption: 'Otra opción ya dice esto',

@@ -59,6 +59,7 @@ export const polls: typeof en.polls = {
   questionPlaceholder: 'O que você quer perguntar?',
   options: 'Opções',
   option: 'Opção {{position}}',
+  optionPlaceholder: 'Digite uma resposta',
   addOption: 'Adicionar opção',
   removeOption: 'Remover opção {{position}}',
   repeatedOption: 'Outra opção já diz isso',

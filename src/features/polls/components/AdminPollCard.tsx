@@ -5,7 +5,8 @@ import { ActionMenu } from '@/components/ui/ActionSheet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
-import { Row } from '@/components/ui/Stack';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatAudience } from '@/features/content/audience';
 import { useTags } from '@/features/tags/queries';
@@ -34,10 +35,25 @@ function StatusChip({ poll: { status, isClosed, schedule } }: { poll: AdminPoll 
   return isClosed ? <Chip label={t('polls.closed')} /> : <Chip tone="success" label={t('polls.open')} />;
 }
 
+function OptionLabels({ options }: Pick<AdminPoll, 'options'>) {
+  return (
+    <Column gap="sm">
+      {options.map(({ id, label }) => (
+        <Row key={id} gap="sm">
+          <Icon name="ellipse-outline" size={16} tone="muted" />
+          <Text tone="secondary" style={styles.wrappingText}>
+            {label}
+          </Text>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
 export function AdminPollCard({ poll }: { poll: AdminPoll }) {
   const { t } = useTranslation();
   const { data: tags } = useTags();
-  const actions = usePollActions(poll.id);
+  const actions = usePollActions(poll);
   const { question, status } = poll;
 
   return (
@@ -45,7 +61,7 @@ export function AdminPollCard({ poll }: { poll: AdminPoll }) {
       <Row gap="sm">
         <Row gap="sm" isFlexible isWrapping>
           <StatusChip poll={poll} />
-          <Text variant="caption" tone="muted" style={styles.closingTime}>
+          <Text variant="caption" tone="muted" style={styles.wrappingText}>
             {formatClosingTime(poll)}
           </Text>
         </Row>
@@ -77,7 +93,11 @@ export function AdminPollCard({ poll }: { poll: AdminPoll }) {
       <Text role="heading" variant="cardTitle">
         {question}
       </Text>
-      <PollResults options={poll.options} areCountsShown={poll.voteCount > 0} />
+      {status === 'draft' && poll.voteCount === 0 ? (
+        <OptionLabels options={poll.options} />
+      ) : (
+        <PollResults options={poll.options} areCountsShown={poll.voteCount > 0} />
+      )}
       <Text variant="caption" tone="muted">
         {joinCaption([formatVoteCount(poll.voteCount), formatAudience(poll, tags)])}
       </Text>
@@ -104,7 +124,7 @@ export function AdminPollCard({ poll }: { poll: AdminPoll }) {
 }
 
 const styles = StyleSheet.create({
-  closingTime: { flexShrink: 1 },
+  wrappingText: { flexShrink: 1 },
   // The menu keeps its full touch target without making the row taller.
   menu: { marginVertical: -spacing.md, marginRight: -spacing.md },
 });

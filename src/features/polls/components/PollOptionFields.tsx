@@ -31,6 +31,7 @@ export function PollOptionFields({ control, getValues }: PollOptionFieldsProps) 
               control={control}
               name={`options.${index}.label`}
               label={t('polls.option', { position: index + 1 })}
+              placeholder={t('polls.optionPlaceholder')}
               characterLimit={LIMITS.titleLength}
               validate={(text) => findRepetitionError(text, index)}
             />

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { QueryScreen } from '@/components/layout/QueryScreen';
+import { FormSkeleton } from '@/components/states/Skeleton';
 import type { ScreenProps } from '@/lib/screen-types';
 import { PollForm } from '../components/PollForm';
-import { PollsSkeleton } from '../components/PollsSkeleton';
 import { useAdminPoll } from '../queries';
 
 export function PollEditorScreen({ route }: ScreenProps<'PollEditor'>) {
@@ -12,7 +12,7 @@ export function PollEditorScreen({ route }: ScreenProps<'PollEditor'>) {
     return <PollForm />;
   }
   return (
-    <QueryScreen title={t('polls.editPoll')} query={pollQuery} skeleton={<PollsSkeleton cardCount={1} />}>
+    <QueryScreen title={t('polls.editPoll')} query={pollQuery} skeleton={<FormSkeleton />}>
       {(poll) => <PollForm poll={poll} />}
     </QueryScreen>
   );
