@@ -75,7 +75,7 @@ export const raffles = {
 
   titleLabel: 'Title',
   titlePlaceholder: 'What is the occasion?',
-  prizePlaceholder: 'What does the winner get?',
+  prizePlaceholder: 'What can be won?',
   addPicture: 'Add a picture of the prize',
   drawTime: 'Draw',
   drawTimeHint: 'Entries close and the winner is drawn then.',

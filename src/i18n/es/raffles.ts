@@ -81,7 +81,7 @@ export const raffles: typeof en.raffles = {
 
   titleLabel: 'Título',
   titlePlaceholder: '¿Cuál es la ocasión?',
-  prizePlaceholder: '¿Qué recibe quien gane?',
+  prizePlaceholder: '¿Qué se gana?',
   addPicture: 'Agregar imagen del premio',
   drawTime: 'Sorteo',
   drawTimeHint: 'A esa hora se cierra la inscripción y se hace el sorteo.',

@@ -81,7 +81,7 @@ export const raffles: typeof en.raffles = {
 
   titleLabel: 'Título',
   titlePlaceholder: 'Qual é a ocasião?',
-  prizePlaceholder: 'O que a pessoa ganha?',
+  prizePlaceholder: 'Qual é o prêmio?',
   addPicture: 'Adicionar imagem do prêmio',
   drawTime: 'Sorteio',
   drawTimeHint: 'Nessa hora as inscrições se encerram e o sorteio é feito.',

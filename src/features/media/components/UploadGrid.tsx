@@ -28,9 +28,21 @@ export function UploadGrid({ uploads, addActions }: UploadGridProps) {
         </Skeleton>
       ))}
       {convertingFileCount === 0 &&
-        addActions.map((action) => action && <AddTile key={action.label} {...action} style={styles.tile} />)}
+        addActions.map(
+          (action) =>
+            action && (
+              <AddTile
+                key={action.label}
+                {...action}
+                style={uploads.items.length === 0 ? styles.wideTile : styles.tile}
+              />
+            ),
+        )}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ tile: { width: TILE_SIZE, height: TILE_SIZE } });
+const styles = StyleSheet.create({
+  tile: { width: TILE_SIZE, height: TILE_SIZE },
+  wideTile: { flex: 1, height: TILE_SIZE },
+});

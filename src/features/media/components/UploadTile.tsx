@@ -91,6 +91,10 @@ const useStyles = createThemedStyles((colors) => ({
     inset: 0,
     alignItems: 'center',
     justifyContent: 'center',
+    // Without a picture below it, the scrim would merge with the dark background.
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.glassBorder,
     backgroundColor: colors.scrim,
   },
   videoBadge: { padding: spacing.sm, borderRadius: radii.pill, backgroundColor: colors.scrim },

@@ -24,24 +24,22 @@ export function RaffleCard({ raffle }: { raffle: Raffle }) {
     <Card isFlush>
       <RafflePicture raffle={raffle} label={raffle.prize} onPress={openRaffle} style={styles.picture} />
       <Touchable onPress={openRaffle} style={styles.summary}>
-        <Row gap="xs">
-          <Text variant="cardTitle" style={styles.title}>
-            {raffle.title}
+        <Text variant="cardTitle">{raffle.title}</Text>
+        <Text tone="secondary">{raffle.prize}</Text>
+        <Row gap="sm" align="flex-end">
+          <Text variant="caption" tone="muted" style={styles.caption}>
+            {joinCaption([
+              formatRaffleDate(raffle),
+              raffle.entryCount > 0 && formatEntryCount(raffle.entryCount),
+            ])}
           </Text>
-          {isOpen && (
+          <Row gap="none">
             <Text variant="caption" tone="accent">
               {t('raffles.rules')}
             </Text>
-          )}
-          <Icon name="chevron-forward" size={14} tone={isOpen ? 'accent' : 'muted'} />
+            <Icon name="chevron-forward" size={14} tone="accent" />
+          </Row>
         </Row>
-        <Text tone="secondary">{raffle.prize}</Text>
-        <Text variant="caption" tone="muted">
-          {joinCaption([
-            formatRaffleDate(raffle),
-            raffle.entryCount > 0 && formatEntryCount(raffle.entryCount),
-          ])}
-        </Text>
       </Touchable>
       <View style={styles.footer}>
         {/* A recycled list cell must not keep the previous raffle's request. */}
@@ -54,6 +52,6 @@ export function RaffleCard({ raffle }: { raffle: Raffle }) {
 const styles = StyleSheet.create({
   picture: { aspectRatio: 2.2 },
   summary: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  title: { flex: 1 },
+  caption: { flex: 1 },
   footer: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

@@ -1,12 +1,12 @@
 import { Skeleton, SkeletonBlock } from '@/components/states/Skeleton';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Stack';
-import { sizes, spacing } from '@/theme/tokens';
+import { radii, sizes, spacing } from '@/theme/tokens';
 
-export function RafflesSkeleton({ cardCount }: { cardCount: number }) {
+export function RafflesSkeleton() {
   return (
     <Skeleton>
-      {Array.from({ length: cardCount }, (_, index) => (
+      {[0, 1].map((index) => (
         <Card key={index} isFlush>
           <SkeletonBlock height={160} radius={0} />
           <Column style={{ padding: spacing.lg }}>
@@ -16,6 +16,18 @@ export function RafflesSkeleton({ cardCount }: { cardCount: number }) {
           </Column>
         </Card>
       ))}
+    </Skeleton>
+  );
+}
+
+export function RaffleDetailSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={220} radius={radii.card} />
+      <SkeletonBlock width="60%" height={22} />
+      <SkeletonBlock width="40%" />
+      <SkeletonBlock height={128} radius={radii.card} />
+      <SkeletonBlock height={160} radius={radii.card} />
     </Skeleton>
   );
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { QueryScreen } from '@/components/layout/QueryScreen';
+import { FormSkeleton } from '@/components/states/Skeleton';
 import type { ScreenProps } from '@/lib/screen-types';
 import { RaffleForm } from '../components/RaffleForm';
-import { RafflesSkeleton } from '../components/RafflesSkeleton';
 import { useAdminRaffle } from '../queries';
 
 export function RaffleEditorScreen({ route }: ScreenProps<'RaffleEditor'>) {
@@ -12,11 +12,7 @@ export function RaffleEditorScreen({ route }: ScreenProps<'RaffleEditor'>) {
     return <RaffleForm />;
   }
   return (
-    <QueryScreen
-      title={t('raffles.editRaffle')}
-      query={raffleQuery}
-      skeleton={<RafflesSkeleton cardCount={1} />}
-    >
+    <QueryScreen title={t('raffles.editRaffle')} query={raffleQuery} skeleton={<FormSkeleton />}>
       {(raffle) => <RaffleForm raffle={raffle} />}
     </QueryScreen>
   );

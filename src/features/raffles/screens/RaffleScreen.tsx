@@ -18,7 +18,7 @@ import { radii } from '@/theme/tokens';
 import { EntryControl } from '../components/EntryControl';
 import { RaffleOutcome } from '../components/RaffleOutcome';
 import { RafflePicture } from '../components/RafflePicture';
-import { RafflesSkeleton } from '../components/RafflesSkeleton';
+import { RaffleDetailSkeleton } from '../components/RafflesSkeleton';
 import { formatEntryCount, formatRaffleDate } from '../format';
 import { useRaffle } from '../queries';
 
@@ -80,7 +80,7 @@ export function RaffleScreen({ route }: ScreenProps<'Raffle'>) {
       footer={shownRaffle?.status === 'open' && <EntryControl raffle={shownRaffle} />}
     >
       <ScrollContent queries={[raffleQuery]}>
-        <QueryState query={raffleQuery} skeleton={<RafflesSkeleton cardCount={1} />}>
+        <QueryState query={raffleQuery} skeleton={<RaffleDetailSkeleton />}>
           {(raffle) => <RaffleDetails raffle={raffle} />}
         </QueryState>
       </ScrollContent>

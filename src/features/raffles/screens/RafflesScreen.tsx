@@ -20,7 +20,7 @@ export function RafflesScreen() {
         query={rafflesQuery}
         header={<RafflePhaseSwitch value={phase} onChange={setPhase} />}
         renderItem={(raffle) => <RaffleCard raffle={raffle} />}
-        skeleton={<RafflesSkeleton cardCount={2} />}
+        skeleton={<RafflesSkeleton />}
         empty={{
           icon: 'ticket',
           title: t(`raffles.empty.${phase}.title`),
