@@ -3,7 +3,16 @@ import type { Post } from '@/api/posts.api';
 import { callApi, createSession } from '../support/api';
 import { captureFailedWrite } from '../support/failed-write';
 import { PHOTO_PATH } from '../support/members';
-import { CAROUSEL_TEXT, getMessageField, openNewPost, VIDEO_PATH } from '../support/posts';
+import { capturePagingStates } from '../support/paging-states';
+import {
+  CAROUSEL_TEXT,
+  createTeam,
+  deletePost,
+  getMessageField,
+  openNewPost,
+  publishPost,
+  VIDEO_PATH,
+} from '../support/posts';
 import { captureScreen, captureStates, fulfillJson, interceptApi, scrollBy } from '../support/screenshots';
 import {
   chooseAudience,
@@ -72,6 +81,31 @@ test('post states', async ({ page }) => {
   });
 });
 
+test('comment states', async ({ page }) => {
+  const { tag, member } = await createTeam();
+  const post = await publishPost(tag);
+  await captureStates(page, {
+    name: 'posts/comments',
+    apiPath: `/posts/${post.id}/comments`,
+    openScreen: () => launchApp(page, member, `/posts/${post.id}`),
+  });
+  await deletePost(post);
+});
+
+test('next page of comments', async ({ page }) => {
+  const post = await findDemoPost(({ body }) => CAROUSEL_TEXT.test(body));
+  const apiPath = `/posts/${post.id}/comments`;
+  const { items } = await callApi(await createSession('sam'), 'get', '/posts/{id}/comments', {
+    params: { id: post.id },
+  });
+  await interceptApi(page, apiPath, (route) => fulfillJson(route, { items, nextCursor: 'second-page' }));
+  await capturePagingStates(page, {
+    name: 'posts/comments',
+    apiPath,
+    openScreen: () => openPost(page, post),
+  });
+});
+
 test('admin post list', async ({ page }) => {
   const session = await createSession('alex');
   async function openScreen() {
@@ -123,6 +157,7 @@ test('post editor with photos', async ({ page }) => {
   await chooseAudience(page, 'Region South');
   await interceptApi(page, /^\/uploads\//, () => undefined);
   await chooseFiles(page, getButton(page, 'Add photos'), PHOTO_PATH);
+  await scrollBy(page, -2_000);
   await captureScreen(page, 'post-admin/editor-uploading');
 
   await getButton(page, 'Cancel the upload of icon.png').click();
