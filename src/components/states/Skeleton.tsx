@@ -41,10 +41,10 @@ export function Skeleton({ children }: { children: ReactNode }) {
   );
 }
 
-function SkeletonRow() {
+export function SkeletonRow({ avatarSize = 40 }: { avatarSize?: number }) {
   return (
     <Row>
-      <SkeletonBlock width={40} height={40} />
+      <SkeletonBlock width={avatarSize} height={avatarSize} />
       <Column gap="sm" isFlexible>
         <SkeletonBlock width="55%" />
         <SkeletonBlock width="35%" height={10} />
