@@ -15,6 +15,7 @@ export const en = {
     codeNote: "There is no password. We'll e-mail you a code when you sign in.",
     iosLink: 'Get the app for iPhone',
     androidLink: 'Get the app for Android',
+    noLinkNote: 'Ask your manager or HR at {{companyName}} where to get the app.',
     footer: 'You received this e-mail because {{companyName}} created an account for you.',
   },
   push: {

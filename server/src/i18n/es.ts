@@ -17,6 +17,7 @@ export const es: typeof en = {
     codeNote: 'No hay contraseña. Te enviaremos un código por correo cuando inicies sesión.',
     iosLink: 'Descargar la app para iPhone',
     androidLink: 'Descargar la app para Android',
+    noLinkNote: 'Pregunta a tu responsable o a Recursos Humanos de {{companyName}} dónde descargar la app.',
     footer: 'Recibiste este correo porque {{companyName}} creó una cuenta para ti.',
   },
   push: {

@@ -17,6 +17,7 @@ export const ptBR: typeof en = {
     codeNote: 'Não há senha. Enviaremos um código por e-mail quando você for entrar.',
     iosLink: 'Baixar o app para iPhone',
     androidLink: 'Baixar o app para Android',
+    noLinkNote: 'Pergunte ao seu gestor ou ao RH de {{companyName}} onde baixar o app.',
     footer: 'Você recebeu este e-mail porque {{companyName}} criou uma conta para você.',
   },
   push: {

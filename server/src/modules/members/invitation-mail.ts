@@ -20,7 +20,10 @@ export function createInvitationMail(
   const title = t('invitationMail.title', { name: user.name });
   const introduction = t('invitationMail.introduction', { companyName });
   const instruction = t('invitationMail.instruction');
-  const codeNote = t('invitationMail.codeNote');
+  const notes = [
+    t('invitationMail.codeNote'),
+    ...(installLinks.length === 0 ? [t('invitationMail.noLinkNote', { companyName })] : []),
+  ];
   const footer = t('invitationMail.footer', { companyName });
 
   return {
@@ -30,7 +33,7 @@ export function createInvitationMail(
       title,
       introduction,
       `${instruction}\n${user.email}`,
-      codeNote,
+      ...notes,
       ...installLinks.map(({ label, url }) => `${label}: ${url}`),
       footer,
     ].join('\n\n'),
@@ -41,7 +44,7 @@ export function createInvitationMail(
         renderParagraph(introduction),
         renderParagraph(instruction),
         renderHighlight(user.email, 18),
-        renderParagraph(codeNote),
+        ...notes.map((note) => renderParagraph(note)),
         ...installLinks.map(({ label, url }) => renderButton(label, url)),
       ],
       footer,

@@ -126,6 +126,12 @@ describe('createInvitationMail', () => {
     expect(html).not.toContain('<b>');
   });
 
+  it('says whom to ask for the app when no install page is configured', () => {
+    const { text } = createInvitationMail({ COMPANY_NAME: 'Example Ltd' }, INVITEE);
+
+    expect(text).toContain('Ask your manager or HR at Example Ltd where to get the app.');
+  });
+
   it('links to the configured install pages only', () => {
     const config = { COMPANY_NAME: 'Example Ltd', ANDROID_INSTALL_URL: 'https://example.com/app?a=1&b=2' };
 
