@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type {
   ApiPath,
   HttpMethod,
@@ -9,6 +8,7 @@ import type {
   Schemas,
 } from '@/api/types';
 import { API_URL } from './environment';
+import { createUniqueNumber, createUsername, getNextMemberName } from './names';
 
 export interface Session {
   token: string;
@@ -60,7 +60,7 @@ export function getMails(email: string): Promise<{ subject: string; text: string
 
 /** Tests share one database, so each targets its content at a tag of its own. */
 export async function createTag(name: string): Promise<Schemas['Tag']> {
-  const body = { name: `${name} ${randomUUID().slice(0, 4)}`, dimension: 'region' } as const;
+  const body = { name: `${name} ${createUniqueNumber()}`, dimension: 'region' } as const;
   return callApi(await createSession('alex'), 'post', '/admin/tags', { body });
 }
 
@@ -70,14 +70,14 @@ interface MemberOptions extends Partial<Pick<Schemas['User'], 'name' | 'role' | 
 
 /** Invites a new member, completes their profile and returns their session. */
 export async function createMember({
-  name = 'Robin Park',
+  name = getNextMemberName(),
   role = 'member',
   kind = 'employee',
   tagIds = [],
   pointBalance,
 }: MemberOptions = {}): Promise<Session> {
   const superadmin = await createSession('alex');
-  const username = randomUUID().slice(0, 8);
+  const username = createUsername(name);
   const { id } = await callApi(superadmin, 'post', '/admin/users', {
     body: { email: `${username}@example.com`, name, role, kind, tagIds },
   });
@@ -89,4 +89,9 @@ export async function createMember({
   }
   const session = await createSession(username);
   return { ...session, user: await callApi(session, 'patch', '/me', { body: { name } }) };
+}
+
+/** Keeps a member with an unusual name out of other tests' screenshots. */
+export async function deleteMember(member: Session): Promise<void> {
+  await callApi(member, 'delete', '/me');
 }

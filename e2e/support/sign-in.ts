@@ -1,11 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { callApi, createSession, getMails } from './api';
+import { createUsername } from './names';
 import { expect, getButton } from './test';
 
 /** Invites someone who has never signed in, at an address that no other test uses. */
 export async function inviteMember(name: string) {
-  const email = `${name.split(' ')[0]?.toLowerCase()}.${randomUUID().slice(0, 4)}@example.com`;
+  const email = `${createUsername(name)}@example.com`;
   return callApi(await createSession('alex'), 'post', '/admin/users', { body: { email, name } });
 }
 
