@@ -13,6 +13,7 @@ import {
 import {
   chooseAudience,
   chooseFiles,
+  chooseTag,
   expect,
   getButton,
   getText,
@@ -254,7 +255,7 @@ test('the report narrows its members to a tag', async ({ page }) => {
   await expect(getText(page, 'Dara Day')).toBeVisible();
 
   await page.getByRole('button', { name: 'Filter by tag:' }).click();
-  await page.getByRole('checkbox', { name: nightTag.name }).click();
+  await chooseTag(page, nightTag.name);
 
   await expect(page.getByRole('radio', { name: 'Not started 1' })).toBeVisible();
   await expect(getText(page, 'Nico Night')).toBeVisible();

@@ -9,7 +9,7 @@ import {
   pickBirthday,
 } from '../support/members';
 import { inviteMember } from '../support/sign-in';
-import { expect, getButton, getText, launchApp, test } from '../support/test';
+import { chooseTag, expect, getButton, getText, launchApp, test } from '../support/test';
 
 test('a member edits their profile and hides their birthday', async ({ page }) => {
   await openProfile(page, await createMember());
@@ -98,7 +98,7 @@ test('an admin assigns a tag', async ({ page }) => {
   await openMember(page, member.user.email);
 
   await getButton(page, 'Edit tags').click();
-  await page.getByRole('checkbox', { name: tag.name }).click();
+  await chooseTag(page, tag.name);
   await closeSheet(page, 'Save tags');
 
   await expect(getText(page, tag.name)).toBeVisible();

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { callApi, createMember, createSession, createTag } from '../support/api';
 import { closeSheet, openMembers } from '../support/members';
 import { openPrivacy } from '../support/privacy';
-import { expect, getButton, getText, test } from '../support/test';
+import { chooseTag, expect, getButton, getText, test } from '../support/test';
 
 test('a member exports their data and then deletes their account', async ({ page }) => {
   const session = await createMember({ pointBalance: 30 });
@@ -39,7 +39,7 @@ test('an admin tags everyone who matches a search, except one', async ({ page })
   await expect(getText(page, '2 selected')).toBeVisible();
   await page.getByRole('checkbox', { name: `Ben ${tag.name}` }).click();
   await getButton(page, 'Add tag').click();
-  await page.getByRole('checkbox', { name: tag.name, exact: true }).click();
+  await chooseTag(page, tag.name);
   await closeSheet(page, 'Add tag');
 
   await expect(getText(page, 'Tag added to 1 member')).toBeVisible();

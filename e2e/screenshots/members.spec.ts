@@ -10,7 +10,7 @@ import {
 } from '../support/members';
 import { capturePagingStates } from '../support/paging-states';
 import { captureScreen, captureStates, fulfillJson, interceptApi, scrollBy } from '../support/screenshots';
-import { expect, getButton, getText, pickDateTime, test } from '../support/test';
+import { chooseTag, expect, getButton, getText, pickDateTime, test } from '../support/test';
 
 test('profile', async ({ page }) => {
   await openProfile(page, await createSession('sam'));
@@ -64,7 +64,7 @@ test('member list', async ({ page }) => {
 
   await getButton(page, 'Filters').click();
   await chooseOption(page, 'Partner');
-  await page.getByRole('checkbox', { name: 'Region South' }).click();
+  await chooseTag(page, 'Region South');
   await captureScreen(page, 'members/filters');
 
   await closeSheet(page, 'Done');
@@ -186,7 +186,7 @@ test('invitation', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Name' }).fill('Sam Ito');
   await page.getByRole('textbox', { name: 'E-mail address' }).fill('sam@example.com');
   await getButton(page, 'Edit tags').click();
-  await page.getByRole('checkbox', { name: 'Region South' }).click();
+  await chooseTag(page, 'Region South');
   await closeSheet(page, 'Done');
   await getButton(page, 'Send invitation').click();
   await expect(getText(page, 'Someone already has this e-mail address')).toBeVisible();

@@ -1,6 +1,6 @@
 import { createSession } from '../support/api';
 import { captureFailedWrite } from '../support/failed-write';
-import { closeSheet, LONG_NAME } from '../support/members';
+import { closeSheet, LONG_NAME, openMembers } from '../support/members';
 import { captureScreen, captureStates, fulfillJson, interceptApi } from '../support/screenshots';
 import { expect, getButton, getText, launchApp, openAdminSection, test } from '../support/test';
 
@@ -65,6 +65,31 @@ test('unused tag with a long name', async ({ page }) => {
   await interceptApi(page, '/admin/tags/long', (route) => fulfillJson(route, {}));
   await closeSheet(page, 'Delete');
   await expect(getText(page, 'Tag deleted')).toBeVisible();
+});
+
+test('a company with 300 tags', async ({ page }) => {
+  const namesByDimension = { region: 'Depot', sector: 'Division', role: 'Grade', project: 'Route' };
+  const items = Object.entries(namesByDimension).flatMap(([dimension, name]) =>
+    Array.from({ length: 75 }, (_, index) => ({
+      id: `${dimension}${index}`,
+      name: `${name} ${index + 1}`,
+      dimension,
+      memberCount: 40 + index,
+      isUsedByContent: true,
+    })),
+  );
+  await interceptApi(page, '/admin/tags', (route) => fulfillJson(route, { items, nextCursor: null }));
+  await openMembers(page, await createSession('alex'));
+  await getButton(page, 'Invite member').click();
+  await getButton(page, 'Edit tags').click();
+  await expect(getButton(page, 'Show 63 more')).toHaveCount(4);
+  await captureScreen(page, 'tags/picker-many');
+
+  await closeSheet(page, 'Done');
+  await getButton(page, 'Back').click();
+  await openAdminSection(page, 'Tags');
+  await expect(getText(page, 'Depot 1')).toBeVisible();
+  await expect(getText(page, 'Route 75')).toHaveCount(0);
 });
 
 test('tag list states', async ({ page }) => {

@@ -76,9 +76,20 @@ export async function openAdminSection(page: Page, name: string): Promise<void> 
   await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
 }
 
+/** Toggles a tag in the open sheet, and searches for it first when its dimension has more tags than are shown. */
+export async function chooseTag(page: Page, tagName: string): Promise<void> {
+  const sheet = page.getByRole('dialog');
+  const chip = sheet.getByRole('checkbox', { name: tagName, exact: true });
+  await expect(sheet.getByRole('heading', { name: 'Region', exact: true })).toBeVisible();
+  if (!(await chip.isVisible())) {
+    await sheet.getByRole('searchbox').fill(tagName);
+  }
+  await chip.click();
+}
+
 export async function chooseAudience(page: Page, tagName: string): Promise<void> {
   await getButton(page, 'Edit who sees this').click();
-  await page.getByRole('checkbox', { name: tagName, exact: true }).click();
+  await chooseTag(page, tagName);
   await getButton(page, 'Done').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }

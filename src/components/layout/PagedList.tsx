@@ -8,6 +8,7 @@ import { getShownData, QueryState } from '@/components/states/QueryState';
 import { StaleDataBanner } from '@/components/states/StaleDataBanner';
 import { StateView, type StateViewProps } from '@/components/states/StateView';
 import { Divider } from '@/components/ui/Divider';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { createThemedStyles } from '@/theme/theme';
 import { radii, spacing } from '@/theme/tokens';
 import { ListEnd } from './ListEnd';
@@ -36,6 +37,8 @@ export interface PagedListProps<Item> {
   renderError?: (error: Error) => ReactElement;
   /** Draws the items as the rows of one card. */
   isGrouped?: boolean;
+  /** With `isGrouped`, adjacent items with the same title share a card below that title. */
+  getGroupTitle?: (item: Item) => string;
   columnCount?: number;
   getItemType?: (item: Item) => string;
   /** Set when the screen has a text input that the keyboard would otherwise cover rows for. */
@@ -56,6 +59,7 @@ export function PagedList<Item extends { id: string }>({
   skeleton,
   renderError,
   isGrouped,
+  getGroupTitle,
   columnCount,
   getItemType,
   isKeyboardAware,
@@ -81,14 +85,24 @@ export function PagedList<Item extends { id: string }>({
     if (!isGrouped) {
       return <View style={styles.cell}>{renderItem(item, index)}</View>;
     }
-    const isLast = index + 1 === items?.length;
+    const groupTitle = getGroupTitle?.(item);
+    const isInGroup = (otherItem?: Item) => otherItem && getGroupTitle?.(otherItem) === groupTitle;
+    const isFirst = !isInGroup(items?.[index - 1]);
+    const isLast = !isInGroup(items?.[index + 1]);
     return (
-      <View
-        style={[styles.groupedCell, index === 0 && styles.firstGroupedCell, isLast && styles.lastGroupedCell]}
-      >
-        {renderItem(item, index)}
-        {!isLast && <Divider inset={spacing.lg} />}
-      </View>
+      <>
+        {isFirst && groupTitle ? (
+          <View style={[styles.groupTitle, index > 0 && styles.laterGroupTitle]}>
+            <SectionHeader title={groupTitle} />
+          </View>
+        ) : null}
+        <View
+          style={[styles.groupedCell, isFirst && styles.firstGroupedCell, isLast && styles.lastGroupedCell]}
+        >
+          {renderItem(item, index)}
+          {!isLast && <Divider inset={spacing.lg} />}
+        </View>
+      </>
     );
   }
 
@@ -160,6 +174,8 @@ const useStyles = createThemedStyles((colors) => ({
   header: { gap: spacing.md, paddingHorizontal: CELL_PADDING },
   placeholder: { paddingHorizontal: CELL_PADDING },
   cell: { flexGrow: 1, paddingHorizontal: CELL_PADDING, paddingBottom: spacing.md },
+  groupTitle: { paddingHorizontal: CELL_PADDING, paddingBottom: spacing.md },
+  laterGroupTitle: { paddingTop: spacing.lg },
   groupedCell: {
     marginHorizontal: CELL_PADDING,
     borderLeftWidth: 1,

@@ -1,21 +1,25 @@
-import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { hasErrorCode } from '@/api/api-error';
 import { createTag, deleteTag, listTags, updateTag, type TagInput } from '@/api/tags.api';
 import { useApiMutation } from '@/api/use-api-mutation';
-import { getAllPages } from '@/api/use-paged-query';
+import { getAllPages, usePagedQuery } from '@/api/use-paged-query';
 
 export const tagKeys = { all: ['tags'] as const };
 
-const tagsQuery = queryOptions({ queryKey: tagKeys.all, queryFn: () => getAllPages(listTags) });
+// Tags are searched and grouped on the phone, so all of them form one page.
+const tagsQuery = {
+  queryKey: tagKeys.all,
+  getPage: async () => ({ items: await getAllPages(listTags), nextCursor: null }),
+};
 
 /** Every tag of the company. For admins only: a member's own tags are in `useCurrentUser`. */
 export function useTags() {
-  return useQuery(tagsQuery);
+  return usePagedQuery(tagsQuery);
 }
 
 /** Reloaded on each visit, since any editor can change whether content uses a tag. */
 export function useTagUsage() {
-  return useQuery({ ...tagsQuery, staleTime: 0 });
+  return usePagedQuery({ ...tagsQuery, staleTime: 0 });
 }
 
 export function useSaveTag(id: string | undefined) {

@@ -70,3 +70,42 @@ describe('tag editor', () => {
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 });
+
+describe('tag picker with 100 regions', () => {
+  async function openPicker() {
+    const items = Array.from({ length: 100 }, (_, index) => ({
+      ...NORTH_TAG,
+      id: `depot-${index + 1}`,
+      name: `Depot ${index + 1}`,
+    }));
+    mockApi('get', '/admin/tags', { items, nextCursor: null });
+    await renderApp({ user: buildUser({ role: 'superadmin' }) });
+    await navigateTo('InviteMember');
+    await userEvent.press(screen.getByRole('button', { name: 'Edit tags' }));
+    await screen.findByText('Depot 1');
+  }
+
+  it('shows the first 12', async () => {
+    await openPicker();
+
+    expect(screen.getAllByText(/^Depot/)).toHaveLength(12);
+  });
+
+  it('shows the rest on request', async () => {
+    await openPicker();
+
+    await userEvent.press(screen.getByText('Show 88 more'));
+
+    expect(screen.getAllByText(/^Depot/)).toHaveLength(100);
+  });
+
+  it('keeps showing a tag that was chosen from a search', async () => {
+    await openPicker();
+    await userEvent.paste(screen.getByLabelText('Search tags'), '99');
+    await userEvent.press(screen.getByText('Depot 99'));
+
+    await userEvent.clear(screen.getByLabelText('Search tags'));
+
+    expect(screen.getByLabelText('Depot 99')).toBeChecked();
+  });
+});

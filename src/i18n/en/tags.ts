@@ -27,6 +27,7 @@ export const tags = {
   noMatch: 'No tag has this name',
   noneToPick: 'There are no tags yet. Create them under Tags in the admin menu.',
   tooMany: 'Choose at most {{limit}} tags',
+  showMore: 'Show {{count, number}} more',
   errors: {
     tag_exists: 'This tag already exists',
     tag_in_use: 'Content still uses this tag',

@@ -29,6 +29,7 @@ export const tags: typeof en.tags = {
   noMatch: 'Ninguna etiqueta tiene este nombre',
   noneToPick: 'Aún no hay etiquetas. Créalas en Etiquetas, en el menú de admin.',
   tooMany: 'Elige como máximo {{limit}} etiquetas',
+  showMore: 'Mostrar {{count, number}} más',
   errors: {
     tag_exists: 'Esta etiqueta ya existe',
     tag_in_use: 'Aún hay contenido con esta etiqueta',

@@ -29,6 +29,7 @@ export const tags: typeof en.tags = {
   noMatch: 'Nenhuma tag tem este nome',
   noneToPick: 'Ainda não há tags. Crie-as em Tags, no menu de admin.',
   tooMany: 'Escolha no máximo {{limit}} tags',
+  showMore: 'Mostrar mais {{count, number}}',
   errors: {
     tag_exists: 'Esta tag já existe',
     tag_in_use: 'Ainda há conteúdo com esta tag',

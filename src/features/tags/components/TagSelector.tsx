@@ -5,12 +5,12 @@ import type { Tag } from '@/api/tags.api';
 import { SearchField } from '@/components/forms/SearchField';
 import { QueryState } from '@/components/states/QueryState';
 import { RowsSkeleton } from '@/components/states/Skeleton';
-import { ChoiceChip } from '@/components/ui/ChoiceChip';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/lib/toast';
-import { DIMENSION_APPEARANCE, groupTagsByDimension } from '../dimensions';
+import { groupTagsByDimension } from '../dimensions';
 import { useTags } from '../queries';
+import { TagGroup } from './TagGroup';
 
 const SEARCH_THRESHOLD = 16;
 
@@ -44,22 +44,8 @@ function TagGroups({ tags, tagIds, onChange }: TagSelectorProps & { tags: Tag[] 
       {groups.length === 0 && (
         <Text tone="secondary">{t(tags.length > 0 ? 'tags.noMatch' : 'tags.noneToPick')}</Text>
       )}
-      {groups.map(({ dimension, tags: groupTags }) => (
-        <Column key={dimension} gap="sm">
-          <Text role="heading" variant="overline" tone={DIMENSION_APPEARANCE[dimension].tone}>
-            {t(`tags.dimensions.${dimension}`)}
-          </Text>
-          <Row gap="sm" isWrapping>
-            {groupTags.map((tag) => (
-              <ChoiceChip
-                key={tag.id}
-                label={tag.name}
-                isSelected={tagIds.includes(tag.id)}
-                onPress={() => toggleTag(tag.id)}
-              />
-            ))}
-          </Row>
-        </Column>
+      {groups.map((group) => (
+        <TagGroup key={group.dimension} {...group} selectedIds={tagIds} onToggle={toggleTag} />
       ))}
     </Column>
   );
