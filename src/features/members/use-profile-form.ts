@@ -32,17 +32,33 @@ export function useProfileForm(extraChanges?: ProfileChanges) {
     },
   });
 
-  function saveValues({ birthday, phone, photoFileId, ...values }: ProfileValues, onSuccess?: () => void) {
+  const { defaultValues, dirtyFields } = formState;
+
+  /** An untouched field stays out of the request, so that it cannot undo what an import or another phone saved. */
+  function buildChanges({
+    name,
+    phone,
+    birthday,
+    isBirthdayHidden,
+    photoFileId,
+  }: ProfileValues): ProfileChanges {
+    const isBirthdayChanged =
+      birthday?.day !== defaultValues?.birthday?.day || birthday?.month !== defaultValues?.birthday?.month;
+    return {
+      ...extraChanges,
+      // Saving a name is what completes a new profile.
+      name: dirtyFields.name || !user.isProfileComplete ? name : undefined,
+      phone: dirtyFields.phone ? normalizePhone(phone) : undefined,
+      birthdayDay: isBirthdayChanged ? (birthday?.day ?? null) : undefined,
+      birthdayMonth: isBirthdayChanged ? (birthday?.month ?? null) : undefined,
+      isBirthdayHidden: dirtyFields.isBirthdayHidden ? isBirthdayHidden : undefined,
+      photoFileId: uploads.fileIds[0] ?? (dirtyFields.photoFileId ? photoFileId : undefined),
+    };
+  }
+
+  function saveValues(values: ProfileValues, onSuccess?: () => void) {
     if (uploads.checkComplete()) {
-      const changes = {
-        ...values,
-        ...extraChanges,
-        phone: normalizePhone(phone),
-        birthdayDay: birthday?.day ?? null,
-        birthdayMonth: birthday?.month ?? null,
-        photoFileId: uploads.fileIds[0] ?? photoFileId,
-      };
-      saveProfile.submitRequest(changes, { onSuccess });
+      saveProfile.submitRequest(buildChanges(values), { onSuccess });
     }
   }
 
