@@ -4,6 +4,7 @@ import { createSession } from '../support/api';
 import { captureFailedWrite } from '../support/failed-write';
 import { LONG_NAME } from '../support/members';
 import { relaunchWithPermission } from '../support/notifications';
+import { capturePagingStates } from '../support/paging-states';
 import { captureScreen, captureStates, fulfillJson, interceptApi, scrollBy } from '../support/screenshots';
 import { expect, getButton, getText, launchApp, pickDateTime, test } from '../support/test';
 
@@ -64,6 +65,14 @@ test('inbox states', async ({ page }) => {
   });
 });
 
+test('inbox pages', async ({ page }) => {
+  await capturePagingStates(page, {
+    name: 'notifications/inbox',
+    apiPath: '/notifications',
+    openScreen: () => openInbox(page),
+  });
+});
+
 test('settings', async ({ page }) => {
   await openSettings(page);
   await expect(page.getByRole('switch', { name: 'Quiet hours' })).toBeChecked();
@@ -71,6 +80,7 @@ test('settings', async ({ page }) => {
 
   await pickDateTime(page, 'Until', '21:30');
   await expect(getText(page, "Start and end can't be the same")).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Until: 21:30' })).toBeVisible();
   await captureScreen(page, 'notifications/settings-invalid');
 
   await captureFailedWrite(page, {

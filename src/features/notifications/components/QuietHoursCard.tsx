@@ -23,15 +23,22 @@ export interface QuietHoursCardProps {
 
 export function QuietHoursCard({ quietHours, onChange }: QuietHoursCardProps) {
   const { t } = useTranslation();
-  const [invalidField, setInvalidField] = useState<TimeField | null>(null);
+  // Equal times cannot be saved. They stay on screen, so that a change of either field completes the edit.
+  const [invalidEdit, setInvalidEdit] = useState<{ field: TimeField; hours: QuietHours } | null>(null);
+  const shownHours = invalidEdit?.hours ?? quietHours;
 
   function changeTime(field: TimeField, value: Date) {
-    const changedHours = { ...quietHours, [field]: dayjs(value).format('HH:mm') };
-    const isValid = changedHours.startTime !== changedHours.endTime;
-    setInvalidField(isValid ? null : field);
+    const hours = { ...shownHours, [field]: dayjs(value).format('HH:mm') };
+    const isValid = hours.startTime !== hours.endTime;
+    setInvalidEdit(isValid ? null : { field, hours });
     if (isValid) {
-      onChange(changedHours);
+      onChange(hours);
     }
+  }
+
+  function changeEnabled(isEnabled: boolean) {
+    setInvalidEdit(null);
+    onChange({ ...quietHours, isEnabled });
   }
 
   function renderTimeField(field: TimeField, label: string) {
@@ -40,8 +47,8 @@ export function QuietHoursCard({ quietHours, onChange }: QuietHoursCardProps) {
         <DateTimeField
           mode="time"
           label={label}
-          value={parseTimeOfDay(quietHours[field])}
-          error={invalidField === field ? t('notifications.quietHours.sameTime') : undefined}
+          value={parseTimeOfDay(shownHours[field])}
+          error={invalidEdit?.field === field ? t('notifications.quietHours.sameTime') : undefined}
           onChange={(value) => changeTime(field, value)}
         />
       </Column>
@@ -55,7 +62,7 @@ export function QuietHoursCard({ quietHours, onChange }: QuietHoursCardProps) {
         title={t('notifications.quietHours.title')}
         subtitle={t('notifications.quietHours.description')}
         value={quietHours.isEnabled}
-        onChange={(isEnabled) => onChange({ ...quietHours, isEnabled })}
+        onChange={changeEnabled}
       />
       {quietHours.isEnabled && (
         <Column style={styles.times}>
