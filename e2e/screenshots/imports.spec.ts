@@ -3,6 +3,7 @@ import { callApi, createSession } from '../support/api';
 import { captureFailedWrite } from '../support/failed-write';
 import { chooseCsvFile, downloadCsv, openImports } from '../support/imports';
 import { closeSheet } from '../support/members';
+import { capturePagingStates } from '../support/paging-states';
 import { captureScreen, captureStates, fulfillJson, interceptApi, scrollBy } from '../support/screenshots';
 import { expect, getButton, getText, launchApp, openAdminSection, test } from '../support/test';
 
@@ -135,6 +136,16 @@ test('export buttons', async ({ page }) => {
     button: getButton(page, 'Export to CSV'),
   });
 });
+
+test('import row pages', ({ page }) =>
+  capturePagingStates(page, {
+    name: 'imports/rows',
+    apiPath: `${IMPORT_PATH}/rows`,
+    async openScreen() {
+      await openPreview(page);
+      await openRow(page, 'Left alone');
+    },
+  }));
 
 test('import list states', ({ page }) =>
   captureStates(page, {

@@ -34,7 +34,8 @@ export const imports = {
     'The connection was lost. If the whole file arrived, its preview appears under “Your imports” shortly. Otherwise, choose it again.',
   notImported: 'Nothing was imported',
   history: 'Your imports',
-  noHistory: 'No imports yet. Choose a file to see its preview.',
+  noHistory: 'No imports yet',
+  noHistoryHint: 'Choose a file to see its preview.',
   statuses: { preview: 'Waiting for you', applying: 'In progress', completed: 'Imported' },
   uninvitedCount: '{{count, number}} to invite',
   columns: {
@@ -99,7 +100,7 @@ export const imports = {
   rows: {
     line: 'Line {{lineNumber}}',
     unnamed: 'No name',
-    change: '{{from}} → {{to}}',
+    previousValue: '{{value}} →',
     addedTag: '+ {{name}}',
     removedTag: '− {{name}}',
     staysDeactivated: 'Stays deactivated',

@@ -8,6 +8,8 @@ export const privacy = {
     policy: 'Privacy policy',
     contact: 'Questions about your data',
     none: '{{company}} has not added its terms or privacy policy yet.',
+    offline: "You're offline. Connect to see your company's terms.",
+    loadFailed: "Couldn't load your company's terms.",
   },
 
   terms: {
@@ -75,15 +77,15 @@ export const privacy = {
     introTitle: 'What members see',
     intro:
       'New members accept the terms at their first sign-in. The terms, privacy policy and contact address stay in their profile.',
-    incomplete: 'The app stores ask for terms, a privacy policy and a contact address.',
+    incomplete: 'Add terms, a privacy policy and a contact address. The app stores require all three.',
     edit: 'Edit links and contact',
     linksTitle: 'Web pages',
     contactTitle: 'Contact',
-    termsHint: 'A web page. It should forbid abusive comments.',
-    policyHint: 'A web page that opens without signing in.',
+    termsHint: 'They should forbid abusive comments.',
+    policyHint: 'It must open without signing in.',
     contactLabel: 'Contact address',
     contactHint: 'Where members write about their data or report a problem.',
     urlPlaceholder: 'https://',
-    invalidUrl: 'Enter a link like https://company.com/terms',
+    invalidUrl: 'Enter a link like https://company.com/page',
   },
 };

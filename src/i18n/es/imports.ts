@@ -37,7 +37,8 @@ export const imports: typeof en.imports = {
     'Se perdió la conexión. Si el archivo llegó completo, su vista previa aparecerá pronto en “Tus importaciones”. Si no, elígelo de nuevo.',
   notImported: 'No se importó nada',
   history: 'Tus importaciones',
-  noHistory: 'Aún no hay importaciones. Elige un archivo para ver su vista previa.',
+  noHistory: 'Aún no hay importaciones',
+  noHistoryHint: 'Elige un archivo para ver su vista previa.',
   statuses: { preview: 'Por revisar', applying: 'En curso', completed: 'Importado' },
   uninvitedCount: '{{count, number}} por invitar',
   columns: {
@@ -103,7 +104,7 @@ export const imports: typeof en.imports = {
   rows: {
     line: 'Línea {{lineNumber}}',
     unnamed: 'Sin nombre',
-    change: '{{from}} → {{to}}',
+    previousValue: '{{value}} →',
     addedTag: '+ {{name}}',
     removedTag: '− {{name}}',
     staysDeactivated: 'Sigue desactivada',

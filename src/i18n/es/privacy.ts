@@ -10,6 +10,8 @@ export const privacy: typeof en.privacy = {
     policy: 'Política de privacidad',
     contact: 'Dudas sobre tus datos',
     none: '{{company}} aún no ha agregado sus términos ni su política de privacidad.',
+    offline: 'Sin conexión. Conéctate para ver los términos de la empresa.',
+    loadFailed: 'No se pudieron cargar los términos de la empresa.',
   },
 
   terms: {
@@ -77,15 +79,16 @@ export const privacy: typeof en.privacy = {
     introTitle: 'Lo que ven los miembros',
     intro:
       'Los miembros nuevos aceptan los términos al entrar por primera vez. Los términos, la política de privacidad y el contacto quedan en su perfil.',
-    incomplete: 'Las tiendas de apps piden términos, una política de privacidad y un correo de contacto.',
+    incomplete:
+      'Agrega términos, una política de privacidad y un correo de contacto. Las tiendas de apps exigen los tres.',
     edit: 'Editar enlaces y contacto',
     linksTitle: 'Páginas web',
     contactTitle: 'Contacto',
-    termsHint: 'Una página web. Debe prohibir los comentarios abusivos.',
-    policyHint: 'Una página web que se abre sin iniciar sesión.',
+    termsHint: 'Deben prohibir los comentarios abusivos.',
+    policyHint: 'Debe abrirse sin iniciar sesión.',
     contactLabel: 'Correo de contacto',
     contactHint: 'Adonde escriben los miembros sobre sus datos o para reportar un problema.',
     urlPlaceholder: 'https://',
-    invalidUrl: 'Escribe un enlace como https://empresa.com/terminos',
+    invalidUrl: 'Escribe un enlace como https://empresa.com/pagina',
   },
 };

@@ -36,7 +36,8 @@ export const imports: typeof en.imports = {
     'A conexão caiu. Se o arquivo chegou inteiro, a prévia aparece em “Suas importações” em instantes. Se não, escolha-o de novo.',
   notImported: 'Nada foi importado',
   history: 'Suas importações',
-  noHistory: 'Nenhuma importação ainda. Escolha um arquivo para ver a prévia.',
+  noHistory: 'Nenhuma importação ainda',
+  noHistoryHint: 'Escolha um arquivo para ver a prévia.',
   statuses: { preview: 'Aguardando você', applying: 'Em andamento', completed: 'Importado' },
   uninvitedCount: '{{count, number}} para convidar',
   columns: {
@@ -101,7 +102,7 @@ export const imports: typeof en.imports = {
   rows: {
     line: 'Linha {{lineNumber}}',
     unnamed: 'Sem nome',
-    change: '{{from}} → {{to}}',
+    previousValue: '{{value}} →',
     addedTag: '+ {{name}}',
     removedTag: '− {{name}}',
     staysDeactivated: 'Continua desativada',

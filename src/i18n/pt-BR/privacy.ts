@@ -10,6 +10,8 @@ export const privacy: typeof en.privacy = {
     policy: 'Política de privacidade',
     contact: 'Dúvidas sobre seus dados',
     none: '{{company}} ainda não adicionou os termos nem a política de privacidade.',
+    offline: 'Você está offline. Conecte-se para ver os termos da empresa.',
+    loadFailed: 'Não foi possível carregar os termos da empresa.',
   },
 
   terms: {
@@ -77,15 +79,16 @@ export const privacy: typeof en.privacy = {
     introTitle: 'O que os membros veem',
     intro:
       'Novos membros aceitam os termos no primeiro acesso. Os termos, a política de privacidade e o contato ficam no perfil deles.',
-    incomplete: 'As lojas de apps exigem termos, política de privacidade e um e-mail de contato.',
+    incomplete:
+      'Adicione termos, política de privacidade e um e-mail de contato. As lojas de apps exigem os três.',
     edit: 'Editar links e contato',
     linksTitle: 'Páginas na web',
     contactTitle: 'Contato',
-    termsHint: 'Uma página da web. Deve proibir comentários abusivos.',
-    policyHint: 'Uma página da web que abre sem login.',
+    termsHint: 'Devem proibir comentários abusivos.',
+    policyHint: 'Deve abrir sem login.',
     contactLabel: 'E-mail de contato',
     contactHint: 'Para onde os membros escrevem sobre seus dados ou relatam um problema.',
     urlPlaceholder: 'https://',
-    invalidUrl: 'Digite um link como https://empresa.com/termos',
+    invalidUrl: 'Digite um link como https://empresa.com/pagina',
   },
 };

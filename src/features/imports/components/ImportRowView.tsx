@@ -1,11 +1,35 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { ImportRow } from '@/api/imports.api';
 import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/theme/tokens';
 import { describeChanges, describeProblem } from '../descriptions';
+
+const LABEL_WIDTH = 54;
+
+function ChangeRow({ label, from, to }: ReturnType<typeof describeChanges>[number]) {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Row gap="sm" align="flex-start">
+      <Text variant="caption" tone="muted" style={{ minWidth: LABEL_WIDTH * fontScale }}>
+        {label}
+      </Text>
+      <Row gap="none" isFlexible isWrapping style={styles.values}>
+        {from !== null && (
+          <Text variant="caption" tone="muted" style={styles.value}>
+            {t('imports.rows.previousValue', { value: from })}
+          </Text>
+        )}
+        <Text variant="caption" style={styles.value}>
+          {to}
+        </Text>
+      </Row>
+    </Row>
+  );
+}
 
 export function ImportRowView({ row }: { row: ImportRow }) {
   const { t } = useTranslation();
@@ -44,15 +68,8 @@ export function ImportRowView({ row }: { row: ImportRow }) {
           {describeProblem(problem)}
         </Text>
       ))}
-      {describeChanges(row).map(({ label, from, to }) => (
-        <Row key={label} gap="sm" align="flex-start">
-          <Text variant="caption" tone="muted" style={styles.label}>
-            {label}
-          </Text>
-          <Text variant="caption" style={styles.flexibleText}>
-            {from === null ? to : t('imports.rows.change', { from, to })}
-          </Text>
-        </Row>
+      {describeChanges(row).map((change) => (
+        <ChangeRow key={change.label} {...change} />
       ))}
       {chips.length > 0 && (
         <Row gap="xs" isWrapping style={styles.chips}>
@@ -65,7 +82,8 @@ export function ImportRowView({ row }: { row: ImportRow }) {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  label: { minWidth: 72 },
+  values: { columnGap: spacing.xs },
+  value: { maxWidth: '100%' },
   flexibleText: { flex: 1 },
   chips: { marginTop: spacing.xs },
 });

@@ -4,8 +4,9 @@ import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { RowsSkeleton } from '@/components/states/Skeleton';
 import { Button } from '@/components/ui/Button';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { Text } from '@/components/ui/Text';
 import { ImportIntroduction } from '../components/ImportIntroduction';
 import { ImportListRow } from '../components/ImportListRow';
 import { UploadProgress } from '../components/UploadProgress';
@@ -39,7 +40,16 @@ export function MemberImportsScreen() {
         }
         renderItem={(memberImport) => <ImportListRow memberImport={memberImport} />}
         skeleton={<RowsSkeleton rowCount={3} />}
-        empty={<Text tone="muted">{t('imports.noHistory')}</Text>}
+        empty={
+          <RowGroup>
+            <ListRow
+              icon="file-tray"
+              tone="muted"
+              title={t('imports.noHistory')}
+              subtitle={t('imports.noHistoryHint')}
+            />
+          </RowGroup>
+        }
       />
     </Screen>
   );

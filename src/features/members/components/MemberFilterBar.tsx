@@ -45,7 +45,7 @@ export function MemberFilterBar({ filters, counts, onChange }: MemberFilterBarPr
 
   return (
     <Column gap="sm">
-      <Row gap="sm">
+      <Row gap="sm" isStackedForLargeText>
         <Column isFlexible>
           <SearchField
             label={t('members.list.search')}
@@ -53,12 +53,14 @@ export function MemberFilterBar({ filters, counts, onChange }: MemberFilterBarPr
             onChangeText={(searchText) => onChange({ searchText })}
           />
         </Column>
-        <HeaderButton
-          icon="options-outline"
-          label={t('members.list.filters')}
-          onPress={() => setIsSheetOpen(true)}
-        />
-        <ExportButton source={{ kind: 'members', filters: buildMembersQuery(filters) }} />
+        <Row gap="sm">
+          <HeaderButton
+            icon="options-outline"
+            label={t('members.list.filters')}
+            onPress={() => setIsSheetOpen(true)}
+          />
+          <ExportButton source={{ kind: 'members', filters: buildMembersQuery(filters) }} />
+        </Row>
       </Row>
       <ScrollView
         horizontal

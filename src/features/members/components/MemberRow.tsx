@@ -47,7 +47,7 @@ export function MemberRow({ member, isSelected, onToggle }: MemberRowProps) {
       onLongPress={onToggle}
       style={styles.row}
     >
-      <Avatar person={member} />
+      <Avatar person={member} size={isTextLarge ? 32 : undefined} />
       <Column gap="none" isFlexible>
         <Text variant="label" numberOfLines={isTextLarge ? 4 : 2}>
           {member.name}

@@ -2,7 +2,9 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '@/api/limits';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { Card } from '@/components/ui/Card';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { Column } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useCurrentUser } from '@/stores/current-user';
 import { PHONE_FIELD_PROPS } from '../contact-fields';
@@ -24,23 +26,27 @@ export function ProfileFields({ form: { control, uploads } }: { form: ProfileFor
         uploads={uploads}
         onRemoveStoredPhoto={() => photoFileId.onChange(null)}
       />
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('members.name')}
-        autoCapitalize="words"
-        autoComplete="name"
-        characterLimit={LIMITS.titleLength}
-      />
-      <FormTextField
-        {...PHONE_FIELD_PROPS}
-        control={control}
-        name="phone"
-        label={t('members.phone')}
-        hint={t('members.form.phoneHint')}
-        isOptional
-      />
-      <BirthdayField value={birthday.value} onChange={birthday.onChange} />
+      <Card>
+        <Column gap="lg">
+          <FormTextField
+            control={control}
+            name="name"
+            label={t('members.name')}
+            autoCapitalize="words"
+            autoComplete="name"
+            characterLimit={LIMITS.titleLength}
+          />
+          <FormTextField
+            {...PHONE_FIELD_PROPS}
+            control={control}
+            name="phone"
+            label={t('members.phone')}
+            hint={t('members.form.phoneHint')}
+            isOptional
+          />
+          <BirthdayField value={birthday.value} onChange={birthday.onChange} />
+        </Column>
+      </Card>
       {birthday.value && (
         <RowGroup>
           <SwitchRow

@@ -1,14 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
-import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Stack';
 import { AdminHeader } from '@/features/shell/components/MainHeader';
 import { useDebouncedValue } from '@/lib/use-debounced-value';
 import { useCurrentUser } from '@/stores/current-user';
 import { BulkActionBar } from '../components/BulkActionBar';
 import { BulkTagSheet } from '../components/BulkTagSheet';
+import { MemberCreationButtons } from '../components/MemberCreationButtons';
 import { MemberFilterBar } from '../components/MemberFilterBar';
 import { MemberRow } from '../components/MemberRow';
 import { SelectionControls } from '../components/SelectionControls';
@@ -21,7 +19,6 @@ import { useMemberSelection } from '../use-member-selection';
 
 export function AdminMembersScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isSuperadmin = useCurrentUser().role === 'superadmin';
   const [filters, setFilters] = useMemberFilters();
   const searchText = useDebouncedValue(filters.searchText);
@@ -42,27 +39,7 @@ export function AdminMembersScreen() {
         )
       }
       footer={
-        selectedIds ? (
-          <BulkActionBar actions={bulkActions} />
-        ) : (
-          isSuperadmin && (
-            <Row gap="sm" align="stretch">
-              <Button
-                variant="secondary"
-                icon="cloud-upload-outline"
-                isCompact
-                label={t('imports.open')}
-                onPress={() => navigation.navigate('MemberImports')}
-              />
-              <Button
-                isFlexible
-                icon="person-add"
-                label={t('members.account.invite')}
-                onPress={() => navigation.navigate('InviteMember')}
-              />
-            </Row>
-          )
-        )
+        selectedIds ? <BulkActionBar actions={bulkActions} /> : isSuperadmin && <MemberCreationButtons />
       }
     >
       <PagedList

@@ -4,7 +4,6 @@ import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { getShownData, QueryState } from '@/components/states/QueryState';
-import { CardsSkeleton } from '@/components/states/Skeleton';
 import { Notice } from '@/components/ui/Notice';
 import { formatDate, formatDateTime } from '@/lib/format';
 import type { ScreenProps } from '@/lib/screen-types';
@@ -15,6 +14,7 @@ import { ContactCard } from '../components/ContactCard';
 import { DetailRow } from '../components/DetailRow';
 import { MemberActions, ReactivateButton, ResendInvitationButton } from '../components/MemberActions';
 import { MemberHero } from '../components/MemberHero';
+import { MemberSkeleton } from '../components/MemberSkeleton';
 import { MemberTagsCard } from '../components/MemberTagsCard';
 import { useMember, useUpdateMember } from '../queries';
 
@@ -100,7 +100,7 @@ export function MemberDetailScreen({ route }: ScreenProps<'MemberDetail'>) {
       footer={isSuperadmin && shownMember && renderMainAction(shownMember)}
     >
       <ScrollContent queries={[memberQuery]}>
-        <QueryState query={memberQuery} skeleton={<CardsSkeleton cardCount={3} pictureHeight={0} />}>
+        <QueryState query={memberQuery} skeleton={<MemberSkeleton />}>
           {(member) => <MemberDetails member={member} isSuperadmin={isSuperadmin} />}
         </QueryState>
       </ScrollContent>

@@ -29,7 +29,7 @@ export function ProfileEditorScreen() {
         />
       }
     >
-      <ScrollContent gap="lg">
+      <ScrollContent>
         <ProfileFields form={form} />
       </ScrollContent>
     </Screen>

@@ -31,7 +31,7 @@ export function ProfileSetupScreen() {
         </>
       }
     >
-      <ScrollContent gap="lg">
+      <ScrollContent>
         <Column gap="sm" style={styles.heading}>
           <Text role="heading" variant="title" isCentered>
             {t('members.form.setupTitle')}

@@ -5,8 +5,23 @@ import { Notice } from '@/components/ui/Notice';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useSaveProfile } from '@/features/members/queries';
 import { formatDate } from '@/lib/format';
+import { useIsOffline } from '@/lib/network';
 import { useCurrentUser } from '@/stores/current-user';
 import { CompanyLinks, hasCompanyLinks } from './CompanyLinks';
+
+/** Smaller than a screen's error state, since the rest of the screen works without the company's links. */
+export function CompanyLoadError({ onRetry }: { onRetry: () => void }) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  return (
+    <Notice
+      icon={isOffline ? 'cloud-offline' : 'alert-circle'}
+      tone={isOffline ? 'warning' : 'danger'}
+      message={t(isOffline ? 'privacy.company.offline' : 'privacy.company.loadFailed')}
+      trailing={<Button isCompact variant="secondary" label={t('common.tryAgain')} onPress={onRetry} />}
+    />
+  );
+}
 
 /** The company's links. Someone who joined before it had terms accepts them here. */
 export function CompanySection({ settings }: { settings: CompanySettings }) {

@@ -40,7 +40,7 @@ export function DeletionSummary({ picture, title, message, children }: DeletionS
     <>
       <Column gap="sm" align="center" style={styles.heading}>
         {picture}
-        <Text role="heading" variant="title" isCentered style={styles.title}>
+        <Text role="heading" variant="title" isCentered numberOfLines={4} style={styles.title}>
           {title}
         </Text>
         <Text tone="secondary" isCentered>

@@ -8,6 +8,7 @@ import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Column } from '@/components/ui/Stack';
 import { EMAIL_FIELD_PROPS } from '@/features/members/contact-fields';
 import { parseLinkUrl } from '@/features/posts/links';
 import type { ScreenProps } from '@/lib/screen-types';
@@ -68,18 +69,20 @@ export function CompanySettingsEditorScreen({ route }: ScreenProps<'CompanySetti
       <ScrollContent>
         <Card>
           <SectionHeader variant="cardTitle" title={t('privacy.settings.linksTitle')} />
-          <FormTextField
-            {...urlFieldProps}
-            name="termsUrl"
-            label={t('privacy.company.terms')}
-            hint={t('privacy.settings.termsHint')}
-          />
-          <FormTextField
-            {...urlFieldProps}
-            name="privacyPolicyUrl"
-            label={t('privacy.company.policy')}
-            hint={t('privacy.settings.policyHint')}
-          />
+          <Column gap="lg">
+            <FormTextField
+              {...urlFieldProps}
+              name="termsUrl"
+              label={t('privacy.company.terms')}
+              hint={t('privacy.settings.termsHint')}
+            />
+            <FormTextField
+              {...urlFieldProps}
+              name="privacyPolicyUrl"
+              label={t('privacy.company.policy')}
+              hint={t('privacy.settings.policyHint')}
+            />
+          </Column>
         </Card>
         <Card>
           <SectionHeader variant="cardTitle" title={t('privacy.settings.contactTitle')} />

@@ -12,7 +12,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { addUnsavedDraftWarning } from '@/features/courses/admin/draft/sign-out-warning';
 import { useColors } from '@/theme/theme';
-import { CompanySection } from '../components/CompanySection';
+import { CompanyLoadError, CompanySection } from '../components/CompanySection';
 import { useCompanySettings, useExportOwnData, useSignOutEverywhere } from '../queries';
 
 export function PrivacyScreen() {
@@ -39,9 +39,13 @@ export function PrivacyScreen() {
   return (
     <Screen header={<Header title={t('privacy.title')} />}>
       <ScrollContent queries={[settingsQuery]}>
-        <QueryState query={settingsQuery} skeleton={<RowsSkeleton rowCount={3} />}>
-          {(settings) => <CompanySection settings={settings} />}
-        </QueryState>
+        {settingsQuery.isLoadingError ? (
+          <CompanyLoadError onRetry={settingsQuery.refetch} />
+        ) : (
+          <QueryState query={settingsQuery} skeleton={<RowsSkeleton rowCount={3} />}>
+            {(settings) => <CompanySection settings={settings} />}
+          </QueryState>
+        )}
         <SectionHeader title={t('privacy.dataTitle')} />
         <RowGroup>
           <ListRow
