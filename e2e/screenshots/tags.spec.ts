@@ -2,7 +2,7 @@ import { createSession } from '../support/api';
 import { captureFailedWrite } from '../support/failed-write';
 import { closeSheet, LONG_NAME, openMembers } from '../support/members';
 import { captureScreen, captureStates, fulfillJson, interceptApi } from '../support/screenshots';
-import { expect, getButton, getText, launchApp, openAdminSection, test } from '../support/test';
+import { chooseTag, expect, getButton, getText, launchApp, openAdminSection, test } from '../support/test';
 
 test('admin drawer', async ({ page }) => {
   await launchApp(page, await createSession('alex'));
@@ -85,8 +85,10 @@ test('a company with 300 tags', async ({ page }) => {
   await expect(getButton(page, 'Show 63 more')).toHaveCount(4);
   await captureScreen(page, 'tags/picker-many');
 
+  await chooseTag(page, 'Route 70');
   await closeSheet(page, 'Done');
   await getButton(page, 'Back').click();
+  await closeSheet(page, 'Discard');
   await openAdminSection(page, 'Tags');
   await expect(getText(page, 'Depot 1')).toBeVisible();
   await expect(getText(page, 'Route 75')).toHaveCount(0);

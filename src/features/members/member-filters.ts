@@ -4,22 +4,21 @@ import type { User } from '@/stores/session-store';
 export const ROLES: User['role'][] = ['member', 'admin', 'superadmin'];
 export const KINDS: User['kind'][] = ['employee', 'partner'];
 
-export const STATUSES = ['all', 'neverSignedIn', 'deactivated'] as const;
-type MemberStatus = (typeof STATUSES)[number];
+export const STATUSES = ['neverSignedIn', 'deactivated'] as const;
+export type MemberStatus = (typeof STATUSES)[number];
 
 export interface MemberFilters extends Pick<MembersQuery, 'role' | 'kind' | 'tagId'> {
   searchText: string;
-  status: MemberStatus;
+  status?: MemberStatus;
 }
 
-export const NO_FILTERS: MemberFilters = { searchText: '', status: 'all' };
+export const NO_FILTERS: MemberFilters = { searchText: '' };
 
 const QUERIES_BY_STATUS: Record<MemberStatus, MembersQuery> = {
-  all: {},
   neverSignedIn: { active: 'true', hasSignedIn: 'false' },
   deactivated: { active: 'false' },
 };
 
 export function buildMembersQuery({ searchText, status, ...filters }: MemberFilters): MembersQuery {
-  return { ...filters, ...QUERIES_BY_STATUS[status], search: searchText.trim() || undefined };
+  return { ...filters, ...(status && QUERIES_BY_STATUS[status]), search: searchText.trim() || undefined };
 }

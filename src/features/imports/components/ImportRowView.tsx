@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { ImportRow } from '@/api/imports.api';
 import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Stack';
@@ -7,14 +7,11 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/theme/tokens';
 import { describeChanges, describeProblem } from '../descriptions';
 
-const LABEL_WIDTH = 54;
-
 function ChangeRow({ label, from, to }: ReturnType<typeof describeChanges>[number]) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
   return (
-    <Row gap="sm" align="flex-start">
-      <Text variant="caption" tone="muted" style={{ minWidth: LABEL_WIDTH * fontScale }}>
+    <Row gap="xs" align="flex-start" isStackedForLargeText>
+      <Text variant="caption" tone="muted" style={styles.label}>
         {label}
       </Text>
       <Row gap="none" isFlexible isWrapping style={styles.values}>
@@ -82,6 +79,7 @@ export function ImportRowView({ row }: { row: ImportRow }) {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  label: { minWidth: 64 },
   values: { columnGap: spacing.xs },
   value: { maxWidth: '100%' },
   flexibleText: { flex: 1 },

@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { SearchField } from '@/components/forms/SearchField';
 import { HeaderButton } from '@/components/layout/Header';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
+import { FilterChips } from '@/components/ui/FilterChips';
 import { Column, Row } from '@/components/ui/Stack';
 import { ExportButton } from '@/features/exports/components/ExportButton';
 import { useTags } from '@/features/tags/queries';
-import { spacing } from '@/theme/tokens';
-import { buildMembersQuery, STATUSES, type MemberFilters } from '../member-filters';
+import { buildMembersQuery, STATUSES, type MemberFilters, type MemberStatus } from '../member-filters';
 import { MemberFilterSheet } from './MemberFilterSheet';
 
 export interface MemberFilterBarProps {
@@ -38,7 +37,7 @@ export function MemberFilterBar({ filters, counts, onChange }: MemberFilterBarPr
       deactivated: counts.deactivatedCount,
     };
 
-  function getStatusLabel(status: MemberFilters['status']): string {
+  function getStatusLabel(status: MemberStatus | 'all'): string {
     const name = t(`members.list.statuses.${status}`);
     return countsByStatus ? t('members.list.statusWithCount', { name, count: countsByStatus[status] }) : name;
   }
@@ -62,25 +61,13 @@ export function MemberFilterBar({ filters, counts, onChange }: MemberFilterBarPr
           <ExportButton source={{ kind: 'members', filters: buildMembersQuery(filters) }} />
         </Row>
       </Row>
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label={t('members.list.status')}
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        style={styles.statuses}
-        contentContainerStyle={styles.statusesContent}
-      >
-        {STATUSES.map((status) => (
-          <ChoiceChip
-            key={status}
-            role="radio"
-            label={getStatusLabel(status)}
-            isSelected={status === filters.status}
-            onPress={() => onChange({ status })}
-          />
-        ))}
-      </ScrollView>
+      <FilterChips
+        label={t('members.list.status')}
+        unfilteredLabel={getStatusLabel('all')}
+        options={STATUSES.map((status) => ({ value: status, label: getStatusLabel(status) }))}
+        value={filters.status}
+        onChange={(status) => onChange({ status })}
+      />
       {hasSheetFilters && (
         <Row gap="sm" isWrapping>
           {role && (
@@ -109,9 +96,3 @@ export function MemberFilterBar({ filters, counts, onChange }: MemberFilterBarPr
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  // The chips scroll to the edges of the screen.
-  statuses: { marginHorizontal: -spacing.lg },
-  statusesContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
-});
