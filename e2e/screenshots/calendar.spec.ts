@@ -97,7 +97,7 @@ test('a day whose birthdays the month omits', async ({ page }) => {
 });
 
 test('a multi-day event with a long title', async ({ page }) => {
-  const tag = await createTag('Long event');
+  const tag = await createTag('Site');
   const admin = await createSession('lia');
   const { id } = await callApi(admin, 'post', '/admin/events', {
     body: {

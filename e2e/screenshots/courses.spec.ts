@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { callApi, createMember, createSession } from '../support/api';
+import { callApi, createMember, createSession, deleteMember } from '../support/api';
 import {
   answerQuiz,
   buildTextLesson,
@@ -189,6 +189,7 @@ for (const [name, memberName] of Object.entries(CERTIFICATE_NAMES)) {
     const download = await shareCertificate(page);
     await download.saveAs(path.join(__dirname, `../../screenshots/certificates/${name}.png`));
     await deleteCourse(admin, course);
+    await deleteMember(member);
   });
 }
 
@@ -215,6 +216,7 @@ test('long names, and a lesson added after completion', async ({ page }) => {
   await expect(getText(page, 'Module 1')).toBeVisible();
   await captureScreen(page, 'courses/long-names-course-new-steps');
   await deleteCourse(admin, course);
+  await deleteMember(member);
 });
 
 const STATE_CASES = [

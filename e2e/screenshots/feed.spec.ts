@@ -1,5 +1,5 @@
 import { buildSummary } from '../../test/fixtures/summary';
-import { callApi, createMember, createSession } from '../support/api';
+import { callApi, createMember, createSession, deleteMember } from '../support/api';
 import { capturePagingStates } from '../support/paging-states';
 import {
   CAROUSEL_TEXT,
@@ -140,4 +140,5 @@ test('long names', async ({ page }) => {
   await openAdminSection(page, 'Posts');
   await captureScreen(page, 'post-admin/list-long-names');
   await deletePost(post);
+  await deleteMember(admin);
 });

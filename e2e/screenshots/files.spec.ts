@@ -81,7 +81,7 @@ test('directories and galleries', async ({ page }) => {
 });
 
 test('long names', async ({ page }) => {
-  const tag = await createTag('Long names');
+  const tag = await createTag('Site');
   const admin = await createSession('lia');
   const params = { id: (await createDocument('Handbook', tag.id)).id };
   await callApi(admin, 'patch', '/admin/file-items/{id}', {

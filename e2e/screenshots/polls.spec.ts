@@ -20,7 +20,7 @@ async function deletePoll(id: string): Promise<void> {
 }
 
 test('voting', async ({ page }) => {
-  const tag = await createTag('Barbecue');
+  const tag = await createTag('Site');
   const poll = await createPoll(tag.id);
   for (const option of [...poll.options, ...poll.options.slice(1)]) {
     const body = { optionId: option.id };
@@ -47,7 +47,7 @@ test('voting', async ({ page }) => {
 });
 
 test('poll in the feed', async ({ page }) => {
-  const tag = await createTag('Barbecue');
+  const tag = await createTag('Site');
   const poll = await createPoll(tag.id);
   await launchApp(page, await createMember({ tagIds: [tag.id] }));
   await page.getByRole('radio', { name: 'Friday lunch' }).click();
@@ -63,7 +63,7 @@ test('closed poll', async ({ page }) => {
 });
 
 test('long texts', async ({ page }) => {
-  const tag = await createTag('Night shift');
+  const tag = await createTag('Site');
 
   const poll = await createPoll(tag.id, { question: LONG_TEXT, options: [LONG_TEXT, 'No'] });
   await launchApp(page, await createMember({ tagIds: [tag.id] }), `/polls/${poll.id}`);

@@ -64,7 +64,7 @@ test('raffle during its draw', async ({ page }) => {
 
 test('long texts', async ({ page }) => {
   const drawAt = dayjs().add(20, 'day').startOf('hour').toISOString();
-  const raffle = await createRaffle((await createTag('Lakeside')).id, {
+  const raffle = await createRaffle((await createTag('Site')).id, {
     title: LONG_TEXT,
     prize: LONG_TEXT,
     drawAt,

@@ -5,7 +5,7 @@ import { expect, getButton, getText, launchApp, openAdminSection } from './test'
 
 /** Creates a complete draft course with a unique title, for a tag of its own. */
 export async function createDraftCourse(fields: Partial<RequestBody<'post', '/admin/courses'>> = {}) {
-  const tag = await createTag('Dock');
+  const tag = await createTag('Yard');
   const admin = await createMember({ name: 'Noa Lind', role: 'admin' });
   const lessons = ['Chock the wheels', 'Lower the ramp'].map(
     (title) => ({ title, kind: 'text', content: 'Check it twice.' }) as const,
