@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     borderRadius: 20,
     borderWidth: 1,
   },
-  body: { columnGap: spacing.sm },
+  body: { gap: spacing.sm },
   // A trailing element that would leave the message less than this share moves below it.
   message: { flexGrow: 1, flexBasis: '58%', fontSize: 13, lineHeight: 18 },
 });
