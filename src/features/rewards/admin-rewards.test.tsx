@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getRequests, mockApi, mockApiError } from '../../../test/api-mock';
 import { buildUser } from '../../../test/fixtures/members';
 import { buildRedemption, buildStoreItem } from '../../../test/fixtures/rewards';
+import { buildSummary } from '../../../test/fixtures/summary';
 import { navigateTo, renderApp } from '../../../test/render-app';
 
 async function pressButton(name: string) {
@@ -50,6 +51,14 @@ describe('redemption queue', () => {
     await renderApp({ user: buildUser({ role: 'admin' }) });
     await navigateTo('Admin', { screen: 'AdminRedemptions' });
   }
+
+  it('counts the listed requests when the summary is out of date', async () => {
+    mockApi('get', '/me/summary', buildSummary({ pendingRedemptionCount: 6 }));
+
+    await openQueue();
+
+    expect(await screen.findByRole('tab', { name: 'Pending 1' })).toBeOnTheScreen();
+  });
 
   it('does not carry the note of a cancelled rejection into an approval', async () => {
     await openQueue();

@@ -95,7 +95,7 @@ export const rewards = {
     inStock: '{{count, number}} in stock',
     hidden: 'Hidden',
     name: 'Name',
-    namePlaceholder: 'Team mug',
+    namePlaceholder: 'For example, Team mug',
     description: 'Description',
     descriptionPlaceholder: 'Sizes, materials, how to collect it',
     cost: 'Cost in points',

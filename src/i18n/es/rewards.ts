@@ -101,7 +101,7 @@ export const rewards: typeof en.rewards = {
     inStock: '{{count, number}} en stock',
     hidden: 'Oculto',
     name: 'Nombre',
-    namePlaceholder: 'Taza del equipo',
+    namePlaceholder: 'Por ejemplo, Taza del equipo',
     description: 'Descripción',
     descriptionPlaceholder: 'Tallas, materiales, cómo recogerlo',
     cost: 'Costo en puntos',

@@ -101,7 +101,7 @@ export const rewards: typeof en.rewards = {
     inStock: '{{count, number}} em estoque',
     hidden: 'Oculto',
     name: 'Nome',
-    namePlaceholder: 'Caneca da equipe',
+    namePlaceholder: 'Por exemplo, Caneca da equipe',
     description: 'Descrição',
     descriptionPlaceholder: 'Tamanhos, materiais, como retirar',
     cost: 'Custo em pontos',

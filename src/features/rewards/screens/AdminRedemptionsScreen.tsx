@@ -24,7 +24,9 @@ export function AdminRedemptionsScreen() {
   const queueQuery = useRedemptionQueue(status);
   const summaryQuery = useSummary();
   const reviewFlow = useReviewFlow();
-  const pendingCount = summaryQuery.data?.pendingRedemptionCount ?? 0;
+  // The list is reloaded on each visit, so once it is complete its length is more recent than the summary's count.
+  const listedCount = status === 'pending' && !queueQuery.hasNextPage ? queueQuery.data?.length : undefined;
+  const pendingCount = listedCount ?? summaryQuery.data?.pendingRedemptionCount ?? 0;
 
   const options = QUEUE_STATUSES.map((value) => ({
     value,
