@@ -19,7 +19,7 @@ test('the confirmations of a must-read post are exported', async ({ page }) => {
   const title = `Rules for ${tag.name}`;
   await publishPost(tag, { title, isMustRead: true });
   await openPostAction(page, title, 'See reach');
-  await getButton(page, 'See who has confirmed').click();
+  await getButton(page, 'See confirmations').click();
 
   expect(await downloadCsv(page)).toContain(member.user.name);
 });

@@ -33,7 +33,7 @@ test('an urgent must-read post before and after its confirmation', async ({ page
   const { tag, member } = await createTeam();
   const post = await publishPost(tag, { title: 'Gate B reopens', isMustRead: true, isUrgent: true });
   await openPostAction(page, 'Gate B reopens', 'See reach');
-  await getButton(page, 'See who has confirmed').click();
+  await getButton(page, 'See confirmations').click();
   await page.getByRole('tab', { name: /^Confirmed/ }).click();
   await expect(getText(page, 'No confirmations yet')).toBeVisible();
   await captureScreen(page, 'reach/confirmed-by-nobody');
@@ -97,7 +97,7 @@ test('reach and confirmations', async ({ page }) => {
   await captureScreen(page, 'reach/report-must-read');
   await scrollBy(page, 900);
   await captureScreen(page, 'reach/report-by-tag');
-  await getButton(page, 'See who has confirmed').click();
+  await getButton(page, 'See confirmations').click();
   await captureScreen(page, 'reach/unconfirmed');
   await getButton(page, /^Remind/).click();
   await captureScreen(page, 'reach/reminder');
@@ -137,7 +137,7 @@ test('confirmation list pages', async ({ page }) => {
     pageSize: 10,
     async openScreen() {
       await openPostAction(page, 'New fire exits', 'See reach');
-      await getButton(page, 'See who has confirmed').click();
+      await getButton(page, 'See confirmations').click();
     },
   });
 });
@@ -148,7 +148,7 @@ test('confirmation list states', async ({ page }) => {
     apiPath: /\/confirmations$/,
     async openScreen() {
       await openPostAction(page, CONFIRMED_TITLE, 'See reach');
-      await getButton(page, 'See who has confirmed').click();
+      await getButton(page, 'See confirmations').click();
     },
   });
 });

@@ -48,5 +48,5 @@ export async function capturePagingStates(
   await captureListEnd('next-page-error', getText(page, "Couldn't load more"));
   await getButton(page, 'Try again').click();
   await fulfillNextPage({ items: [], nextCursor: null }, 200);
-  await captureListEnd('end', getText(page, "You're all caught up"));
+  await captureListEnd('end', getText(page, "That's everything"));
 }

@@ -51,7 +51,7 @@ export const states = {
   goneMessage: "This was removed, or it isn't shared with you.",
   goBack: 'Go back',
   nextPageFailed: "Couldn't load more",
-  endOfList: "You're all caught up",
+  endOfList: "That's everything",
   crashTitle: 'Something went wrong',
   crashMessage: 'Crewglow ran into a problem. Everything that you already sent is safe.',
   restart: 'Restart',

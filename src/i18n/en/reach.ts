@@ -63,7 +63,7 @@ export const reach = {
     confirmed: 'Confirmed',
     unconfirmed: 'Not yet',
     tab: '{{label}} {{count, number}}',
-    seeNames: 'See who has confirmed',
+    seeNames: 'See confirmations',
     tag: 'Tag',
     allTags: 'All tags',
     everyoneConfirmedTitle: 'Everyone has confirmed',

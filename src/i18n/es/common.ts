@@ -53,7 +53,7 @@ export const states: typeof en.states = {
   goneMessage: 'Se eliminó o no se comparte contigo.',
   goBack: 'Volver',
   nextPageFailed: 'No se pudo cargar más',
-  endOfList: 'Estás al día',
+  endOfList: 'Eso es todo',
   crashTitle: 'Algo salió mal',
   crashMessage: 'Crewglow tuvo un problema. Todo lo que ya enviaste está a salvo.',
   restart: 'Reiniciar',

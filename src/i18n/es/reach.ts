@@ -65,7 +65,7 @@ export const reach: typeof en.reach = {
     confirmed: 'Confirmaron',
     unconfirmed: 'Faltan',
     tab: '{{label}} {{count, number}}',
-    seeNames: 'Ver quién confirmó',
+    seeNames: 'Ver confirmaciones',
     tag: 'Etiqueta',
     allTags: 'Todas las etiquetas',
     everyoneConfirmedTitle: 'Todos confirmaron',

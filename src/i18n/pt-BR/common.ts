@@ -53,7 +53,7 @@ export const states: typeof en.states = {
   goneMessage: 'Isto foi removido ou não é compartilhado com você.',
   goBack: 'Voltar',
   nextPageFailed: 'Não foi possível carregar mais',
-  endOfList: 'Você está em dia',
+  endOfList: 'Isso é tudo',
   crashTitle: 'Algo deu errado',
   crashMessage: 'O Crewglow teve um problema. Tudo o que você já enviou está seguro.',
   restart: 'Reiniciar',

@@ -65,7 +65,7 @@ export const reach: typeof en.reach = {
     confirmed: 'Confirmaram',
     unconfirmed: 'Faltam',
     tab: '{{label}} {{count, number}}',
-    seeNames: 'Ver quem confirmou',
+    seeNames: 'Ver confirmações',
     tag: 'Tag',
     allTags: 'Todas as tags',
     everyoneConfirmedTitle: 'Todos confirmaram',
