@@ -117,6 +117,8 @@ test('a multi-day event with a long title', async ({ page }) => {
   await page.getByRole('button', { name: 'Regional logistics' }).click();
   await expect(getText(page, 'Place')).toBeAttached();
   await captureScreen(page, 'calendar/event-long-title');
+  // A published event would keep its tag in use for seven days after its deletion.
+  await callApi(admin, 'patch', '/admin/events/{id}', { params: { id }, body: { status: 'draft' } });
   await callApi(admin, 'delete', '/admin/events/{id}', { params: { id } });
   await callApi(admin, 'delete', '/admin/tags/{id}', { params: { id: tag.id } });
 });
@@ -166,6 +168,7 @@ test('admin event list and editor', async ({ page }) => {
   await getButton(page, 'Delete event').click();
   await captureScreen(page, 'calendar/editor-delete');
   await getButton(page, 'Cancel').click();
+  await page.getByRole('textbox', { name: 'Title' }).scrollIntoViewIfNeeded();
   await pickDateTime(page, 'Starts', `${getUtcDate(5)}T11:00`);
   await captureScreen(page, 'calendar/editor-moved');
   await page.getByRole('textbox', { name: 'Title' }).fill('Open day');
