@@ -7,6 +7,7 @@ export type EventSummary = Schemas['EventSummary'];
 export type EventKind = Schemas['EventKind'];
 export type Birthday = Schemas['Birthday'];
 export type EventInput = RequestBody<'post', '/admin/events'>;
+export type EventChanges = RequestBody<'patch', '/admin/events/{id}'>;
 export type EventPeriod = NonNullable<RequestQuery<'get', '/admin/events'>['period']>;
 
 export function getCalendar(month: string) {
@@ -37,8 +38,7 @@ export function createEvent(body: EventInput, idempotencyKey: string) {
   return requestApi('post', '/admin/events', { body, idempotencyKey });
 }
 
-/** An event's kind cannot change, so it is not sent. */
-export function updateEvent(id: string, { kind, ...body }: EventInput) {
+export function updateEvent(id: string, body: EventChanges) {
   return requestApi('patch', '/admin/events/{id}', { params: { id }, body });
 }
 

@@ -32,12 +32,8 @@ export function buildEventFormValues(event: CalendarEvent | undefined): EventFor
   };
 }
 
-export function buildEventInput(
-  values: Omit<EventFormValues, 'audience'>,
-  audience: Partial<Audience>,
-  status: EventInput['status'],
-): EventInput {
-  const { kind, title, description, location, start, end, isYearly } = values;
+export function buildEventInput(values: EventFormValues, status: EventInput['status']): EventInput {
+  const { kind, title, description, location, start, end, isYearly, audience } = values;
   const sharedFields = { title, description, status, ...audience };
   return kind === 'event'
     ? { ...sharedFields, kind, location, startsAt: start.toISOString(), endsAt: end?.toISOString() ?? null }

@@ -8,6 +8,7 @@ import {
   listAdminEvents,
   listBirthdays,
   updateEvent,
+  type EventChanges,
   type EventInput,
   type EventPeriod,
 } from '@/api/calendar.api';
@@ -78,10 +79,10 @@ function useInvalidateCalendar() {
     [calendarKeys.all, tagKeys.all].forEach((queryKey) => void queryClient.invalidateQueries({ queryKey }));
 }
 
-export function useSaveEvent(id: string | undefined) {
+export function useSaveEvent(id: string | undefined, getChangedFields: (input: EventInput) => EventChanges) {
   return useApiMutation({
     mutationFn: (input: EventInput, idempotencyKey) =>
-      id ? updateEvent(id, input) : createEvent(input, idempotencyKey),
+      id ? updateEvent(id, getChangedFields(input)) : createEvent(input, idempotencyKey),
     onSettled: useInvalidateCalendar(),
   });
 }

@@ -1,11 +1,11 @@
 import { useForm, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { CalendarEvent, EventInput } from '@/api/calendar.api';
+import type { CalendarEvent, EventChanges, EventInput } from '@/api/calendar.api';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { requestConfirmation } from '@/components/ui/Confirmation';
 import { confirmAudience } from '@/features/content/audience';
 import { showTimeError } from '@/features/content/show-time-error';
-import { useAudienceChanges } from '@/features/content/use-audience-changes';
+import { useChangedFields } from '@/features/content/use-changed-fields';
 import { showToast } from '@/lib/toast';
 import { buildEventFormValues, buildEventInput, type EventFormValues } from './event-form';
 import { isEventOver } from './event-format';
@@ -17,14 +17,16 @@ function showEndError(errors: FieldErrors<EventFormValues>): void {
 
 export function useEventEditor(event: CalendarEvent | undefined) {
   const { t } = useTranslation();
-  const { control, handleSubmit, formState } = useForm<EventFormValues>({
-    defaultValues: buildEventFormValues(event),
-  });
-  const leaveScreen = useDiscardGuard(formState.isDirty);
-  const getAudienceChanges = useAudienceChanges(event);
-  const saveEvent = useSaveEvent(event?.id);
-  const deleteEvent = useDeleteEvent();
   const isPublished = event?.status === 'published';
+  const initialValues = buildEventFormValues(event);
+  const { control, handleSubmit, formState } = useForm({ defaultValues: initialValues });
+  const leaveScreen = useDiscardGuard(formState.isDirty);
+  const getChangedFields = useChangedFields<EventChanges>(
+    buildEventInput(initialValues, isPublished ? 'published' : 'draft'),
+    [['startsAt', 'endsAt']],
+  );
+  const saveEvent = useSaveEvent(event?.id, getChangedFields);
+  const deleteEvent = useDeleteEvent();
   const doesChangeNotify = isPublished && event.kind === 'event' && !isEventOver(event);
 
   function finishEditing(message: string) {
@@ -33,7 +35,7 @@ export function useEventEditor(event: CalendarEvent | undefined) {
   }
 
   function submitEvent(values: EventFormValues, status: EventInput['status'], successMessage: string) {
-    saveEvent.submitRequest(buildEventInput(values, getAudienceChanges(values.audience), status), {
+    saveEvent.submitRequest(buildEventInput(values, status), {
       onSuccess: () => finishEditing(successMessage),
     });
   }

@@ -7,7 +7,7 @@ import { checkOnline } from '@/api/use-api-mutation';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { requestConfirmation } from '@/components/ui/Confirmation';
 import { confirmAudience, getAudience } from '@/features/content/audience';
-import { useAudienceChanges } from '@/features/content/use-audience-changes';
+import { useChangedFields } from '@/features/content/use-changed-fields';
 import { useUploads, type Upload } from '@/features/media/use-uploads';
 import { showToast } from '@/lib/toast';
 import type { LocalFile } from '@/services/file-transfer';
@@ -44,29 +44,16 @@ function useSuggestedTitle(
   }, [suggestion, getValues, setValue]);
 }
 
-/** Omits what the admin left as it was, so that a save does not undo another admin's rename. */
-function getTextChanges({ title, directoryName }: Omit<FileFormValues, 'audience'>, item: FileItem) {
-  return {
-    ...(title !== item.title && { title }),
-    ...(directoryName !== item.directoryName && { directoryName }),
-  };
-}
-
 export function useFileEditor({ kind, item, directoryName = '' }: FileEditorOptions) {
   const { t } = useTranslation();
   const { documents } = useServices();
-  const form = useForm<FileFormValues>({
-    defaultValues: {
-      title: item?.title ?? '',
-      directoryName: item?.directoryName ?? directoryName,
-      audience: getAudience(item),
-    },
-  });
+  const initialFields = { title: item?.title ?? '', directoryName: item?.directoryName ?? directoryName };
+  const form = useForm<FileFormValues>({ defaultValues: { ...initialFields, audience: getAudience(item) } });
   const { control, handleSubmit, setValue, formState } = form;
   // An existing document starts without uploads: it keeps its file unless a replacement is added.
   const uploads = useUploads(kind === 'gallery' ? item?.media : []);
   const leaveScreen = useDiscardGuard(formState.isDirty || uploads.isDirty);
-  const getAudienceChanges = useAudienceChanges(item);
+  const getChangedFields = useChangedFields({ ...initialFields, ...getAudience(item) });
   const createItem = useCreateFileItem();
   const updateItem = useUpdateFileItem();
   const deleteItem = useDeleteFileItem();
@@ -122,7 +109,7 @@ export function useFileEditor({ kind, item, directoryName = '' }: FileEditorOpti
     if (item) {
       const fileIds = uploads.isDirty ? uploads.fileIds : undefined;
       updateItem.submitRequest(
-        { id: item.id, ...getTextChanges(fields, item), ...getAudienceChanges(audience), fileIds },
+        { id: item.id, ...getChangedFields({ ...fields, ...audience }), fileIds },
         { onSuccess: () => finishEditing(t('common.saved')) },
       );
     } else if (isBatch) {

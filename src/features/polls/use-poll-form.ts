@@ -7,7 +7,7 @@ import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { confirmAudience, getAudience } from '@/features/content/audience';
 import { getDefaultDeadline } from '@/features/content/components/DeadlineField';
 import { showTimeError } from '@/features/content/show-time-error';
-import { useAudienceChanges } from '@/features/content/use-audience-changes';
+import { useChangedFields } from '@/features/content/use-changed-fields';
 import { formatDateTime } from '@/lib/format';
 import { showToast } from '@/lib/toast';
 import { useCreatePoll, useUpdatePoll } from './queries';
@@ -34,6 +34,15 @@ function getInitialValues(poll: AdminPoll | undefined): PollFormValues {
   };
 }
 
+function buildPollFields({ question, options, closesAt, audience }: PollFormValues) {
+  return {
+    question,
+    options: options.map(({ label }) => label),
+    closesAt: closesAt.toISOString(),
+    ...audience,
+  };
+}
+
 function showTimeErrors(errors: FieldErrors<PollFormValues>): void {
   showTimeError(errors.closesAt ?? errors.scheduledAt);
 }
@@ -42,7 +51,7 @@ export function usePollForm(poll: AdminPoll | undefined) {
   const { t } = useTranslation();
   const { control, getValues, handleSubmit, formState } = useForm({ defaultValues: getInitialValues(poll) });
   const leaveScreen = useDiscardGuard(formState.isDirty);
-  const getAudienceChanges = useAudienceChanges(poll);
+  const getChangedFields = useChangedFields(buildPollFields(getInitialValues(poll)));
   const createPoll = useCreatePoll();
   const updatePoll = useUpdatePoll();
   const mutation = poll ? updatePoll : createPoll;
@@ -51,33 +60,23 @@ export function usePollForm(poll: AdminPoll | undefined) {
 
   /** An undefined `status` leaves the poll published or archived, as it is. */
   function savePoll(values: PollFormValues, status: 'draft' | 'published' | undefined, message: string) {
-    const { question, audience, shouldNotify } = values;
     // Saving as a draft cancels a schedule.
     const scheduledAt =
       status === 'published' && values.scheduledAt ? values.scheduledAt.toISOString() : null;
-    const fields = {
-      question,
-      status,
-      shouldNotify,
-      ...(isDraft && { scheduledAt }),
-      ...getAudienceChanges(audience),
-    };
-    const options = values.options.map(({ label }) => label);
-    const closesAt = values.closesAt.toISOString();
+    const publication = { status, shouldNotify: values.shouldNotify, ...(isDraft && { scheduledAt }) };
+    const fields = buildPollFields(values);
     function finishEditing() {
       showToast('success', message);
       leaveScreen();
     }
 
     if (poll) {
-      // The form does not show a field that can no longer change, so its value is not sent.
-      const changes = {
-        options: poll.voteCount > 0 ? undefined : options,
-        closesAt: poll.isClosed ? undefined : closesAt,
-      };
-      updatePoll.submitRequest({ id: poll.id, ...fields, ...changes }, { onSuccess: finishEditing });
+      updatePoll.submitRequest(
+        { id: poll.id, ...getChangedFields(fields), ...publication },
+        { onSuccess: finishEditing },
+      );
     } else {
-      createPoll.submitRequest({ ...fields, options, closesAt }, { onSuccess: finishEditing });
+      createPoll.submitRequest({ ...fields, ...publication }, { onSuccess: finishEditing });
     }
   }
 

@@ -7,7 +7,7 @@ import type { Post, PostChanges, PostStatus } from '@/api/posts.api';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { confirmAudience, getAudience } from '@/features/content/audience';
 import { showTimeError } from '@/features/content/show-time-error';
-import { useAudienceChanges } from '@/features/content/use-audience-changes';
+import { useChangedFields } from '@/features/content/use-changed-fields';
 import { useUploads } from '@/features/media/use-uploads';
 import { useCurrentUser } from '@/stores/current-user';
 import { useDeletePost, useSavePost } from './admin-queries';
@@ -67,16 +67,16 @@ function buildContentFields({ title, body, linkUrl, linkTitle }: PostFormValues,
   };
 }
 
-/** Saving as a draft cancels a schedule. */
-function buildReachFields(
-  { isMustRead, isUrgent, pinnedUntil, scheduledAt }: PostFormValues,
-  status: PostStatus | undefined,
-) {
+function buildPostFields(values: PostFormValues, media: Media[]) {
+  const { audience, areCommentsEnabled, isMustRead, isUrgent, pinnedUntil } = values;
   return {
+    ...buildContentFields(values, media),
+    ...audience,
+    fileIds: media.map(({ fileId }) => fileId),
+    areCommentsEnabled,
     isMustRead,
     isUrgent: isMustRead && isUrgent,
     pinnedUntil: pinnedUntil?.toISOString() ?? null,
-    scheduledAt: status === 'published' && scheduledAt ? scheduledAt.toISOString() : null,
   };
 }
 
@@ -103,7 +103,10 @@ export function usePostForm(post: Post | undefined) {
   const { isDirty } = form.formState;
   const uploads = useUploads(post?.media);
   const leaveScreen = useDiscardGuard(isDirty || uploads.isDirty);
-  const getAudienceChanges = useAudienceChanges(post);
+  const getChangedFields = useChangedFields(buildPostFields(getInitialValues(post), post?.media ?? []), [
+    ['type', 'linkUrl', 'linkTitle', 'fileIds'],
+    ['isMustRead', 'isUrgent'],
+  ]);
   const savePost = useSavePost(post?.id);
   const deletePost = useDeletePost();
   const hasAttachment =
@@ -142,18 +145,15 @@ export function usePostForm(post: Post | undefined) {
 
   async function saveValues(values: PostFormValues, status: PostStatus | undefined) {
     if (uploads.checkComplete() && (await confirmStatus(values.audience, status))) {
+      const fields = buildPostFields(values, uploads.media);
       const changes = {
-        ...buildContentFields(values, uploads.media),
-        ...getAudienceChanges(values.audience),
-        ...(values.areCommentsEnabled !== (post?.areCommentsEnabled ?? true) && {
-          areCommentsEnabled: values.areCommentsEnabled,
-        }),
-        ...buildReachFields(values, status),
-        fileIds: uploads.fileIds,
+        ...(post ? getChangedFields(fields) : fields),
+        // Saving as a draft cancels a schedule.
+        scheduledAt: status === 'published' && values.scheduledAt ? values.scheduledAt.toISOString() : null,
         shouldNotify: values.shouldNotify,
         status,
       };
-      if (post && isConfirmedContentChanged(post, changes)) {
+      if (post && isConfirmedContentChanged(post, fields)) {
         setPendingChanges(changes);
       } else {
         savePost.submitRequest(changes, { onSuccess: leaveScreen });

@@ -121,9 +121,12 @@ function useAdminRaffleMutation<Result, Variables>(
   });
 }
 
-export function useSaveRaffle(id: string | undefined) {
-  return useAdminRaffleMutation(({ shouldNotify, ...fields }: RaffleInput, idempotencyKey) =>
-    id ? updateRaffle(id, fields) : createRaffle({ ...fields, shouldNotify }, idempotencyKey),
+export function useSaveRaffle(
+  id: string | undefined,
+  getChangedFields: (input: RaffleInput) => Partial<RaffleInput>,
+) {
+  return useAdminRaffleMutation((input: RaffleInput, idempotencyKey) =>
+    id ? updateRaffle(id, getChangedFields(input)) : createRaffle(input, idempotencyKey),
   );
 }
 

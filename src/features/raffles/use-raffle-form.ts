@@ -1,12 +1,12 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Audience } from '@/api/audience.api';
-import type { AdminRaffle } from '@/api/raffles.api';
+import type { AdminRaffle, RaffleInput } from '@/api/raffles.api';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { confirmAudience, getAudience } from '@/features/content/audience';
 import { getDefaultDeadline } from '@/features/content/components/DeadlineField';
 import { showTimeError } from '@/features/content/show-time-error';
-import { useAudienceChanges } from '@/features/content/use-audience-changes';
+import { useChangedFields } from '@/features/content/use-changed-fields';
 import { useUploads } from '@/features/media/use-uploads';
 import { showToast } from '@/lib/toast';
 import { useSaveRaffle } from './queries';
@@ -31,30 +31,31 @@ function getInitialValues(raffle: AdminRaffle | undefined): RaffleFormValues {
   };
 }
 
+function buildRaffleInput(
+  { audience, drawAt, ...fields }: RaffleFormValues,
+  imageFileId: string | undefined,
+): RaffleInput {
+  return { ...fields, ...audience, drawAt: drawAt.toISOString(), imageFileId: imageFileId ?? null };
+}
+
 export function useRaffleForm(raffle: AdminRaffle | undefined) {
   const { t } = useTranslation();
   const { control, handleSubmit, formState } = useForm({ defaultValues: getInitialValues(raffle) });
   const uploads = useUploads(raffle?.image ? [raffle.image] : []);
   const leaveScreen = useDiscardGuard(formState.isDirty || uploads.isDirty);
-  const getAudienceChanges = useAudienceChanges(raffle);
-  const saveRaffle = useSaveRaffle(raffle?.id);
+  const getChangedFields = useChangedFields(
+    buildRaffleInput(getInitialValues(raffle), raffle?.image?.fileId),
+  );
+  const saveRaffle = useSaveRaffle(raffle?.id, getChangedFields);
 
   function finishEditing() {
     showToast('success', t(raffle ? 'common.saved' : 'raffles.published'));
     leaveScreen();
   }
 
-  async function submitValues({ audience, drawAt, ...fields }: RaffleFormValues) {
-    if (uploads.checkComplete() && (await confirmAudience(audience, raffle))) {
-      saveRaffle.submitRequest(
-        {
-          ...fields,
-          ...getAudienceChanges(audience),
-          drawAt: drawAt.toISOString(),
-          imageFileId: uploads.fileIds[0] ?? null,
-        },
-        { onSuccess: finishEditing },
-      );
+  async function submitValues(values: RaffleFormValues) {
+    if (uploads.checkComplete() && (await confirmAudience(values.audience, raffle))) {
+      saveRaffle.submitRequest(buildRaffleInput(values, uploads.fileIds[0]), { onSuccess: finishEditing });
     }
   }
 
