@@ -170,13 +170,17 @@ describe('post editor', () => {
     });
   });
 
-  it('does not send an audience that the admin left untouched', async () => {
+  it('does not send the fields that the admin left untouched', async () => {
     await openEditor(buildPost({ tagIds: ['north'] }));
     await userEvent.paste(await screen.findByLabelText('Message'), 'Edited');
 
     await pressButton('Save changes');
 
     await waitFor(() => expect(getRequests('patch', '/admin/posts/{id}')).toHaveLength(1));
-    expect(getRequests('patch', '/admin/posts/{id}')[0]?.body).not.toHaveProperty('tagIds');
+    expect(getRequests('patch', '/admin/posts/{id}')[0]?.body).toEqual({
+      body: 'Edited',
+      scheduledAt: null,
+      shouldNotify: true,
+    });
   });
 });

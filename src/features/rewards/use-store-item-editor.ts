@@ -6,15 +6,11 @@ import { getAdminStoreItem, type AdminStoreItem } from '@/api/rewards.api';
 import { showErrorToast } from '@/api/use-api-mutation';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { requestConfirmation } from '@/components/ui/Confirmation';
+import { useChangedFields } from '@/features/content/use-changed-fields';
 import { useUploads } from '@/features/media/use-uploads';
 import { showToast } from '@/lib/toast';
 import { useCreateStoreItem, useDeleteStoreItem, useUpdateStoreItem } from './queries';
-import {
-  buildFormValues,
-  buildStoreItemChanges,
-  buildStoreItemInput,
-  type StoreItemFormValues,
-} from './store-item-form';
+import { buildFormValues, buildStoreItemInput, type StoreItemFormValues } from './store-item-form';
 
 export function useStoreItemEditor(initialItem: AdminStoreItem | undefined) {
   const { t } = useTranslation();
@@ -25,6 +21,9 @@ export function useStoreItemEditor(initialItem: AdminStoreItem | undefined) {
   });
   const uploads = useUploads(seenItem?.image ? [seenItem.image] : []);
   const leaveScreen = useDiscardGuard(formState.isDirty || uploads.isDirty);
+  const getChangedFields = useChangedFields(
+    buildStoreItemInput(buildFormValues(seenItem), seenItem?.image?.fileId ?? null),
+  );
   const createItem = useCreateStoreItem();
   const updateItem = useUpdateStoreItem();
   const deleteItem = useDeleteStoreItem();
@@ -50,8 +49,12 @@ export function useStoreItemEditor(initialItem: AdminStoreItem | undefined) {
       createItem.submitRequest(input, { onSuccess: () => finishEditing(t('rewards.editor.created')) });
       return;
     }
+    const stockChange =
+      input.stock === seenItem.stock
+        ? { stock: undefined }
+        : { stock: input.stock, expectedStock: seenItem.stock };
     updateItem.submitRequest(
-      { id: seenItem.id, ...buildStoreItemChanges(input, seenItem) },
+      { id: seenItem.id, ...getChangedFields(input), ...stockChange },
       {
         onSuccess: () => finishEditing(t('common.saved')),
         onError: (error) =>
