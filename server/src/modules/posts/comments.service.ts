@@ -16,7 +16,7 @@ import {
   type CommentRow,
 } from './comments.repository.ts';
 import type { Comment, CommentResult } from './comments.schemas.ts';
-import { changePostCounter, findVisibleReactionTarget } from './posts.repository.ts';
+import { changePostCounter, lockUserAndFindVisiblePost } from './posts.repository.ts';
 
 export function presentComment(context: Context, row: CommentRow): Comment {
   return { ...row, userId: row.author.id, author: presentPerson(context, row.author), deleted: false };
@@ -48,8 +48,7 @@ export async function createComment(
   text: string,
 ): Promise<CommentResult> {
   const { database, actor, now } = context;
-  await lockUsers(database, [actor.id]);
-  const post = requireFound(await findVisibleReactionTarget(database, actor.id, postId), 'post', postId);
+  const post = requireFound(await lockUserAndFindVisiblePost(database, actor.id, postId), 'post', postId);
   if (!post.areCommentsEnabled) {
     throw new ConflictError({
       code: 'comments_disabled',

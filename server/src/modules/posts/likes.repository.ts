@@ -4,6 +4,11 @@ export function insertLike(database: Database, postId: string, userId: string, n
   return insertRow(database, 'likes', { post_id: postId, user_id: userId, created_at: now });
 }
 
-export async function deleteLike(database: Database, postId: string, userId: string): Promise<void> {
-  await executeStatement(database, 'DELETE FROM likes WHERE post_id = ? AND user_id = ?', [postId, userId]);
+/** Returns whether the like existed. */
+export async function deleteLike(database: Database, postId: string, userId: string): Promise<boolean> {
+  const result = await executeStatement(database, 'DELETE FROM likes WHERE post_id = ? AND user_id = ?', [
+    postId,
+    userId,
+  ]);
+  return result.affectedRows === 1;
 }

@@ -144,21 +144,19 @@ interface ReactionTargetRow {
   /** The post's title, or the start of its text. */
   label: string;
   areCommentsEnabled: SqlBoolean;
-  isLiked: SqlBoolean;
 }
 
-/** The access check of a like or a comment, with what they need to know about the post. */
-export function findVisibleReactionTarget(
+/** The access check of a like or a comment. It also takes the lock of `lockUsers`, which saves them a round trip. */
+export function lockUserAndFindVisiblePost(
   database: Database,
   userId: string,
   postId: string,
 ): Promise<ReactionTargetRow | undefined> {
   return selectRow<ReactionTargetRow>(
     database,
-    `SELECT ${POST_LABEL} AS label, posts.are_comments_enabled AS areCommentsEnabled,
-       EXISTS (SELECT 1 FROM likes WHERE post_id = posts.id AND user_id = viewer.id) AS isLiked
+    `SELECT ${POST_LABEL} AS label, posts.are_comments_enabled AS areCommentsEnabled
      FROM content_items JOIN posts ON posts.id = content_items.id ${buildVisibilityJoin(userId)}
-     WHERE content_items.id = ?`,
+     WHERE content_items.id = ? FOR UPDATE OF viewer`,
     [postId],
   );
 }
