@@ -13,6 +13,7 @@ async function startFirstBatch() {
   const batches: Batch[] = [];
   const loadFromDatabase = createBatchLoader<string, string>(
     (_database, keys) => new Promise((resolve, reject) => batches.push({ keys, resolve, reject })),
+    { isSequential: true },
   );
   const loadValue = (key: string) => loadFromDatabase(dependencies.pool, key);
   const getBatch = (index: number) => vi.waitUntil(() => batches[index], { interval: 1 });
@@ -20,7 +21,7 @@ async function startFirstBatch() {
   return { loadValue, getBatch, firstValue, firstBatch: await getBatch(0) };
 }
 
-describe('createBatchLoader', () => {
+describe('a sequential batch loader', () => {
   it('collects the calls made during a batch into the next batch', async () => {
     const { loadValue, getBatch, firstBatch } = await startFirstBatch();
     void loadValue('second');

@@ -5,12 +5,23 @@ const MAX_BATCH_SIZE = 50;
 
 type SelectBatch<Key, Value> = (database: Database, keys: readonly Key[]) => Promise<Value[]>;
 
-function createDataLoader<Key, Value>(database: Database, selectBatch: SelectBatch<Key, Value>) {
+interface BatchOptions {
+  /** Starts a batch only after the previous one has ended. Batches grow, which pays when their keys overlap. */
+  isSequential?: boolean;
+}
+
+function createDataLoader<Key, Value>(
+  database: Database,
+  selectBatch: SelectBatch<Key, Value>,
+  { isSequential }: BatchOptions,
+) {
   let runningBatch: Promise<unknown> = Promise.resolve();
   return new DataLoader<Key, Value>(
     (keys) => {
       const values = selectBatch(database, keys);
-      runningBatch = Promise.allSettled([values]);
+      if (isSequential) {
+        runningBatch = Promise.allSettled([values]);
+      }
       return values;
     },
     {
@@ -22,13 +33,16 @@ function createDataLoader<Key, Value>(database: Database, selectBatch: SelectBat
 }
 
 /**
- * Returns a function that loads the value of one key. The calls made while a batch runs share the next call of
+ * Returns a function that loads the value of one key. The calls of one iteration of the event loop share a call of
  * `selectBatch`, which returns one value per key in their order. Nothing is cached: every value is read after its call.
  */
-export function createBatchLoader<Key, Value>(selectBatch: SelectBatch<Key, Value>) {
+export function createBatchLoader<Key, Value>(
+  selectBatch: SelectBatch<Key, Value>,
+  options: BatchOptions = {},
+) {
   const loadersByDatabase = new WeakMap<Database, DataLoader<Key, Value>>();
   return (database: Database, key: Key): Promise<Value> => {
-    const loader = loadersByDatabase.get(database) ?? createDataLoader(database, selectBatch);
+    const loader = loadersByDatabase.get(database) ?? createDataLoader(database, selectBatch, options);
     loadersByDatabase.set(database, loader);
     return loader.load(key);
   };

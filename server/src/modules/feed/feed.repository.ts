@@ -89,4 +89,4 @@ async function selectFeedItems(database: Database, idLists: readonly string[][])
  * Returns one row per id, or undefined for a deleted item, without checking visibility. Members who open the feed at
  * the same time mostly get the same items, so their requests share one statement and its rows.
  */
-export const loadFeedItems = createBatchLoader(selectFeedItems);
+export const loadFeedItems = createBatchLoader(selectFeedItems, { isSequential: true });
