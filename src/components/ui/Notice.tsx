@@ -7,6 +7,8 @@ import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
 
+const MAX_SHORT_MESSAGE_LENGTH = 16;
+
 export interface NoticeProps {
   icon: IconName;
   message: string;
@@ -25,7 +27,11 @@ export function Notice({ icon, message, tone = 'accent', trailing }: NoticeProps
     >
       <Icon name={icon} size={18} tone={tone} />
       <Row gap="none" isFlexible isWrapping style={styles.body}>
-        <Text variant="label" tone={tone} style={styles.message}>
+        <Text
+          variant="label"
+          tone={tone}
+          style={[styles.message, message.length > MAX_SHORT_MESSAGE_LENGTH && styles.longMessage]}
+        >
           {message}
         </Text>
         {trailing}
@@ -43,6 +49,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   body: { gap: spacing.sm },
+  message: { flexGrow: 1, flexShrink: 1, fontSize: 13, lineHeight: 18 },
   // A trailing element that would leave the message less than this share moves below it.
-  message: { flexGrow: 1, flexBasis: '58%', fontSize: 13, lineHeight: 18 },
+  longMessage: { flexBasis: '58%' },
 });
