@@ -14,6 +14,7 @@ import { formatAudience } from '@/features/content/audience';
 import { AdminHeader } from '@/features/shell/components/MainHeader';
 import { useTags } from '@/features/tags/queries';
 import { joinCaption } from '@/lib/format';
+import { useIsTextLarge } from '@/theme/font-scale';
 import { DirectoryFilter } from '../components/DirectoryFilter';
 import { formatTypeAndSize, getDocumentType } from '../document';
 import { useAdminFileDirectories, useAdminFileItems } from '../queries';
@@ -58,11 +59,13 @@ export function AdminFilesScreen() {
   )?.name;
   const itemsQuery = useAdminFileItems({ directoryName });
   const { data: tags } = useTags();
+  const isTextLarge = useIsTextLarge();
 
   const footer = (
-    <Row align="stretch" isStackedForLargeText>
+    <Row gap="sm" align="stretch" isStackedForLargeText>
       <Button
-        isFlexible
+        isCompact
+        isFlexible={isTextLarge}
         variant="secondary"
         label={t('files.newGallery')}
         onPress={() => navigation.navigate('FileEditor', { kind: 'gallery', directoryName })}

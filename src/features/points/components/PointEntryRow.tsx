@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { PointEntry } from '@/api/points.api';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Column, Row } from '@/components/ui/Stack';
@@ -9,6 +9,9 @@ import { useIsTextLarge } from '@/theme/font-scale';
 import { spacing } from '@/theme/tokens';
 import { REASON_APPEARANCE } from '../reasons';
 
+// In a narrower window, a date with its year leaves the description only a few letters.
+const MIN_SINGLE_LINE_WIDTH = 360;
+
 function getTitle({ reason, isReversal }: PointEntry): string {
   if (isReversal) {
     return t(reason === 'like' ? 'points.likeRemoved' : 'points.commentDeleted');
@@ -16,10 +19,11 @@ function getTitle({ reason, isReversal }: PointEntry): string {
   return t(`points.reasons.${reason}`);
 }
 
-/** Truncates an item's title to keep the date on its line. Large text wraps, as does an admin's note, which is nowhere else. */
+/** Truncates an item's title to keep the date on its line. It wraps with little room, and for an admin's note, which is nowhere else. */
 function Caption({ entry: { reason, description, createdAt } }: { entry: PointEntry }) {
   const isTextLarge = useIsTextLarge();
-  if (reason === 'admin' || !description || isTextLarge) {
+  const isNarrow = useWindowDimensions().width < MIN_SINGLE_LINE_WIDTH;
+  if (reason === 'admin' || !description || isTextLarge || isNarrow) {
     return (
       <Text variant="caption" tone="muted">
         {joinCaption([description, formatDay(createdAt)])}

@@ -86,6 +86,6 @@ export function CommentComposer({ postId, areCommentsEnabled, inputRef, onSent }
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm, padding: 6, paddingLeft: 18 },
-  input: { flex: 1, maxHeight: 132, paddingTop: 11, paddingBottom: 11, lineHeight: 22 },
+  input: { flex: 1, minWidth: 0, maxHeight: 132, paddingTop: 11, paddingBottom: 11, lineHeight: 22 },
   progress: { width: sizes.touchTarget, height: sizes.touchTarget },
 });
