@@ -9,7 +9,7 @@ const portSchema = z.coerce.number().int().min(0).max(65_535);
 
 const configSchema = z.object({
   DATABASE_URL: databaseUrlSchema,
-  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(20),
   DATABASE_TIMEOUT_MS: z.coerce.number().int().min(100).max(60_000).default(3_000),
   SIGNING_SECRET: z.string().min(32),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// URL' }),
