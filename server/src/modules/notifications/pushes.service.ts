@@ -32,7 +32,7 @@ const MAX_JITTER_RATIO = 0.2;
 const MAX_ATTEMPT_COUNT = 6;
 
 // A send costs about as much CPU as a small request, so without this limit an announcement would delay every request.
-const waitForSendSlot = createEventLoopLimit(2);
+const waitForSendSlot = createEventLoopLimit(1);
 
 export const sendPushesJobType = defineJobType('send_pushes', z.object({}));
 
